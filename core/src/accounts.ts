@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { idSchema, lineSchema, nameSchema } from './fields';
+import { householdFieldsSchema } from './households';
+
+export const newHouseholdSchema = householdFieldsSchema.extend({
+  displayName: nameSchema,
+  deviceName: nameSchema,
+});
+export type NewHousehold = z.infer<typeof newHouseholdSchema>;
+
+export const codeSignInSchema = z.object({ code: lineSchema.min(1), deviceName: nameSchema });
+export type CodeSignIn = z.infer<typeof codeSignInSchema>;
+
+/** What a signed-in phone keeps in its secure store. */
+export const credentialsSchema = z.object({
+  token: z.string(),
+  vaultKey: z.string(),
+  memberId: idSchema,
+  loginId: idSchema,
+  deviceId: idSchema,
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+/** Only a hash of the recovery code is stored, so this is the one time that it can be shown. */
+export const newLoginSchema = z.object({
+  credentials: credentialsSchema,
+  recoveryCode: z.string(),
+});
+export type NewLogin = z.infer<typeof newLoginSchema>;

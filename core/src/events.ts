@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { daySchema, idSchema, lineSchema, timeSchema } from './fields';
+import { MAX_MEMBERS, MAX_NOTE_CHARACTERS, MAX_SKIPPED_DATES } from './limits';
+
+/** Days and times are wall-clock values in the household's zone. No start time means all-day. */
+export const eventFieldsSchema = z.object({
+  title: lineSchema.min(1),
+  date: daySchema,
+  endDate: daySchema.nullable(),
+  startTime: timeSchema.nullable(),
+  endTime: timeSchema.nullable(),
+  place: lineSchema,
+  note: z.string().trim().max(MAX_NOTE_CHARACTERS),
+  childIds: z.array(idSchema).max(MAX_MEMBERS),
+  wholeFamily: z.boolean(),
+  /** The adult who takes the children there. */
+  takerId: idSchema.nullable(),
+  /** Such as `FREQ=WEEKLY;BYDAY=TU,TH;UNTIL=20270323`. UNTIL includes its day. */
+  rrule: lineSchema.nullable(),
+  skippedDates: z.array(daySchema).max(MAX_SKIPPED_DATES),
+});
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+export const eventSchema = eventFieldsSchema.extend({
+  id: idSchema,
+  version: z.int32(),
+  sourcePhrase: z.string(),
+  sourceItemId: idSchema.nullable(),
+});
+export type CalendarEvent = z.infer<typeof eventSchema>;
+
+/** An all-day event that is not yet for anyone, overlaid with what is known. */
+export function eventWith(
+  known: Pick<EventFields, 'title' | 'date'> & Partial<EventFields>,
+): EventFields {
+  return {
+    endDate: null,
+    startTime: null,
+    endTime: null,
+    place: '',
+    note: '',
+    childIds: [],
+    wholeFamily: false,
+    takerId: null,
+    rrule: null,
+    skippedDates: [],
+    ...known,
+  };
+}
+
+export function hasAudience(event: Pick<EventFields, 'childIds' | 'wholeFamily'>): boolean {
+  return event.wholeFamily || event.childIds.length > 0;
+}

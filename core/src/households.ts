@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema, languageSchema, nameSchema, timeZoneSchema } from './fields';
+
+export const householdFieldsSchema = z.object({
+  name: nameSchema,
+  language: languageSchema,
+  timeZone: timeZoneSchema,
+});
+export type HouseholdFields = z.infer<typeof householdFieldsSchema>;
+
+export const householdSchema = householdFieldsSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  subscriptionActive: z.boolean(),
+  subscriptionExpiresAt: instantSchema,
+});
+export type Household = z.infer<typeof householdSchema>;

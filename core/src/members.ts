@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { daySchema, idSchema, instantSchema, nameSchema } from './fields';
+
+export const ROLES = ['parent', 'child', 'nanny', 'driver'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+export const MEMBER_COLOURS = [
+  '#f06292',
+  '#4fc3f7',
+  '#ffb74d',
+  '#ba68c8',
+  '#4db6ac',
+  '#e57373',
+  '#7986cb',
+  '#dce775',
+  '#a1887f',
+] as const;
+export const colourSchema = z.enum(MEMBER_COLOURS);
+export type MemberColour = z.infer<typeof colourSchema>;
+
+export function firstFreeColour(taken: readonly string[]): MemberColour {
+  return MEMBER_COLOURS.find((colour) => !taken.includes(colour)) ?? MEMBER_COLOURS[0];
+}
+
+const MAX_NAMES_IN_A_LIST = 10;
+
+export const profileSchema = z.object({
+  displayName: nameSchema,
+  /** What letters may call a child: Маша, Masha. */
+  otherNames: z.array(nameSchema).max(MAX_NAMES_IN_A_LIST),
+  /** School classes and groups: "Year 3", "5Б". */
+  classes: z.array(nameSchema).max(MAX_NAMES_IN_A_LIST),
+  birthDate: daySchema.nullable(),
+  colour: colourSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const memberSchema = profileSchema.extend({
+  id: idSchema,
+  role: roleSchema,
+  isUnder16: z.boolean(),
+  /** Whether a parent lets this under-16 use the assistant. */
+  hasAiPermission: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export function isChild(member: { readonly role: Role }): boolean {
+  return member.role === 'child';
+}

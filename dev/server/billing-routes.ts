@@ -1,0 +1,3 @@
+import type { Routes } from '@pencilled/server/http/server';
+
+export const billingRoutes: Routes = () => {};

@@ -1,0 +1,15 @@
+import { openDependencies } from '@pencilled/server/dependencies';
+import { runProgram } from '@pencilled/server/program';
+import { serve } from '@pencilled/server/serve';
+
+import { chooseModel } from './choose-model';
+import { createMissingDatabase } from './databases';
+import { buildDevServer } from './dev-server';
+import { devSettings } from './settings';
+
+await runProgram(async () => {
+  const settings = devSettings({ LOG_LEVEL: 'warn', ...process.env });
+  await createMissingDatabase(settings.DATABASE_URL);
+  const dependencies = await openDependencies(settings, chooseModel());
+  await serve(await buildDevServer(dependencies), dependencies, settings);
+});

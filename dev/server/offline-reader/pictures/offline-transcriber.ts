@@ -1,0 +1,5 @@
+import type { Transcriber } from '@pencilled/server/model/transcriber';
+
+export function createOfflineTranscriber(): Transcriber {
+  return {};
+}

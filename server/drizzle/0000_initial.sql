@@ -1,0 +1,181 @@
+CREATE TABLE "logins" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"member_id" uuid NOT NULL,
+	"recovery_hash" "bytea" NOT NULL,
+	"recovery_saved_at" timestamp (3) with time zone,
+	CONSTRAINT "logins_recovery_hash_unique" UNIQUE("recovery_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"login_id" uuid NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"token_hash" "bytea" NOT NULL,
+	"vault_key_hash" "bytea" NOT NULL,
+	"unlock_hash" "bytea",
+	"unlock_expires_at" timestamp (3) with time zone,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigserial NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"private_login_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"member_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"expires_on" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"date" date NOT NULL,
+	"end_date" date,
+	"last_date" date,
+	"start_time" text,
+	"end_time" text,
+	"rrule" text,
+	"skipped_dates" text[] NOT NULL,
+	"child_ids" uuid[] NOT NULL,
+	"whole_family" boolean NOT NULL,
+	"taker_id" uuid,
+	"source_item_id" uuid,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "households" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"language" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"subscription_expires_at" timestamp (3) with time zone NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"submitted_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigserial NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"role" text NOT NULL,
+	"colour" text NOT NULL,
+	"birth_date" date,
+	"ai_consent_at" timestamp (3) with time zone,
+	"ai_permitted_at" timestamp (3) with time zone,
+	"wants_morning_brief" boolean DEFAULT true NOT NULL,
+	"wants_weekly_review" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"child_id" uuid,
+	"author_id" uuid,
+	"remembered" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "proposals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigserial NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"kind" text NOT NULL,
+	"source_item_id" uuid,
+	"chat_message_id" uuid,
+	"private_login_id" uuid,
+	"created_by" text NOT NULL,
+	"author_id" uuid,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"private_owner_id" uuid,
+	"date" date NOT NULL,
+	"time" text NOT NULL,
+	"done" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "logins" ADD CONSTRAINT "logins_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logins" ADD CONSTRAINT "logins_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_private_login_id_logins_id_fk" FOREIGN KEY ("private_login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_taker_id_members_id_fk" FOREIGN KEY ("taker_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_source_item_id_inbox_items_id_fk" FOREIGN KEY ("source_item_id") REFERENCES "public"."inbox_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_submitted_by_members_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_child_id_members_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_source_item_id_inbox_items_id_fk" FOREIGN KEY ("source_item_id") REFERENCES "public"."inbox_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_chat_message_id_chat_messages_id_fk" FOREIGN KEY ("chat_message_id") REFERENCES "public"."chat_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_private_login_id_logins_id_fk" FOREIGN KEY ("private_login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "proposals_decided_by_members_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_private_owner_id_members_id_fk" FOREIGN KEY ("private_owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "logins_member_id_index" ON "logins" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "sessions_login_id_index" ON "sessions" USING btree ("login_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_household_id_private_login_id_position_index" ON "chat_messages" USING btree ("household_id","private_login_id","position");--> statement-breakpoint
+CREATE INDEX "contacts_household_id_index" ON "contacts" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "documents_household_id_index" ON "documents" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "events_household_id_last_date_index" ON "events" USING btree ("household_id","last_date");--> statement-breakpoint
+CREATE INDEX "events_source_item_id_index" ON "events" USING btree ("source_item_id");--> statement-breakpoint
+CREATE INDEX "events_taker_id_index" ON "events" USING btree ("taker_id");--> statement-breakpoint
+CREATE INDEX "inbox_items_household_id_index" ON "inbox_items" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "members_household_id_index" ON "members" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "notes_household_id_index" ON "notes" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "proposals_household_id_status_index" ON "proposals" USING btree ("household_id","status");--> statement-breakpoint
+CREATE INDEX "proposals_source_item_id_index" ON "proposals" USING btree ("source_item_id");--> statement-breakpoint
+CREATE INDEX "proposals_chat_message_id_index" ON "proposals" USING btree ("chat_message_id");--> statement-breakpoint
+CREATE INDEX "reminders_household_id_private_owner_id_index" ON "reminders" USING btree ("household_id","private_owner_id");

@@ -1,0 +1,20 @@
+import { DOCUMENT_TYPES } from '@pencilled/core/documents';
+import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { bytes, CASCADE } from '../columns';
+import { familyColumns } from './households';
+import { members } from './members';
+
+export const documents = pgTable(
+  'documents',
+  {
+    ...familyColumns,
+    sealed: bytes().notNull(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id, CASCADE),
+    type: text({ enum: DOCUMENT_TYPES }).notNull(),
+    expiresOn: date().notNull(),
+  },
+  (table) => [index().on(table.householdId)],
+);

@@ -1,0 +1,17 @@
+import { boolean, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+
+import { bytes, CASCADE, SET_NULL } from '../columns';
+import { familyColumns } from './households';
+import { members } from './members';
+
+export const notes = pgTable(
+  'notes',
+  {
+    ...familyColumns,
+    sealed: bytes().notNull(),
+    childId: uuid().references(() => members.id, CASCADE),
+    authorId: uuid().references(() => members.id, SET_NULL),
+    remembered: boolean().notNull(),
+  },
+  (table) => [index().on(table.householdId)],
+);

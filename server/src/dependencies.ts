@@ -1,0 +1,38 @@
+import { REQUESTS_PER_ADDRESS_PER_MINUTE } from '@pencilled/core/limits';
+import { pino } from 'pino';
+
+import type { Dependencies } from './context';
+import { connect } from './db/connect';
+import { migrateDatabase } from './db/migrate';
+import { describeFailure } from './failures';
+import type { Model } from './model/model';
+import { createSocketPush } from './notices/push';
+import { createSealer } from './sealing';
+import { type ServerSettings, SetupError } from './settings';
+
+/** Builds the real parts around a model, on a database that is brought up to date first. */
+export async function openDependencies(
+  settings: ServerSettings,
+  model: Model,
+): Promise<Dependencies> {
+  const log = pino({ level: settings.LOG_LEVEL });
+  const { pool, db } = connect(settings.DATABASE_URL, log);
+  await pool.query('select 1').catch((error: unknown) => {
+    const cause = describeFailure(error).code ?? 'no answer';
+    throw new SetupError(`DATABASE_URL is wrong: PostgreSQL cannot be used there (${cause})`);
+  });
+  await migrateDatabase({ pool, log });
+
+  return {
+    pool,
+    db,
+    log,
+    model,
+    sealer: createSealer(settings.SEALING_KEYS),
+    clock: { now: () => new Date() },
+    push: createSocketPush(db),
+    trialDays: settings.TRIAL_DAYS,
+    requestsPerMinute: REQUESTS_PER_ADDRESS_PER_MINUTE,
+    trustedProxies: settings.TRUSTED_PROXIES,
+  };
+}

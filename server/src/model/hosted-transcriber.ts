@@ -1,0 +1,4 @@
+import type { HostedClient } from '../model/hosted-client';
+import type { Transcriber } from './transcriber';
+
+export const createHostedTranscriber: (client: HostedClient) => Transcriber = () => ({});

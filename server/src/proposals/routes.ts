@@ -1,0 +1,3 @@
+import type { Routes } from '../http/server';
+
+export const proposalRoutes: Routes = () => {};

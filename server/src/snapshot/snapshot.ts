@@ -1,0 +1,55 @@
+import { addMonths } from '@pencilled/core/days';
+import type { Snapshot } from '@pencilled/core/snapshot';
+
+import type { Caller } from '../access';
+import { listEvents } from '../calendar/read-events';
+import { assistantBlockFor } from '../consent/assistant-block';
+import type { Context } from '../context';
+import { listContacts } from '../family/contacts';
+import { listMemberRows, listMembers } from '../family/members';
+import { isSubscribed, toHousehold } from '../household/households';
+import { listPendingProposals } from '../proposals/read-proposals';
+import { listSharedReminders } from '../reminders/read-reminders';
+import { listExpiries } from '../vault/expiries';
+
+const MONTHS_BACK = 1;
+const MONTHS_AHEAD = 13;
+
+/** Changes whenever the caller's snapshot would, and costs no query. */
+export function snapshotTag({ clock }: Context, caller: Caller): string {
+  const { loginId, household, today, hasSavedRecoveryCode } = caller;
+  const isActive = isSubscribed(household, clock.now());
+  return `"${[loginId, household.revision, today, isActive, hasSavedRecoveryCode].join('.')}"`;
+}
+
+async function describeCaller(context: Context, caller: Caller): Promise<Snapshot['me']> {
+  const family = await listMemberRows(context, caller.householdId);
+  const self = family.find((member) => member.id === caller.id);
+  return {
+    id: caller.id,
+    can: [...caller.actions],
+    hasConsented: Boolean(self?.aiConsentAt),
+    assistantBlock: assistantBlockFor(caller, family, context.clock.now()),
+    hasSavedRecoveryCode: caller.hasSavedRecoveryCode,
+    wantsMorningBrief: Boolean(self?.wantsMorningBrief),
+    wantsWeeklyReview: Boolean(self?.wantsWeeklyReview),
+  };
+}
+
+export async function loadSnapshot(context: Context, caller: Caller): Promise<Snapshot> {
+  const window = {
+    from: addMonths(caller.today, -MONTHS_BACK),
+    to: addMonths(caller.today, MONTHS_AHEAD),
+  };
+  const [me, members, contacts, reminders, proposals, expiries, events] = await Promise.all([
+    describeCaller(context, caller),
+    listMembers(context, caller),
+    listContacts(context, caller),
+    listSharedReminders(context, caller),
+    listPendingProposals(context, caller),
+    listExpiries(context, caller),
+    listEvents(context, caller, window),
+  ]);
+  const household = toHousehold(context, caller.household);
+  return { me, household, members, contacts, reminders, proposals, expiries, window, events };
+}

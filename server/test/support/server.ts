@@ -1,0 +1,32 @@
+/** Importing this gives a test file its own server and database, reset before each test. */
+import { afterAll, beforeEach, inject } from 'vitest';
+
+import { startTestServer } from '../../../dev/server/testing/test-server';
+import { toClient, toFamily, toPerson } from '../../../dev/test/support/people';
+
+const testServer = await startTestServer(inject('template'));
+export const { server, controls, dependencies: context } = testServer;
+
+beforeEach(() => controls.reset());
+afterAll(() => testServer.close());
+
+async function send({ method, url, headers, body }) {
+  const response = await server.inject({ method, url, headers, body });
+  const isJson = response.body && String(response.headers['content-type']).includes('json');
+  return {
+    status: response.statusCode,
+    headers: response.headers,
+    body: isJson ? response.json() : response.rawPayload,
+  };
+}
+
+/** Someone with no session. */
+export const stranger = toClient(send);
+
+export function personWith(credentials) {
+  return toPerson(send, { credentials });
+}
+
+export async function createFamily(options = {}) {
+  return toFamily(send, await controls.createFamily(options));
+}
