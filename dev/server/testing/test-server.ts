@@ -1,24 +1,27 @@
+import type { Language } from '@pencilled/core/fields';
 import { openDependencies } from '@pencilled/server/dependencies';
 import type { Dependencies } from '@pencilled/server/context';
 import type { Server } from '@pencilled/server/http/server';
-import { JOBS, queueOptions } from '@pencilled/server/jobs/worker';
+import { JOBS } from '@pencilled/server/jobs/worker';
 import type { PushPayload } from '@pencilled/server/notices/push';
-import { runOnce } from 'graphile-worker';
 
 import { createDatabase, databaseUrlFor, dropDatabase } from '../databases';
+import { seedDemoFamily } from '../demo/seed';
 import { buildDevServer } from '../dev-server';
+import { createFamily, type Family, type FamilyOptions } from '../families';
 import { createOfflineModel } from '../offline-reader/offline-model';
+import { runQueuedJobs } from '../queued-jobs';
 import { devSettings } from '../settings';
 import { createScriptedModel, type ModelCall, type Scripted } from './scripted-model';
 import { scratchDatabaseName } from './template';
-import { createTestFamily, type TestFamily, type TestFamilyOptions } from './test-family';
 import { TEST_START } from './test-start';
 
 type SentPush = PushPayload & { readonly memberId: string };
 
 /** What a test can do to its server. Arguments and results are JSON, so this works remotely too. */
 export interface Controls {
-  createFamily(options?: TestFamilyOptions): Promise<TestFamily>;
+  createFamily(options?: FamilyOptions): Promise<Family>;
+  seedDemoFamily(language: Language): Promise<Family>;
   setClock(instant: string): void;
   /** Fixes what the next call of one of the model's methods does. */
   scriptModel(method: string, scripted: Scripted): void;
@@ -70,7 +73,8 @@ export async function startTestServer(
   const server = await buildDevServer(dependencies);
 
   const controls: Controls = {
-    createFamily: (options) => createTestFamily(dependencies, options),
+    createFamily: (options) => createFamily(dependencies, options),
+    seedDemoFamily: (language) => seedDemoFamily(dependencies, language),
     setClock(instant) {
       now = instant;
     },
@@ -84,7 +88,7 @@ export async function startTestServer(
       if (!job) throw new Error(`There is no job named ${name}`);
       return job.run(dependencies, {});
     },
-    runQueuedJobs: () => runOnce({ ...queueOptions(dependencies), concurrency: 1 }),
+    runQueuedJobs: () => runQueuedJobs(dependencies),
     async reset() {
       now = TEST_START;
       scripted.reset();

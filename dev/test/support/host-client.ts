@@ -62,6 +62,7 @@ export async function startHostedServer() {
     controls,
     send,
     createFamily: async (options = {}) => toFamily(send, await controls.createFamily(options)),
+    seedDemoFamily: async (language) => toFamily(send, await controls.seedDemoFamily(language)),
     stop: () => askHost('/stop', { apiUrl }),
   };
 }

@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import type { SheetFrameProps } from '@/components/ui/SheetFrame';
+
+interface Props<Values extends FieldValues> extends SheetFrameProps {
+  readonly form: UseFormReturn<Values>;
+  /** The sheet closes when this resolves. If it rejects, the sheet stays and says why. */
+  readonly onSave: (values: Values) => Promise<unknown>;
+  readonly saveLabel?: string;
+  readonly otherActions?: readonly ButtonProps[];
+}
+
+/** An editor. What was typed is never lost without a question. */
+export function FormSheet<Values extends FieldValues>(props: Props<Values>): ReactNode {
+  const { title, form, onSave, onClose, saveLabel, otherActions = [], children } = props;
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const saving = useMutation({
+    mutationFn: (values: Values) => onSave(values),
+    onSuccess: () => onClose(),
+  });
+
+  const save: ButtonProps = {
+    label: saveLabel ?? t('common.save'),
+    isBusy: saving.isPending,
+    onPress: () => void form.handleSubmit((values) => saving.mutate(values))(),
+  };
+
+  return (
+    <Sheet
+      title={title}
+      error={saving.error}
+      actions={[...otherActions, save]}
+      onClose={isDirty ? () => setIsAskingToDiscard(true) : onClose}
+    >
+      {children}
+      {isAskingToDiscard && (
+        <ConfirmSheet
+          title={t('common.form.discardTitle')}
+          text={t('common.form.discardText')}
+          confirm={{ label: t('common.form.discard'), onPress: onClose }}
+          onClose={() => setIsAskingToDiscard(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+import './config/polyfills';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { API_URL } from './config/api-url';
+import { createPhoneServices } from './services/device/phone-services';
+
+const services = createPhoneServices(API_URL);
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,3 @@
+export type BackgroundSync = object;
+
+export const backgroundSync: BackgroundSync = {};

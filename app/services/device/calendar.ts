@@ -1,0 +1,3 @@
+export type DeviceCalendar = object;
+
+export const calendar: DeviceCalendar = {};

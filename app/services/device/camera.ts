@@ -1,0 +1,3 @@
+export type Camera = object;
+
+export const camera: Camera = {};

@@ -1,0 +1,5 @@
+export interface CrashReports {
+  report(error: unknown): void;
+}
+
+export const crashReports: CrashReports = { report: console.error };

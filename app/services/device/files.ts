@@ -1,0 +1,3 @@
+export type Files = object;
+
+export const files: Files = {};

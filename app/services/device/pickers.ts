@@ -1,0 +1,3 @@
+export type Pickers = object;
+
+export const pickers: Pickers = {};

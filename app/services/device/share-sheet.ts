@@ -1,0 +1,3 @@
+export type ShareSheet = object;
+
+export const shareSheet: ShareSheet = {};

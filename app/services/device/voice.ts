@@ -1,0 +1,3 @@
+export type Voice = object;
+
+export const voice: Voice = {};

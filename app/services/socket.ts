@@ -1,0 +1,53 @@
+import { type Frame, frameSchema, SOCKET_PROTOCOL } from '@pencilled/core/frames';
+
+import type { Stop } from '@/utils/emitter';
+
+import { services } from './device/services';
+
+interface Handlers {
+  onOpen(): void;
+  onFrame(frame: Frame): void;
+  onClose(): void;
+}
+
+const FIRST_WAIT_MS = 500;
+const LONGEST_WAIT_MS = 30_000;
+
+/** Doubles each time, and varies so that phones do not all return at once. */
+function waitBeforeRetry(failures: number): number {
+  return Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2);
+}
+
+/** Keeps a socket open until it is stopped. */
+export function keepSocketOpen(token: string, handlers: Handlers): Stop {
+  let socket: WebSocket;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+
+  function open(): void {
+    const url = `${services().apiUrl.replace(/^http/, 'ws')}/socket`;
+    socket = new WebSocket(url, [SOCKET_PROTOCOL, token]);
+    socket.onopen = () => {
+      failures = 0;
+      handlers.onOpen();
+    };
+    socket.onmessage = ({ data }) => {
+      const frame = frameSchema.safeParse(JSON.parse(data)).data;
+      if (frame) handlers.onFrame(frame);
+    };
+    socket.onerror = () => {
+      failures += 1;
+    };
+    socket.onclose = () => {
+      retry = setTimeout(open, waitBeforeRetry(failures));
+      handlers.onClose();
+    };
+  }
+
+  open();
+  return () => {
+    clearTimeout(retry);
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+  };
+}

@@ -1,0 +1,43 @@
+import { contactFieldsSchema } from '@pencilled/core/contacts';
+import { eventDeletionSchema, eventEditSchema } from '@pencilled/core/event-edits';
+import { eventFieldsSchema } from '@pencilled/core/events';
+import { idSchema as id } from '@pencilled/core/fields';
+import { changeSchema } from '@pencilled/core/proposals';
+import { reminderSchema } from '@pencilled/core/reminders';
+import { z } from 'zod';
+
+import { api } from './api';
+
+/** A change that may be made with no connection. `id` is that of the record that it changes. */
+export const writeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('addEvent'), id, body: eventFieldsSchema }),
+  z.object({ kind: z.literal('editEvent'), id, body: eventEditSchema }),
+  z.object({ kind: z.literal('deleteEvent'), id, body: eventDeletionSchema }),
+  z.object({ kind: z.literal('propose'), id, body: changeSchema }),
+  z.object({ kind: z.literal('approve'), id, body: changeSchema }),
+  z.object({ kind: z.literal('reject'), id }),
+  z.object({ kind: z.literal('saveReminder'), id, body: reminderSchema.omit({ id: true }) }),
+  z.object({ kind: z.literal('deleteReminder'), id }),
+  z.object({ kind: z.literal('saveContact'), id, body: contactFieldsSchema }),
+  z.object({ kind: z.literal('deleteContact'), id }),
+]);
+export type Write = z.infer<typeof writeSchema>;
+
+const ROUTES: Record<Write['kind'], { method: string; path: string }> = {
+  addEvent: { method: 'PUT', path: '/events/:id' },
+  editEvent: { method: 'POST', path: '/events/:id/edit' },
+  deleteEvent: { method: 'POST', path: '/events/:id/deletion' },
+  propose: { method: 'PUT', path: '/proposals/:id' },
+  approve: { method: 'POST', path: '/proposals/:id/approval' },
+  reject: { method: 'POST', path: '/proposals/:id/rejection' },
+  saveReminder: { method: 'PUT', path: '/reminders/:id' },
+  deleteReminder: { method: 'DELETE', path: '/reminders/:id' },
+  saveContact: { method: 'PUT', path: '/contacts/:id' },
+  deleteContact: { method: 'DELETE', path: '/contacts/:id' },
+};
+
+export async function sendWrite(write: Write): Promise<void> {
+  const { method, path } = ROUTES[write.kind];
+  const data = 'body' in write ? write.body : {};
+  await api.send({ method, url: path.replace(':id', write.id), data });
+}

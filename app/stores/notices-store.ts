@@ -1,0 +1,5 @@
+import type { Stop } from '@/utils/emitter';
+
+export function startNotices(): Stop {
+  return () => {};
+}

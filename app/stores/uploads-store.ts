@@ -1,0 +1,5 @@
+import type { Stop } from '@/utils/emitter';
+
+export function startUploads(): Stop {
+  return () => {};
+}

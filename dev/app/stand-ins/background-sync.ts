@@ -1,0 +1,3 @@
+export type BackgroundSyncStandIn = object;
+
+export const createBackgroundSyncStandIn = (): BackgroundSyncStandIn => ({});

@@ -1,0 +1,3 @@
+export type BillingStandIn = object;
+
+export const createBillingStandIn = (): BillingStandIn => ({});

@@ -1,0 +1,3 @@
+export type CalendarStandIn = object;
+
+export const createCalendarStandIn = (): CalendarStandIn => ({});

@@ -1,0 +1,3 @@
+export type FilesStandIn = object;
+
+export const createFilesStandIn = (): FilesStandIn => ({});

@@ -1,0 +1,3 @@
+export type NotificationsStandIn = object;
+
+export const createNotificationsStandIn = (): NotificationsStandIn => ({});

@@ -1,0 +1,5 @@
+import type { FilesStandIn } from './files';
+
+export type ShareSheetStandIn = object;
+
+export const createShareSheetStandIn: (files: FilesStandIn) => ShareSheetStandIn = () => ({});

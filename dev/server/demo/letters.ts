@@ -1,0 +1,3 @@
+import type { Demo } from './demo';
+
+export const seedLetters: (demo: Demo) => Promise<void> = async () => {};
