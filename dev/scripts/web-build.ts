@@ -1,9 +1,9 @@
-import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
+
+import { runExpo } from '../../scripts/expo';
 
 interface ServedApp {
   readonly url: string;
@@ -12,10 +12,7 @@ interface ServedApp {
 
 /** Builds the dev entry for a browser, as optimised as a release, and serves it on loopback. */
 export async function serveWebBuild(): Promise<ServedApp> {
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
-    cwd: 'dev',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await runExpo('dev', ['export', '--platform', 'web', '--no-minify']);
   const server = Fastify({ forceCloseConnections: true });
   await server.register(serveFiles, { root: path.resolve('dev/dist') });
   const url = await server.listen({ host: '127.0.0.1', port: 0 });

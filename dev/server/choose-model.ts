@@ -1,11 +1,13 @@
-import { createHostedModel } from '@pencilled/server/model/hosted-model';
-import type { Model } from '@pencilled/server/model/model';
-import { modelSettingsSchema } from '@pencilled/server/model/settings';
+import {
+  chooseHostedModel,
+  hostedSettingsSchema,
+  type ModelChoice,
+} from '@pencilled/server/model-choice';
 import { readSettings } from '@pencilled/server/settings';
 
 import { createOfflineModel } from './offline-reader/offline-model';
 
-export function chooseModel(): Model {
-  if (!process.env.AI_BASE_URL) return createOfflineModel();
-  return createHostedModel(readSettings(modelSettingsSchema, process.env));
+export function chooseModel(): ModelChoice {
+  if (!process.env.AI_BASE_URL) return { model: createOfflineModel(), modelProvider: null };
+  return chooseHostedModel(readSettings(hostedSettingsSchema, process.env));
 }

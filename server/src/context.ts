@@ -17,6 +17,8 @@ export interface Context {
   readonly clock: Clock;
   /** Called only through `model/gateway.ts`, which checks consent. */
   readonly model: Model;
+  /** Who gets what is sent to the model, for the consent prompt. Null if nothing leaves here. */
+  readonly modelProvider: string | null;
   readonly push: Push;
   readonly log: FastifyBaseLogger;
   readonly trialDays: number;

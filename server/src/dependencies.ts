@@ -5,7 +5,7 @@ import type { Dependencies } from './context';
 import { connect } from './db/connect';
 import { migrateDatabase } from './db/migrate';
 import { describeFailure } from './failures';
-import type { Model } from './model/model';
+import type { ModelChoice } from './model-choice';
 import { createSocketPush } from './notices/push';
 import { createSealer } from './sealing';
 import { type ServerSettings, SetupError } from './settings';
@@ -13,7 +13,7 @@ import { type ServerSettings, SetupError } from './settings';
 /** Builds the real parts around a model, on a database that is brought up to date first. */
 export async function openDependencies(
   settings: ServerSettings,
-  model: Model,
+  modelChoice: ModelChoice,
 ): Promise<Dependencies> {
   const log = pino({ level: settings.LOG_LEVEL });
   const { pool, db } = connect(settings.DATABASE_URL, log);
@@ -27,7 +27,7 @@ export async function openDependencies(
     pool,
     db,
     log,
-    model,
+    ...modelChoice,
     sealer: createSealer(settings.SEALING_KEYS),
     clock: { now: () => new Date() },
     push: createSocketPush(db),

@@ -53,7 +53,10 @@ export async function startTestServer(
   await createDatabase(database, template);
   const settings = devSettings({ DATABASE_URL: databaseUrlFor(database), LOG_LEVEL: 'error' });
   const scripted = createScriptedModel(createOfflineModel());
-  const real = await openDependencies(settings, scripted.model);
+  const real = await openDependencies(settings, {
+    model: scripted.model,
+    modelProvider: 'Example AI',
+  });
 
   let now = TEST_START;
   const pushes: SentPush[] = [];
