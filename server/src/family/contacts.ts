@@ -1,15 +1,42 @@
-import { type Contact, contactFieldsSchema } from '@pencilled/core/contacts';
-import { eq } from 'drizzle-orm';
+import { type Contact, type ContactFields, contactFieldsSchema } from '@pencilled/core/contacts';
+import { and, eq } from 'drizzle-orm';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
+import { onlyRow } from '../db/rows';
 import { contacts } from '../db/tables/contacts';
+import { changeHousehold } from '../household/changes';
 
+/** In alphabetical order. */
 export async function listContacts({ db, sealer }: Context, viewer: Viewer): Promise<Contact[]> {
-  const rows = await db
-    .select()
-    .from(contacts)
-    .where(eq(contacts.householdId, viewer.householdId))
-    .orderBy(contacts.createdAt, contacts.id);
-  return rows.map(({ id, sealed }) => ({ id, ...sealer.open(contactFieldsSchema, sealed) }));
+  const rows = await db.select().from(contacts).where(eq(contacts.householdId, viewer.householdId));
+  return rows
+    .map(({ id, sealed }) => ({ id, ...sealer.open(contactFieldsSchema, sealed) }))
+    .sort((one, other) => one.name.localeCompare(other.name));
+}
+
+export function saveContact(
+  outer: Context,
+  { householdId }: Viewer,
+  id: string,
+  contact: ContactFields,
+): Promise<void> {
+  return changeHousehold(outer, householdId, async ({ db, sealer, clock }) => {
+    const sealed = sealer.seal(contactFieldsSchema, contact);
+    const isOurs = eq(contacts.householdId, householdId);
+    const saved = await db
+      .insert(contacts)
+      .values({ id, householdId, sealed, createdAt: clock.now() })
+      .onConflictDoUpdate({ target: contacts.id, set: { sealed }, setWhere: isOurs })
+      .returning({ id: contacts.id });
+    onlyRow(saved);
+  });
+}
+
+export function deleteContact(outer: Context, { householdId }: Viewer, id: string): Promise<void> {
+  return changeHousehold(outer, householdId, async ({ db }) => {
+    await db
+      .delete(contacts)
+      .where(and(eq(contacts.householdId, householdId), eq(contacts.id, id)));
+  });
 }

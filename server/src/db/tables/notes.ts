@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 
 import { bytes, CASCADE, SET_NULL } from '../columns';
 import { familyColumns } from './households';
@@ -8,10 +8,11 @@ export const notes = pgTable(
   'notes',
   {
     ...familyColumns,
+    position: bigserial({ mode: 'number' }),
     sealed: bytes().notNull(),
     childId: uuid().references(() => members.id, CASCADE),
     authorId: uuid().references(() => members.id, SET_NULL),
     remembered: boolean().notNull(),
   },
-  (table) => [index().on(table.householdId)],
+  (table) => [index().on(table.householdId), index().on(table.childId), index().on(table.authorId)],
 );

@@ -1,0 +1,61 @@
+import { type Note, type NoteFields, noteFieldsSchema } from '@pencilled/core/notes';
+import { and, eq } from 'drizzle-orm';
+
+import { type Viewer, visibleNotes } from '../access';
+import type { Context } from '../context';
+import { onlyRow } from '../db/rows';
+import { notes } from '../db/tables/notes';
+import { changeHousehold } from '../household/changes';
+import { requireMembers } from './require-members';
+
+const sealedNoteSchema = noteFieldsSchema.pick({ text: true });
+
+/** Oldest first. */
+export async function listNotes({ db, sealer }: Context, viewer: Viewer): Promise<Note[]> {
+  const rows = await db.select().from(notes).where(visibleNotes(viewer)).orderBy(notes.position);
+  return rows.map(({ id, childId, authorId, remembered, createdAt, sealed }) => ({
+    ...sealer.open(sealedNoteSchema, sealed),
+    id,
+    childId,
+    authorId,
+    remembered,
+    createdAt: createdAt.toISOString(),
+  }));
+}
+
+/** Runs inside `changeHousehold`. A note that is there already is rewritten, and keeps its author. */
+export async function addNote(
+  context: Context,
+  { householdId }: Viewer,
+  { id, authorId, ...note }: Omit<Note, 'createdAt'>,
+): Promise<void> {
+  const { db, sealer, clock } = context;
+  const { childId, remembered } = note;
+  await requireMembers(context, householdId, childId ? [childId] : [], ['child']);
+
+  const fields = { childId, remembered, sealed: sealer.seal(sealedNoteSchema, note) };
+  const isOurs = eq(notes.householdId, householdId);
+  const saved = await db
+    .insert(notes)
+    .values({ ...fields, id, householdId, authorId, createdAt: clock.now() })
+    .onConflictDoUpdate({ target: notes.id, set: fields, setWhere: isOurs })
+    .returning({ id: notes.id });
+  onlyRow(saved);
+}
+
+export function saveNote(
+  outer: Context,
+  viewer: Viewer,
+  id: string,
+  note: NoteFields,
+): Promise<void> {
+  return changeHousehold(outer, viewer.householdId, (context) =>
+    addNote(context, viewer, { ...note, id, authorId: viewer.id }),
+  );
+}
+
+export function deleteNote(outer: Context, viewer: Viewer, id: string): Promise<void> {
+  return changeHousehold(outer, viewer.householdId, async ({ db }) => {
+    await db.delete(notes).where(and(visibleNotes(viewer), eq(notes.id, id)));
+  });
+}

@@ -1,0 +1,41 @@
+import { contactFieldsSchema } from '@pencilled/core/contacts';
+import { idParams, nothingSchema } from '@pencilled/core/fields';
+import { noteFieldsSchema, noteSchema } from '@pencilled/core/notes';
+
+import type { Routes } from '../http/server';
+import { deleteContact, saveContact } from './contacts';
+import { deleteNote, listNotes, saveNote } from './notes';
+
+export const contactRoutes: Routes = (server, context) => {
+  server.put('/contacts/:id', {
+    config: { action: 'editContacts' },
+    schema: { params: idParams, body: contactFieldsSchema, response: { 200: nothingSchema } },
+    handler: (request) => saveContact(context, request.member, request.params.id, request.body),
+  });
+
+  server.delete('/contacts/:id', {
+    config: { action: 'editContacts' },
+    schema: { params: idParams, response: { 200: nothingSchema } },
+    handler: (request) => deleteContact(context, request.member, request.params.id),
+  });
+};
+
+export const noteRoutes: Routes = (server, context) => {
+  server.get('/notes', {
+    config: { action: 'useFamilyChat' },
+    schema: { response: { 200: noteSchema.array() } },
+    handler: (request) => listNotes(context, request.member),
+  });
+
+  server.put('/notes/:id', {
+    config: { action: 'editChildNotes' },
+    schema: { params: idParams, body: noteFieldsSchema, response: { 200: nothingSchema } },
+    handler: (request) => saveNote(context, request.member, request.params.id, request.body),
+  });
+
+  server.delete('/notes/:id', {
+    config: { action: 'editChildNotes' },
+    schema: { params: idParams, response: { 200: nothingSchema } },
+    handler: (request) => deleteNote(context, request.member, request.params.id),
+  });
+};
