@@ -104,6 +104,7 @@ CREATE TABLE "notes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"household_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigserial NOT NULL,
 	"sealed" "bytea" NOT NULL,
 	"child_id" uuid,
 	"author_id" uuid,
@@ -175,6 +176,8 @@ CREATE INDEX "events_taker_id_index" ON "events" USING btree ("taker_id");--> st
 CREATE INDEX "inbox_items_household_id_index" ON "inbox_items" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "members_household_id_index" ON "members" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "notes_household_id_index" ON "notes" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "notes_child_id_index" ON "notes" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "notes_author_id_index" ON "notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "proposals_household_id_status_index" ON "proposals" USING btree ("household_id","status");--> statement-breakpoint
 CREATE INDEX "proposals_source_item_id_index" ON "proposals" USING btree ("source_item_id");--> statement-breakpoint
 CREATE INDEX "proposals_chat_message_id_index" ON "proposals" USING btree ("chat_message_id");--> statement-breakpoint
