@@ -1,0 +1,66 @@
+import type { EventFields } from './events';
+import { startDaysIn } from './occurrences';
+import { repeatOf } from './series';
+
+const STEM_LENGTH = 5;
+const ENDING = /(?<=\p{L}{3})(?:ing|e?s|e|[аяоеыи]?(?:ми|го|му)|[аяоеыиую]{1,2}[йхм]?|ь)$/u;
+const SMALL_WORDS = new Set(
+  'the and for with our day year class grade school club для день урок класс класса'.split(' '),
+);
+const DEADLINE =
+  /\b(?:pay|payment|due|deadline|deposit|consent|form|slip)\b|плат|сдать|срок|внести/i;
+
+/** The telling words of a title, cut so that "trips" meets "trip" and «скрипки» meets «скрипка». */
+export function keyWordsOf(text: string): string[] {
+  const words =
+    text
+      .toLowerCase()
+      .replaceAll('ё', 'е')
+      .match(/\p{L}{3,}/gu) ?? [];
+  const stems = words
+    .filter((word) => !SMALL_WORDS.has(word))
+    .map((word) =>
+      word
+        .replace(ENDING, '')
+        .replace(/(.)\1$/, '$1')
+        .slice(0, STEM_LENGTH),
+    );
+  return [...new Set(stems)];
+}
+
+/** "Museum trip" is "Trip to the Castle Museum", but it is not "Pay for the museum trip". */
+function haveLikeTitles(first: EventFields, second: EventFields): boolean {
+  if (first.title.toLowerCase() === second.title.toLowerCase()) return true;
+  if (DEADLINE.test(first.title) !== DEADLINE.test(second.title)) return false;
+
+  const firstWords = keyWordsOf(first.title);
+  const secondWords = keyWordsOf(second.title);
+  const shared = firstWords.filter((word) => secondWords.includes(word)).length;
+  if (shared === 0) return false;
+  const startTogether = first.startTime !== null && first.startTime === second.startTime;
+  return startTogether || shared === Math.min(firstWords.length, secondWords.length);
+}
+
+function coversDays(known: EventFields, proposed: EventFields): boolean {
+  const day = proposed.date;
+  if (!startDaysIn(known, { from: day, to: day }).includes(day)) return false;
+  if (!proposed.rrule) return true;
+  if (!known.rrule) return false;
+  const { weekdays } = repeatOf(known.rrule);
+  return repeatOf(proposed.rrule).weekdays.every((weekday) => weekdays.includes(weekday));
+}
+
+function mayBeForSameChild(first: EventFields, second: EventFields): boolean {
+  if (first.childIds.length === 0 || second.childIds.length === 0) return true;
+  return first.childIds.some((id) => second.childIds.includes(id));
+}
+
+/** Whether adding `proposed` would double `known`. A missing time or child contradicts nothing. */
+export function isSameEvent(known: EventFields, proposed: EventFields): boolean {
+  if (known.startTime && proposed.startTime && known.startTime !== proposed.startTime) return false;
+  return (
+    mayBeForSameChild(known, proposed) &&
+    coversDays(known, proposed) &&
+    haveLikeTitles(known, proposed)
+  );
+}

@@ -1,0 +1,64 @@
+import type { CalendarEvent, EventFields } from '@pencilled/core/events';
+import type { Card, Change } from '@pencilled/core/proposals';
+import type { Flag } from '@pencilled/core/remarks';
+import { isSameEvent } from '@pencilled/core/same-event';
+
+import type { Viewer } from '../access';
+import { listEvents } from '../calendar/read-events';
+import type { Context } from '../context';
+import { listPendingProposals } from '../proposals/read-proposals';
+
+function startTogether(first: EventFields, second: EventFields): boolean {
+  return first.date === second.date && first.startTime === second.startTime;
+}
+
+function isSameChange(pending: Change, change: Change): boolean {
+  if (pending.kind === 'addEvent' && change.kind === 'addEvent') {
+    return isSameEvent(pending.event, change.event);
+  }
+  if (pending.kind === 'moveEvent' && change.kind === 'moveEvent') {
+    return pending.eventId === change.eventId && startTogether(pending.event, change.event);
+  }
+  if (pending.kind === 'cancelEvent' && change.kind === 'cancelEvent') {
+    const isCovered = change.dates.every((day) => pending.dates.includes(day));
+    return pending.eventId === change.eventId && isCovered;
+  }
+  if (pending.kind === 'addTrip' && change.kind === 'addTrip') {
+    const { startDate, endDate } = change.trip;
+    return pending.trip.startDate === startDate && pending.trip.endDate === endDate;
+  }
+  return false;
+}
+
+function duplicateFlagOf(
+  change: Change,
+  events: readonly CalendarEvent[],
+  pending: readonly Card[],
+): Flag | undefined {
+  const known = change.kind === 'addEvent' && events.find((it) => isSameEvent(it, change.event));
+  if (known) return { kind: 'alreadyInCalendar', eventId: known.id };
+  if (pending.some((card) => isSameChange(card.change, change))) return { kind: 'alreadyPending' };
+  return undefined;
+}
+
+/**
+ * Flags the cards that the calendar or a pending card already covers. Call it in the transaction
+ * that saves them, so that two copies of a letter read at once still meet.
+ */
+export async function flagDuplicates(
+  context: Context,
+  viewer: Viewer,
+  cards: readonly Card[],
+): Promise<Card[]> {
+  if (cards.length === 0) return [];
+  const days = cards.flatMap(({ change }) => (change.kind === 'addEvent' ? change.event.date : []));
+  const [from, ...later] = days.sort();
+  const events = from ? await listEvents(context, viewer, { from, to: later.at(-1) ?? from }) : [];
+  const pending = await listPendingProposals(context, viewer);
+
+  return cards.map((card) => {
+    const flag = duplicateFlagOf(card.change, events, pending);
+    if (!flag) return card;
+    return { ...card, remarks: { ...card.remarks, flags: [...card.remarks.flags, flag] } };
+  });
+}

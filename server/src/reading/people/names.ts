@@ -1,0 +1,68 @@
+import type { KnownChild } from '../letter-model';
+import { fold, matchesOf, pattern } from '../text/patterns';
+import { spanOf, textOf } from '../text/spans';
+
+type Named = Pick<KnownChild, 'displayName' | 'otherNames'>;
+
+const NEARBY_CHARACTERS = 24;
+
+/** A vowel that drops out when the name takes an ending. */
+const SHORTENED_STEMS = new Map([
+  ['павел', 'павл'],
+  ['лев', 'льв'],
+]);
+
+const ADULT_TITLE_BEFORE = pattern`\<(?:mrs?|ms|dr|coach|st|saint|им|имени)\.? $`;
+const PATRONYMIC_AFTER = pattern`^ [а-я]+(?:[ое]вн|ичн|[ое]вич|ьич)(?:а|ы|е|у|ой|ем)?\>`;
+
+const MONTH_NAME = /^(?:april|may|june|august|март[ае]|ма[яе])$/;
+const DATE_WORDS_BEFORE = pattern`
+  (?:\d(?:st|nd|rd|th|-?го)?|ого|\<(?:in|of|next|last|this|until|since|early|late|в|конц[ае]|начал[ае])) $`;
+const DAY_NUMBER_AFTER = pattern`^ (?:the )?\d{1,4}(?![\d:])`;
+
+const EVERYDAY_WORD =
+  /^(?:will|may|mark|grace|hope|rose|max|bill|art|вер[аыеу]|роман[ауе]?|свет[ауе])$/;
+const VERB_AFTER = pattern`^ (?:be|not|now|also|have|need|take|bring|wear|i|we|you)\>`;
+
+/** Маша is also Маши, Машей and Машин; Иван is also Ивана and Иваном. */
+function caseFormsOf(name: string): string {
+  const stem = name.slice(0, -1);
+  // «Машина» is a car far more often than it is Masha's.
+  if (name === 'маша') return 'маш(?:[аиеу]|ей|ин|ино|иного)';
+  if (/[ая]$/.test(name)) return `${stem}(?:[аяыиеую]|[ое]й|ин(?:[аоуы]|ой|ого|ом|ому|ых)?)`;
+  if (/[йь]$/.test(name)) return `${stem}(?:[йьяюеи]|ем|ью)`;
+  if (!/[бвгджзклмнпрстфхцчшщ]$/.test(name)) return name;
+  return `${name}|${SHORTENED_STEMS.get(name) ?? name}(?:[ауе]|[ое]м)`;
+}
+
+function namePatternOf({ displayName, otherNames }: Named): RegExp | undefined {
+  const firstNames = [displayName, ...otherNames].flatMap(
+    (name) => /\p{L}[\p{L}'-]+/u.exec(fold(name))?.[0] ?? [],
+  );
+  if (firstNames.length === 0) return undefined;
+  return pattern`\<${firstNames.map(caseFormsOf).join('|')}\>`;
+}
+
+/** Tells April from 3 April, Will from "will be", and Мария from the teacher Мария Ивановна. */
+function isThePerson(text: string, match: RegExpExecArray): boolean {
+  const span = spanOf(match);
+  const before = match.input.slice(Math.max(0, span.start - NEARBY_CHARACTERS), span.start);
+  const after = match.input.slice(span.end, span.end + NEARBY_CHARACTERS);
+  if (ADULT_TITLE_BEFORE.test(before) || PATRONYMIC_AFTER.test(after)) return false;
+
+  const isInDate = DATE_WORDS_BEFORE.test(before) || DAY_NUMBER_AFTER.test(after);
+  if (MONTH_NAME.test(match[0]) && isInDate && !after.startsWith("'s")) return false;
+
+  const isLowerCase = textOf(text, span) === match[0];
+  return !(EVERYDAY_WORD.test(match[0]) && (isLowerCase || VERB_AFTER.test(after)));
+}
+
+/** Those whom the text names, by first name or another name, in any Russian case. */
+export function findNamed<Person extends Named>(text: string, people: readonly Person[]): Person[] {
+  const composed = text.normalize();
+  const folded = fold(composed);
+  return people.filter((person) => {
+    const names = namePatternOf(person);
+    return names && matchesOf(names, folded).some((match) => isThePerson(composed, match));
+  });
+}
