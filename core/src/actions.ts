@@ -25,6 +25,7 @@ export const actionSchema = z.enum([
   'manageFamily',
   'manageSubscription',
   'exportCalendar',
+  'leaveHousehold',
   'ownHousehold',
 ]);
 

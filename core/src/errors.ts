@@ -17,6 +17,8 @@ export const ERROR_STATUS = {
   tooManyTries: 429,
   unknownMember: 400,
   tooManyMembers: 409,
+  tooManyNotes: 409,
+  tooManyContacts: 409,
   ownerMustStay: 409,
   ownerMustHandOver: 409,
 

@@ -12,6 +12,8 @@ export const MAX_NAME_CHARACTERS = 60;
 export const MAX_LINE_CHARACTERS = 200;
 export const MAX_NOTE_CHARACTERS = 2_000;
 export const MAX_MEMBERS = 30;
+export const MAX_CONTACTS = 200;
+export const MAX_NOTES = 500;
 export const MAX_SKIPPED_DATES = 1_000;
 
 export const REQUESTS_PER_ADDRESS_PER_MINUTE = 1_200;

@@ -39,11 +39,12 @@ type Filter = SQL | undefined;
 
 const EVERYONE: Action[] = ['useOwnAccount', 'usePrivateSpace', 'readSchedule', 'sendToInbox'];
 const AT_HOME: Action[] = [...EVERYONE, 'readSourcePhrases', 'useFamilyChat'];
+const GROWN_UPS: Action[] = ['takeChildren', 'leaveHousehold'];
 
 const ROLE_ACTIONS: Record<Role, Action[]> = {
   parent: [
     ...AT_HOME,
-    'takeChildren',
+    ...GROWN_UPS,
     'editSchedule',
     'decideProposals',
     'readWholeInbox',
@@ -59,8 +60,8 @@ const ROLE_ACTIONS: Record<Role, Action[]> = {
     'exportCalendar',
   ],
   child: [...AT_HOME, 'proposeEvents', 'shareRemindersWithParents'],
-  nanny: [...AT_HOME, 'takeChildren', 'proposeEvents', 'readChildNotes', 'proposeChildNotes'],
-  driver: [...EVERYONE, 'takeChildren'],
+  nanny: [...AT_HOME, ...GROWN_UPS, 'proposeEvents', 'readChildNotes', 'proposeChildNotes'],
+  driver: [...EVERYONE, ...GROWN_UPS],
 };
 
 const ADULT_AGE = 18;
@@ -75,7 +76,7 @@ export function toViewer(
   const actions = [...ROLE_ACTIONS[role]];
   if (id === household.ownerId) actions.push('ownHousehold');
   if (role === 'child' && birthDate && hasReachedAge(birthDate, ADULT_AGE, today)) {
-    actions.push('readDocuments');
+    actions.push('readDocuments', 'leaveHousehold');
   }
   return { id, householdId: household.id, household, today, actions };
 }
