@@ -1,14 +1,20 @@
 import { z } from 'zod';
 
-import { eventFieldsSchema } from './events';
+import { addDays, type Day } from './days';
+import { type CalendarEvent, type EventFields, eventFieldsSchema } from './events';
 import { daySchema, idSchema } from './fields';
+import { nextStartDay, startsOn } from './occurrences';
+import { repeatOf, toRrule } from './series';
+
+export const SCOPES = ['one', 'following', 'all'] as const;
+export type Scope = (typeof SCOPES)[number];
 
 export const eventDeletionSchema = z.object({
   /** Made by the phone, so that a replay is harmless. A part split off a series takes it as its id. */
   writeId: idSchema,
   /** The version that the person was looking at. */
   version: z.int32(),
-  scope: z.enum(['one', 'following', 'all']),
+  scope: z.enum(SCOPES),
   /** The first day of the occurrence that they had open. */
   occurrenceDate: daySchema,
 });
@@ -16,3 +22,83 @@ export type EventDeletion = z.infer<typeof eventDeletionSchema>;
 
 export const eventEditSchema = eventDeletionSchema.extend({ fields: eventFieldsSchema });
 export type EventEdit = z.infer<typeof eventEditSchema>;
+
+/** A new event's id and where it came from. An approved card has all three. */
+export type EventOrigin = Pick<CalendarEvent, 'id' | 'sourcePhrase' | 'sourceItemId'>;
+
+/** One occurrence as a card found it, and as the card would have it. */
+export interface Move {
+  readonly before: EventFields;
+  readonly event: EventFields;
+}
+
+export function newEvent(fields: EventFields, origin: EventOrigin): CalendarEvent {
+  const { id, sourcePhrase, sourceItemId } = origin;
+  return { ...fields, id, sourcePhrase, sourceItemId, version: 1 };
+}
+
+/** The next version of an event, or nothing if the change leaves it no occurrence. */
+function revise(event: CalendarEvent, changes: Partial<EventFields>): CalendarEvent[] {
+  const revised = { ...event, ...changes, version: event.version + 1 };
+  return nextStartDay(revised, revised.date) ? [revised] : [];
+}
+
+/** What is left of an event without the occurrences that start on these days. */
+export function applyCancellation(event: CalendarEvent, dates: readonly Day[]): CalendarEvent[] {
+  const cancelled = [...new Set(dates)].filter((date) => startsOn(event, date));
+  if (cancelled.length === 0) return [event];
+  if (!event.rrule) return [];
+  return revise(event, { skippedDates: [...event.skippedDates, ...cancelled].sort() });
+}
+
+/** What is left of an event after a deletion: a shorter series, or nothing. */
+export function applyEventDeletion(
+  event: CalendarEvent,
+  { scope, occurrenceDate }: Pick<EventDeletion, 'scope' | 'occurrenceDate'>,
+): CalendarEvent[] {
+  if (!event.rrule || scope === 'all') return [];
+  if (scope === 'one') return applyCancellation(event, [occurrenceDate]);
+
+  const repeat = repeatOf(event.rrule);
+  if (repeat.until && repeat.until < occurrenceDate) return [event];
+  return revise(event, {
+    rrule: toRrule({ ...repeat, until: addDays(occurrenceDate, -1) }),
+    skippedDates: event.skippedDates.filter((day) => day < occurrenceDate),
+  });
+}
+
+/** The events that stand in an event's place after an edit. The one that was edited comes last. */
+export function applyEventEdit(
+  event: CalendarEvent,
+  edit: Omit<EventEdit, 'version'>,
+): CalendarEvent[] {
+  const rrule = event.rrule && edit.scope === 'one' ? null : edit.fields.rrule;
+  // Skipped dates are the stored event's, so no edit brings a cancelled lesson back.
+  const fields = { ...edit.fields, rrule, skippedDates: rrule ? event.skippedDates : [] };
+
+  const untouched = applyEventDeletion(event, edit);
+  if (untouched.length === 0) return [{ ...event, ...fields, version: event.version + 1 }];
+  return [...untouched, newEvent(fields, { ...event, id: edit.writeId })];
+}
+
+/** Like an edit of one occurrence. A detail that the card left alone keeps any later edit. */
+export function applyMove(event: CalendarEvent, move: Move, origin: EventOrigin): CalendarEvent[] {
+  function latest<Name extends keyof EventFields>(name: Name): EventFields[Name] {
+    return String(move.event[name]) === String(move.before[name]) ? event[name] : move.event[name];
+  }
+  const fields = {
+    ...move.event,
+    title: latest('title'),
+    place: latest('place'),
+    note: latest('note'),
+    childIds: latest('childIds'),
+    wholeFamily: latest('wholeFamily'),
+    takerId: latest('takerId'),
+  };
+
+  const { id: writeId, sourcePhrase, sourceItemId } = origin;
+  const occurrenceDate = move.before.date;
+  const events = applyEventEdit(event, { writeId, scope: 'one', occurrenceDate, fields });
+  const moved = events.at(-1);
+  return events.map((each) => (each === moved ? { ...each, sourcePhrase, sourceItemId } : each));
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { daySchema, idSchema, lineSchema, timeSchema } from './fields';
+import { daysBetween } from './days';
+import { dayRangeSchema, daySchema, idSchema, lineSchema, timeSchema } from './fields';
 import { MAX_MEMBERS, MAX_NOTE_CHARACTERS, MAX_SKIPPED_DATES } from './limits';
 
 /** Days and times are wall-clock values in the household's zone. No start time means all-day. */
@@ -30,6 +31,13 @@ export const eventSchema = eventFieldsSchema.extend({
 });
 export type CalendarEvent = z.infer<typeof eventSchema>;
 
+const MAX_RANGE_DAYS = 62;
+
+/** The days that one request may ask for. */
+export const eventRangeSchema = dayRangeSchema.refine(
+  ({ from, to }) => from <= to && daysBetween(from, to) < MAX_RANGE_DAYS,
+);
+
 /** An all-day event that is not yet for anyone, overlaid with what is known. */
 export function eventWith(
   known: Pick<EventFields, 'title' | 'date'> & Partial<EventFields>,
@@ -49,6 +57,14 @@ export function eventWith(
   };
 }
 
-export function hasAudience(event: Pick<EventFields, 'childIds' | 'wholeFamily'>): boolean {
+export function fieldsOf(event: CalendarEvent): EventFields {
+  const { id, version, sourcePhrase, sourceItemId, ...fields } = event;
+  return fields;
+}
+
+/** Who an event is for. */
+export type EventAudience = Pick<EventFields, 'childIds' | 'wholeFamily'>;
+
+export function hasAudience(event: EventAudience): boolean {
   return event.wholeFamily || event.childIds.length > 0;
 }

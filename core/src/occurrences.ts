@@ -1,7 +1,7 @@
 import { addDays, type Day, daysBetween } from './days';
-import type { CalendarEvent, EventFields } from './events';
+import { type CalendarEvent, type EventFields, fieldsOf } from './events';
 import type { DayRange } from './fields';
-import { seriesDays } from './series';
+import { repeatOf, seriesDays } from './series';
 
 /** One appearance of an event on the calendar. */
 export interface Occurrence {
@@ -11,27 +11,67 @@ export interface Occurrence {
   readonly lastDate: Day;
 }
 
-type Dates = Pick<EventFields, 'date' | 'endDate' | 'rrule' | 'skippedDates'>;
+export type EventDates = Pick<EventFields, 'date' | 'endDate' | 'rrule' | 'skippedDates'>;
 
-function extraDaysOf(event: Dates): number {
+/** No series leaves more days than this between two occurrences. */
+const LONGEST_GAP = 366;
+
+export function extraDaysOf(event: Pick<EventFields, 'date' | 'endDate'>): number {
   return event.endDate ? daysBetween(event.date, event.endDate) : 0;
 }
 
 /** The first day of each of an event's occurrences that touches the range. */
-export function startDaysIn(event: Dates, range: DayRange): Day[] {
+export function startDaysIn(event: EventDates, range: DayRange): Day[] {
   if (event.date > range.to) return [];
   if (!event.rrule) return (event.endDate ?? event.date) >= range.from ? [event.date] : [];
 
-  const from = addDays(range.from, -extraDaysOf(event));
+  const from = event.endDate ? addDays(range.from, -extraDaysOf(event)) : range.from;
   const days = seriesDays(event.rrule, event.date, { from, to: range.to });
   return days.filter((day) => !event.skippedDates.includes(day));
+}
+
+export function startsOn(event: EventDates, day: Day): boolean {
+  return startDaysIn(event, { from: day, to: day }).includes(day);
+}
+
+/** The first day of the first occurrence that has not ended before `from`. */
+export function nextStartDay(event: EventDates, from: Day): Day | undefined {
+  const lastObstacle = [event.date, ...event.skippedDates].reduce(
+    (latest, day) => (day > latest ? day : latest),
+    from,
+  );
+  return startDaysIn(event, { from, to: addDays(lastObstacle, LONGEST_GAP) })[0];
+}
+
+/** The last day that an occurrence may touch, or null for an endless series. */
+export function lastDayOf(event: EventDates): Day | null {
+  const lastStart = event.rrule ? repeatOf(event.rrule).until : event.date;
+  return lastStart && addDays(lastStart, extraDaysOf(event));
 }
 
 export function occurrenceOn(event: CalendarEvent, date: Day): Occurrence {
   return { event, date, lastDate: event.endDate ? addDays(date, extraDaysOf(event)) : date };
 }
 
-function byStart(first: Occurrence, second: Occurrence): number {
+/** The occurrence that starts on a day, else the next one, else the last that there was. */
+export function occurrenceNear(event: CalendarEvent, day: Day): Occurrence {
+  if (!event.rrule) return occurrenceOn(event, event.date);
+  if (startsOn(event, day)) return occurrenceOn(event, day);
+  const date = nextStartDay(event, day) ?? startDaysIn(event, { from: event.date, to: day }).at(-1);
+  return occurrenceOn(event, date ?? event.date);
+}
+
+/** An occurrence, written as an event of its own. */
+export function fieldsOfOccurrence({ event, date, lastDate }: Occurrence): EventFields {
+  const endDate = event.endDate && lastDate;
+  return { ...fieldsOf(event), date, endDate, rrule: null, skippedDates: [] };
+}
+
+export function touchesDay({ date, lastDate }: Occurrence, day: Day): boolean {
+  return date <= day && day <= lastDate;
+}
+
+export function byStart(first: Occurrence, second: Occurrence): number {
   const firstStart = first.date + (first.event.startTime ?? '');
   const secondStart = second.date + (second.event.startTime ?? '');
   if (firstStart === secondStart) return 0;

@@ -1,7 +1,15 @@
 import ICAL from 'ical.js';
 
-import { addDays, type Day, daysBetween, type Weekday, WEEKDAYS } from './days';
-import type { DayRange } from './fields';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  daysBetween,
+  type Weekday,
+  weekdayOf,
+  WEEKDAYS,
+} from './days';
+import { type DayRange, daySchema } from './fields';
 
 /** The repeats that Pencilled offers, in the family's words. */
 export interface Repeat {
@@ -28,31 +36,86 @@ export function toRrule({ every, weekdays, until }: Repeat): string {
 }
 
 export function repeatOf(rrule: string): Repeat {
-  const rule = ICAL.Recur.fromString(rrule);
-  const until = rule.until ? rule.until.toString().slice(0, 10) : null;
-  if (rule.freq === 'YEARLY') return { every: 'year', weekdays: [], until };
+  const until = /UNTIL=(\d{4})(\d\d)(\d\d)/.exec(rrule)?.slice(1).join('-') ?? null;
+  if (rrule.startsWith(FREQUENCIES.year)) return { every: 'year', weekdays: [], until };
 
-  const weekdays = WEEKDAYS.filter((weekday) => rule.getComponent('BYDAY').includes(weekday));
-  return { every: rule.interval === 2 ? 'otherWeek' : 'week', weekdays, until };
+  const named = /BYDAY=([A-Z,]+)/.exec(rrule)?.[1] ?? '';
+  return {
+    every: rrule.startsWith(FREQUENCIES.otherWeek) ? 'otherWeek' : 'week',
+    weekdays: WEEKDAYS.filter((weekday) => named.includes(weekday)),
+    until,
+  };
 }
 
-/** Weekly rules repeat every fortnight, so an old series need not be walked from its start. */
-function startNear(firstDay: Day, from: Day): Day {
-  const fortnights = Math.floor(daysBetween(firstDay, from) / FORTNIGHT);
-  return addDays(firstDay, Math.max(0, fortnights) * FORTNIGHT);
+/** Whether `toRrule` could have written it. No other rule is stored. */
+export function isOurRrule(rrule: string): boolean {
+  const repeat = repeatOf(rrule);
+  return toRrule(repeat) === rrule && daySchema.nullable().safeParse(repeat.until).success;
+}
+
+/** Holds at most one entry for each interval, set of weekdays and starting weekday. */
+const fortnightPatterns = new Map<string, number[]>();
+
+/**
+ * How many days after `start`, itself an occurrence, a weekly rule falls in its first fortnight.
+ * Every later fortnight is the same, so an old series is never walked from its beginning.
+ */
+function fortnightPattern(repeat: Repeat, start: Day): number[] {
+  const rrule = toRrule({ ...repeat, until: null });
+  const key = rrule + weekdayOf(start);
+  const known = fortnightPatterns.get(key);
+  if (known) return known;
+
+  const firstFortnight = toRrule({ ...repeat, until: addDays(start, FORTNIGHT - 1) });
+  const iterator = ICAL.Recur.fromString(firstFortnight).iterator(ICAL.Time.fromDateString(start));
+  const pattern: number[] = [];
+  for (let next = iterator.next(); next; next = iterator.next()) {
+    pattern.push(daysBetween(start, next.toString()));
+  }
+  fortnightPatterns.set(key, pattern);
+  return pattern;
+}
+
+function firstOfWeekdays(weekdays: readonly Weekday[], from: Day): Day {
+  const place = WEEKDAYS.indexOf(weekdayOf(from));
+  const waits = weekdays.map((weekday) => (WEEKDAYS.indexOf(weekday) - place + 7) % 7);
+  return addDays(from, Math.min(...waits));
+}
+
+function weeklyDaysAround(repeat: Repeat, firstDay: Day, { from, to }: DayRange): Day[] {
+  if (repeat.weekdays.length === 0) return [];
+  const start = firstOfWeekdays(repeat.weekdays, firstDay);
+  const pattern = fortnightPattern(repeat, start);
+  const fortnightsPassed = Math.max(0, Math.floor(daysBetween(start, from) / FORTNIGHT));
+  const end = daysBetween(start, to);
+
+  const days: Day[] = [];
+  for (let passed = fortnightsPassed * FORTNIGHT; passed <= end; passed += FORTNIGHT) {
+    days.push(...pattern.map((offset) => addDays(start, passed + offset)));
+  }
+  return days;
+}
+
+/** A birthday on 29 February is kept on the 28th in other years. */
+function yearlyDaysAround(firstDay: Day, { from, to }: DayRange): Day[] {
+  const yearsUntil = (day: Day): number => parseInt(day) - parseInt(firstDay);
+  const days: Day[] = [];
+  for (let years = Math.max(0, yearsUntil(from)); years <= yearsUntil(to); years += 1) {
+    days.push(addMonths(firstDay, years * 12));
+  }
+  return days;
 }
 
 /** The days within a range on which a rule falls, for a series that starts on `firstDay`. */
 export function seriesDays(rrule: string, firstDay: Day, range: DayRange): Day[] {
-  const rule = ICAL.Recur.fromString(rrule);
-  const start = rule.freq === 'WEEKLY' ? startNear(firstDay, range.from) : firstDay;
-  const iterator = rule.iterator(ICAL.Time.fromDateString(start));
+  const repeat = repeatOf(rrule);
+  const { from } = range;
+  const to = repeat.until && repeat.until < range.to ? repeat.until : range.to;
+  if (to < from) return [];
 
-  const days: Day[] = [];
-  for (let next = iterator.next(); next; next = iterator.next()) {
-    const day = next.toString();
-    if (day > range.to) break;
-    if (day >= range.from) days.push(day);
-  }
-  return days;
+  const days =
+    repeat.every === 'year'
+      ? yearlyDaysAround(firstDay, { from, to })
+      : weeklyDaysAround(repeat, firstDay, { from, to });
+  return days.filter((day) => day >= from && day <= to);
 }

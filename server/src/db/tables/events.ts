@@ -1,7 +1,16 @@
-import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
-import { bytes, SET_NULL } from '../columns';
-import { familyColumns } from './households';
+import { bytes, CASCADE, SET_NULL } from '../columns';
+import { familyColumns, households } from './households';
 import { inboxItems } from './inbox';
 import { members } from './members';
 
@@ -31,3 +40,15 @@ export const events = pgTable(
   ],
 );
 export type EventRow = typeof events.$inferSelect;
+
+/** Each add, edit and deletion that a phone has made, so that a replay of it changes nothing. */
+export const eventWrites = pgTable(
+  'event_writes',
+  {
+    householdId: uuid()
+      .notNull()
+      .references(() => households.id, CASCADE),
+    writeId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.householdId, table.writeId] })],
+);

@@ -1,0 +1,49 @@
+import type { Day } from '@pencilled/core/days';
+import {
+  applyCancellation,
+  applyMove,
+  type EventOrigin,
+  type Move,
+  newEvent,
+} from '@pencilled/core/event-edits';
+import type { EventFields } from '@pencilled/core/events';
+import { startsOn } from '@pencilled/core/occurrences';
+
+import type { Viewer } from '../access';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import { findEvent } from './read-events';
+import { insertEvent, replaceEvent, requireValidEvent } from './store-events';
+
+/** Like the other changes that a card can make, it runs inside the caller's `changeHousehold`. */
+export async function addEvent(
+  context: Context,
+  viewer: Viewer,
+  fields: EventFields,
+  origin: EventOrigin,
+): Promise<void> {
+  await requireValidEvent(context, viewer, fields);
+  await insertEvent(context, viewer, newEvent(fields, origin));
+}
+
+export async function moveOccurrence(
+  context: Context,
+  viewer: Viewer,
+  move: Move & { readonly eventId: string },
+  origin: EventOrigin,
+): Promise<void> {
+  const event = await findEvent(context, viewer, move.eventId);
+  if (!event || !startsOn(event, move.before.date)) throw new Refusal('eventGone');
+  await requireValidEvent(context, viewer, move.event);
+  await replaceEvent(context, viewer, event, applyMove(event, move, origin));
+}
+
+export async function cancelOccurrences(
+  context: Context,
+  viewer: Viewer,
+  { eventId, dates }: { readonly eventId: string; readonly dates: readonly Day[] },
+): Promise<void> {
+  const event = await findEvent(context, viewer, eventId);
+  if (!event || !dates.some((date) => startsOn(event, date))) throw new Refusal('eventGone');
+  await replaceEvent(context, viewer, event, applyCancellation(event, dates));
+}

@@ -1,0 +1,71 @@
+import { problemsOf } from '@pencilled/core/event-rules';
+import { type CalendarEvent, type EventFields, hasAudience } from '@pencilled/core/events';
+import { MAX_SKIPPED_DATES } from '@pencilled/core/limits';
+import { lastDayOf } from '@pencilled/core/occurrences';
+import { eq } from 'drizzle-orm';
+
+import type { Viewer } from '../access';
+import type { Context } from '../context';
+import { onlyRow } from '../db/rows';
+import { type EventRow, events } from '../db/tables/events';
+import { requireMembers } from '../family/require-members';
+import { Refusal } from '../refusal';
+import { sealedEventSchema } from './read-events';
+
+export async function requireValidEvent(
+  context: Context,
+  { householdId }: Viewer,
+  event: EventFields,
+): Promise<void> {
+  if (!hasAudience(event)) throw new Refusal('needsAudience');
+  if (problemsOf(event).length > 0) throw new Refusal('invalidInput');
+  await requireMembers(context, householdId, event.childIds, ['child']);
+  if (!event.takerId) return;
+  await requireMembers(context, householdId, [event.takerId], ['parent', 'nanny', 'driver']);
+}
+
+function toColumns(
+  { sealer }: Context,
+  event: CalendarEvent,
+): Omit<EventRow, 'householdId' | 'createdAt'> {
+  if (event.skippedDates.length > MAX_SKIPPED_DATES) throw new Refusal('invalidInput');
+  const { title, place, note, sourcePhrase, ...clear } = event;
+  return {
+    ...clear,
+    endDate: event.endDate === event.date ? null : event.endDate,
+    childIds: event.wholeFamily ? [] : [...new Set(event.childIds)],
+    lastDate: lastDayOf(event),
+    sealed: sealer.seal(sealedEventSchema, event),
+  };
+}
+
+/** An id that is already taken, in whichever household, is refused and overwrites nothing. */
+export async function insertEvent(
+  context: Context,
+  { householdId }: Viewer,
+  event: CalendarEvent,
+): Promise<void> {
+  onlyRow(
+    await context.db
+      .insert(events)
+      .values({ ...toColumns(context, event), householdId, createdAt: context.clock.now() })
+      .onConflictDoNothing()
+      .returning({ id: events.id }),
+  );
+}
+
+/** Stores what an edit or a deletion left in the place of one of the household's events. */
+export async function replaceEvent(
+  context: Context,
+  viewer: Viewer,
+  { id }: CalendarEvent,
+  successors: readonly CalendarEvent[],
+): Promise<void> {
+  const kept = successors.find((event) => event.id === id);
+  if (kept) await context.db.update(events).set(toColumns(context, kept)).where(eq(events.id, id));
+  else await context.db.delete(events).where(eq(events.id, id));
+
+  for (const event of successors) {
+    if (event !== kept) await insertEvent(context, viewer, event);
+  }
+}

@@ -1,0 +1,83 @@
+import {
+  applyEventDeletion,
+  applyEventEdit,
+  type EventDeletion,
+  type EventEdit,
+} from '@pencilled/core/event-edits';
+import type { CalendarEvent, EventFields } from '@pencilled/core/events';
+import { startsOn } from '@pencilled/core/occurrences';
+
+import type { Viewer } from '../access';
+import type { Context } from '../context';
+import { eventWrites } from '../db/tables/events';
+import { changeHousehold } from '../household/changes';
+import { Refusal } from '../refusal';
+import { addEvent } from './change-events';
+import { findEvent } from './read-events';
+import { replaceEvent, requireValidEvent } from './store-events';
+
+/** Does a phone's write unless it was done before, whatever has become of the event since. */
+function writeOnce(
+  outer: Context,
+  { householdId }: Viewer,
+  writeId: string,
+  write: (context: Context) => Promise<void>,
+): Promise<void> {
+  return changeHousehold(outer, householdId, async (context) => {
+    const noted = await context.db
+      .insert(eventWrites)
+      .values({ householdId, writeId })
+      .onConflictDoNothing()
+      .returning();
+    if (noted.length > 0) await write(context);
+  });
+}
+
+async function requireUnchanged(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  { version, scope, occurrenceDate }: EventDeletion,
+): Promise<CalendarEvent> {
+  const event = await findEvent(context, viewer, id);
+  if (!event) throw new Refusal('notFound');
+  if (event.version !== version) throw new Refusal('editConflict');
+  if (scope !== 'all' && !startsOn(event, occurrenceDate)) throw new Refusal('notFound');
+  return event;
+}
+
+export function createEvent(
+  outer: Context,
+  viewer: Viewer,
+  id: string,
+  fields: EventFields,
+): Promise<void> {
+  return writeOnce(outer, viewer, id, (context) =>
+    addEvent(context, viewer, fields, { id, sourcePhrase: '', sourceItemId: null }),
+  );
+}
+
+export function editEvent(
+  outer: Context,
+  viewer: Viewer,
+  id: string,
+  edit: EventEdit,
+): Promise<void> {
+  return writeOnce(outer, viewer, edit.writeId, async (context) => {
+    const event = await requireUnchanged(context, viewer, id, edit);
+    await requireValidEvent(context, viewer, { ...edit.fields, skippedDates: event.skippedDates });
+    await replaceEvent(context, viewer, event, applyEventEdit(event, edit));
+  });
+}
+
+export function deleteEvent(
+  outer: Context,
+  viewer: Viewer,
+  id: string,
+  deletion: EventDeletion,
+): Promise<void> {
+  return writeOnce(outer, viewer, deletion.writeId, async (context) => {
+    const event = await requireUnchanged(context, viewer, id, deletion);
+    await replaceEvent(context, viewer, event, applyEventDeletion(event, deletion));
+  });
+}
