@@ -1,9 +1,12 @@
+import { addDays, type Day } from '@pencilled/core/days';
 import { type Reminder, reminderSchema } from '@pencilled/core/reminders';
-import { and, eq, gte, or } from 'drizzle-orm';
+import { and, eq, gte, or, type SQL } from 'drizzle-orm';
 
-import { type Viewer, visibleSharedReminders } from '../access';
+import { type Viewer, visiblePrivateReminders, visibleSharedReminders } from '../access';
 import type { Context } from '../context';
 import { type ReminderRow, reminders } from '../db/tables/reminders';
+
+const DAYS_A_PRIVATE_TICK_STAYS = 7;
 
 export const sealedReminderSchema = reminderSchema.pick({ text: true });
 
@@ -12,13 +15,30 @@ export function toReminder({ sealer }: Context, row: ReminderRow): Reminder {
   return { id, date, time, done, ...sealer.open(sealedReminderSchema, sealed) };
 }
 
-/** Those still open, and ticked ones until their day has passed. */
-export async function listSharedReminders(context: Context, viewer: Viewer): Promise<Reminder[]> {
-  const isCurrent = or(eq(reminders.done, false), gte(reminders.date, viewer.today));
+/** Those still open, and those due or ticked since a day, so that a slip can be taken back. */
+async function listReminders(
+  context: Context,
+  visible: SQL | undefined,
+  since: Day,
+): Promise<Reminder[]> {
+  const { done, date, time, tickedOn, id } = reminders;
   const rows = await context.db
     .select()
     .from(reminders)
-    .where(and(visibleSharedReminders(viewer), isCurrent))
-    .orderBy(reminders.date, reminders.time, reminders.id);
+    .where(and(visible, or(eq(done, false), gte(date, since), gte(tickedOn, since))))
+    .orderBy(date, time, id);
   return rows.map((row) => toReminder(context, row));
+}
+
+export function listSharedReminders(context: Context, viewer: Viewer): Promise<Reminder[]> {
+  return listReminders(context, visibleSharedReminders(viewer), viewer.today);
+}
+
+export function listPrivateReminders(
+  context: Context,
+  viewer: Viewer,
+  ownerId: string,
+): Promise<Reminder[]> {
+  const since = addDays(viewer.today, -DAYS_A_PRIVATE_TICK_STAYS);
+  return listReminders(context, visiblePrivateReminders(viewer, ownerId), since);
 }

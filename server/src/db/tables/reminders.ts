@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { bytes, CASCADE } from '../columns';
@@ -14,7 +15,13 @@ export const reminders = pgTable(
     date: date().notNull(),
     time: text().notNull(),
     done: boolean().notNull().default(false),
+    tickedOn: date(),
   },
-  (table) => [index().on(table.householdId, table.privateOwnerId)],
+  (table) => [
+    index().on(table.householdId, table.privateOwnerId),
+    index()
+      .on(table.date)
+      .where(sql`not done`),
+  ],
 );
 export type ReminderRow = typeof reminders.$inferSelect;
