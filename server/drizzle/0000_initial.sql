@@ -142,7 +142,8 @@ CREATE TABLE "reminders" (
 	"private_owner_id" uuid,
 	"date" date NOT NULL,
 	"time" text NOT NULL,
-	"done" boolean DEFAULT false NOT NULL
+	"done" boolean DEFAULT false NOT NULL,
+	"ticked_on" date
 );
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -188,4 +189,5 @@ CREATE INDEX "notes_author_id_index" ON "notes" USING btree ("author_id");--> st
 CREATE INDEX "proposals_household_id_status_index" ON "proposals" USING btree ("household_id","status");--> statement-breakpoint
 CREATE INDEX "proposals_source_item_id_index" ON "proposals" USING btree ("source_item_id");--> statement-breakpoint
 CREATE INDEX "proposals_chat_message_id_index" ON "proposals" USING btree ("chat_message_id");--> statement-breakpoint
-CREATE INDEX "reminders_household_id_private_owner_id_index" ON "reminders" USING btree ("household_id","private_owner_id");
+CREATE INDEX "reminders_household_id_private_owner_id_index" ON "reminders" USING btree ("household_id","private_owner_id");--> statement-breakpoint
+CREATE INDEX "reminders_date_index" ON "reminders" USING btree ("date") WHERE not done;
