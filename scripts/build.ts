@@ -10,7 +10,7 @@ import { devSourcesAmong } from './sources';
 async function buildServer(): Promise<string[]> {
   await rm('server/dist', { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: { main: 'server/src/main.ts' },
+    entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/files/pdf-thread.js'],
     outdir: 'server/dist',
     platform: 'node',
     target: 'node20',

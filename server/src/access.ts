@@ -93,7 +93,7 @@ export function requireUnlock(caller: Caller): void {
   if (!caller.isUnlocked) throw new Refusal('needsUnlock');
 }
 
-export function isInAudience(caller: Caller, audience: Audience): boolean {
+export function isInAudience(caller: Viewer & { loginId?: string }, audience: Audience): boolean {
   return audience.some(
     ({ action, memberId = caller.id, loginId = caller.loginId }) =>
       memberId === caller.id && loginId === caller.loginId && (!action || can(caller, action)),
@@ -118,6 +118,11 @@ export function visibleInboxItems(viewer: Viewer): Filter {
     eq(inboxItems.householdId, viewer.householdId),
     can(viewer, 'readWholeInbox') ? undefined : eq(inboxItems.submittedBy, viewer.id),
   );
+}
+
+/** A driver sees only the status of their items, as do all but parents of an identity document. */
+export function mayOpenInboxItem(viewer: Viewer, { subject }: { subject: string }): boolean {
+  return can(viewer, subject === 'identityDocument' ? 'manageDocuments' : 'readSourcePhrases');
 }
 
 /** The family's cards that need no unlock: none that is private, and none of a document. */
@@ -214,4 +219,12 @@ export function proposalAudience({ privateLoginId, authorId, kind }: ProposalRow
   const parents: Audience = [{ action: 'decideProposals' }];
   if (!authorId || kind === 'addDocument' || kind === 'addTrip') return parents;
   return [...parents, { memberId: authorId, action: 'readSourcePhrases' }];
+}
+
+export function documentAudience(ownerId: string): Audience {
+  return [{ action: 'manageDocuments' }, { memberId: ownerId, action: 'readDocuments' }];
+}
+
+export function reminderAudience(privateOwnerId: string | null): Audience {
+  return privateOwnerId ? [{ memberId: privateOwnerId }] : [{ action: 'useFamilyChat' }];
 }
