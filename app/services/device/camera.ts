@@ -1,3 +1,0 @@
-export type Camera = object;
-
-export const camera: Camera = {};
