@@ -10,7 +10,6 @@ import { services } from './device/services';
 interface Upload {
   readonly method: 'POST' | 'PUT';
   readonly url: string;
-  readonly fields?: Record<string, string>;
   readonly files: readonly LocalFile[];
   /** Hears the share that has been sent, from 0 to 1. */
   readonly onProgress?: (share: number) => void;
@@ -28,15 +27,14 @@ async function requireFiles(files: readonly LocalFile[]): Promise<void> {
   }
 }
 
-/** Sends a multipart form: the fields first, then each file as a part named `file`. */
+/** Sends the files as one multipart form, in their order. */
 export async function upload<Answer>(
   client: Api,
   answer: z.ZodType<Answer>,
-  { fields = {}, files, onProgress, ...request }: Upload,
+  { files, onProgress, ...request }: Upload,
 ): Promise<Answer> {
   await requireFiles(files);
   const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
   for (const file of files) services().files.appendTo(form, 'file', file);
 
   const { data } = await client.send({

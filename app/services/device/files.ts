@@ -7,6 +7,13 @@ import { Platform } from 'react-native';
 import { type LocalFile, photoAt } from '@/utils/local-file';
 import { sendingSize } from '@/utils/photo-size';
 
+declare global {
+  interface FormData {
+    /** React Native streams such a part from the disk. */
+    append(name: string, file: { uri: string; name: string; type: string }): void;
+  }
+}
+
 export interface FileContent {
   readonly name: string;
   readonly mimeType: string;
