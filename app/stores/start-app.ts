@@ -8,6 +8,7 @@ import { startLiveUpdates } from './live-updates';
 import { startLock } from './lock-store';
 import { startNavigation } from './navigation-store';
 import { startNotices } from './notices-store';
+import { startPassingFiles } from './passing-files';
 import { loadPreferences } from './preferences-store';
 import { startSession } from './session-store';
 import { startSetup } from './setup-store';
@@ -25,6 +26,7 @@ const STARTERS: (() => Stop | Promise<Stop>)[] = [
   startHousehold,
   startSync,
   startDeviceCalendar,
+  startPassingFiles,
   startUploads,
   startNotices,
   startLiveUpdates,
