@@ -1,0 +1,36 @@
+// @ts-check
+// Runs in a thread of its own, since PDFium blocks the one it is on. It is JavaScript because Node
+// loads a thread's file itself, with no compiler in between.
+import { once } from 'node:events';
+import { parentPort, workerData } from 'node:worker_threads';
+
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+
+/** @import { PdfMessage, PdfTask } from './pdf' */
+
+/**
+ * @param {PdfTask} task
+ * @returns {AsyncGenerator<PdfMessage>}
+ */
+async function* drawPages({ bytes, longestSide }) {
+  const library = await PDFiumLibrary.init();
+  const document = await library.loadDocument(bytes);
+  yield { kind: 'opened', pageCount: document.getPageCount() };
+
+  for (const page of document.pages()) {
+    // Drawing a page closes it, so its text comes first.
+    const text = page.getText();
+    const { originalWidth, originalHeight } = page.getOriginalSize();
+    const scale = longestSide / Math.max(originalWidth, originalHeight);
+    const { data, width, height } = await page.render({ scale, render: 'bitmap' });
+    yield { kind: 'page', text, pixels: data, width, height };
+  }
+  yield { kind: 'finished' };
+}
+
+if (!parentPort) throw new Error('This file runs only as a worker thread');
+for await (const message of drawPages(workerData)) {
+  parentPort.postMessage(message);
+  // Waiting to be asked for the next page keeps all but two out of memory.
+  await once(parentPort, 'message');
+}

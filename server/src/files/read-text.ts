@@ -1,0 +1,52 @@
+import limitConcurrency from 'p-limit';
+
+import type { Context } from '../context';
+import { askModel } from '../model/gateway';
+import { Refusal } from '../refusal';
+import { checkText, type Material, type Page } from './upload';
+
+const PAGES_AT_ONCE = 3;
+
+/** A scan may hold a page number or its scanner's name as text, and nothing else. */
+const FEWEST_WORDS_OF_OWN_TEXT = 6;
+
+function isScan(page: Page): boolean {
+  return page.text.trim().split(/\s+/, FEWEST_WORDS_OF_OWN_TEXT).length < FEWEST_WORDS_OF_OWN_TEXT;
+}
+
+/**
+ * The words of some material: its own text where it has any, else what the model sees or hears on
+ * a member's behalf. Call it outside any transaction.
+ */
+export async function readText(
+  context: Context,
+  memberId: string,
+  { kind, text, pages, original }: Material,
+  onPageRead?: () => Promise<void>,
+): Promise<string> {
+  if (kind === 'text') return text;
+  if (kind === 'voice' && original) {
+    return checkText(
+      await askModel(context, memberId, (model, signal) =>
+        model.transcribeSpeech(original, signal),
+      ),
+    );
+  }
+
+  async function readPage(page: Page): Promise<string> {
+    if (!isScan(page)) return page.text;
+    const seen = await askModel(context, memberId, (model, signal) =>
+      model.transcribePicture(page.picture, signal),
+    );
+    await onPageRead?.();
+    return seen;
+  }
+
+  const inTurn = limitConcurrency(PAGES_AT_ONCE);
+  const texts = await Promise.all(pages.map((page) => inTurn(readPage, page))).finally(
+    inTurn.clearQueue,
+  );
+  const whole = texts.map((each) => each.trim()).join('\n\n');
+  if (kind === 'photo' && !whole.trim()) throw new Refusal('unreadablePhoto');
+  return checkText(whole);
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+
+import { idParams } from '@pencilled/core/fields';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+import type { Context } from '../context';
+import { onlyRow } from '../db/rows';
+import { files } from '../db/tables/files';
+import { PICTURE_TYPE } from './pictures';
+import type { FileContent, Material, Page } from './upload';
+
+/** Whoever calls these functions has already checked that the viewer may see the owner. */
+export type FileOwner = { readonly inboxItemId: string } | { readonly documentId: string };
+
+export const pageParams = idParams.extend({ page: z.coerce.number().pipe(z.int32().min(1)) });
+
+function ownedBy(owner: FileOwner): SQL {
+  return 'inboxItemId' in owner
+    ? eq(files.inboxItemId, owner.inboxItemId)
+    : eq(files.documentId, owner.documentId);
+}
+
+function pagesOf(owner: FileOwner): SQL | undefined {
+  return and(ownedBy(owner), isNotNull(files.page));
+}
+
+export async function saveFiles(
+  { db, sealer, clock }: Context,
+  householdId: string,
+  owner: FileOwner,
+  { pages, original }: Material,
+): Promise<void> {
+  // A statement for each file lets other requests in between the pages of a long scan.
+  async function save(file: FileContent, page: number | null, text: string): Promise<void> {
+    await db.insert(files).values({
+      ...owner,
+      id: randomUUID(),
+      householdId,
+      page,
+      mediaType: file.mediaType,
+      sealed: sealer.sealBytes(file.bytes),
+      sealedText: sealer.seal(z.string(), text),
+      createdAt: clock.now(),
+    });
+  }
+
+  for (const [index, { picture, text }] of pages.entries()) {
+    await save({ bytes: picture, mediaType: PICTURE_TYPE }, index + 1, text);
+  }
+  if (original) await save(original, null, '');
+}
+
+export async function countPages({ db }: Context, owner: FileOwner): Promise<number> {
+  return db.$count(files, pagesOf(owner));
+}
+
+async function loadFile({ db, sealer }: Context, filter: SQL | undefined): Promise<FileContent> {
+  const { sealed, mediaType } = onlyRow(await db.select().from(files).where(filter));
+  return { bytes: sealer.openBytes(sealed), mediaType };
+}
+
+/** Pages count from 1. */
+export function loadPage(context: Context, owner: FileOwner, page: number): Promise<FileContent> {
+  return loadFile(context, and(ownedBy(owner), eq(files.page, page)));
+}
+
+/** The PDF or the recording itself. */
+export function loadOriginal(context: Context, owner: FileOwner): Promise<FileContent> {
+  return loadFile(context, and(ownedBy(owner), isNull(files.page)));
+}
+
+export async function loadPages({ db, sealer }: Context, owner: FileOwner): Promise<Page[]> {
+  const rows = await db.select().from(files).where(pagesOf(owner)).orderBy(files.page);
+  return rows.map((row) => ({
+    picture: sealer.openBytes(row.sealed),
+    text: sealer.open(z.string(), row.sealedText),
+  }));
+}
+
+export function sendFile(reply: FastifyReply, { bytes, mediaType }: FileContent): FastifyReply {
+  return reply.type(mediaType).send(bytes);
+}
+
+export async function moveFiles({ db }: Context, from: FileOwner, to: FileOwner): Promise<void> {
+  await db
+    .update(files)
+    .set({ inboxItemId: null, documentId: null, ...to })
+    .where(ownedBy(from));
+}
+
+export async function deleteFiles({ db }: Context, owner: FileOwner): Promise<void> {
+  await db.delete(files).where(ownedBy(owner));
+}
