@@ -72,6 +72,18 @@ CREATE TABLE "events" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"inbox_item_id" uuid,
+	"document_id" uuid,
+	"page" integer,
+	"media_type" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"sealed_text" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "households" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"sealed" "bytea" NOT NULL,
@@ -87,8 +99,22 @@ CREATE TABLE "inbox_items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"household_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigserial NOT NULL,
 	"sealed" "bytea" NOT NULL,
-	"submitted_by" uuid
+	"sealed_title" "bytea" NOT NULL,
+	"submitted_by" uuid,
+	"kind" text NOT NULL,
+	"subject" text DEFAULT 'letter' NOT NULL,
+	"language" text,
+	"status" text DEFAULT 'new' NOT NULL,
+	"error" text,
+	"content_hash" "bytea" NOT NULL,
+	"earlier_copy_id" uuid,
+	"attempt" integer DEFAULT 0 NOT NULL,
+	"reader_id" uuid,
+	"reading_since" timestamp (3) with time zone,
+	"progress_at" timestamp (3) with time zone,
+	"was_stranded" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -104,6 +130,14 @@ CREATE TABLE "members" (
 	"ai_permitted_at" timestamp (3) with time zone,
 	"wants_morning_brief" boolean DEFAULT true NOT NULL,
 	"wants_weekly_review" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "model_calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"member_id" uuid,
+	"count" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notes" (
@@ -159,9 +193,16 @@ ALTER TABLE "event_writes" ADD CONSTRAINT "event_writes_household_id_households_
 ALTER TABLE "events" ADD CONSTRAINT "events_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_taker_id_members_id_fk" FOREIGN KEY ("taker_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_source_item_id_inbox_items_id_fk" FOREIGN KEY ("source_item_id") REFERENCES "public"."inbox_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_inbox_item_id_inbox_items_id_fk" FOREIGN KEY ("inbox_item_id") REFERENCES "public"."inbox_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_submitted_by_members_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_earlier_copy_id_inbox_items_id_fk" FOREIGN KEY ("earlier_copy_id") REFERENCES "public"."inbox_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_items" ADD CONSTRAINT "inbox_items_reader_id_members_id_fk" FOREIGN KEY ("reader_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_calls" ADD CONSTRAINT "model_calls_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_calls" ADD CONSTRAINT "model_calls_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_child_id_members_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -181,7 +222,15 @@ CREATE INDEX "documents_household_id_index" ON "documents" USING btree ("househo
 CREATE INDEX "events_household_id_last_date_index" ON "events" USING btree ("household_id","last_date");--> statement-breakpoint
 CREATE INDEX "events_source_item_id_index" ON "events" USING btree ("source_item_id");--> statement-breakpoint
 CREATE INDEX "events_taker_id_index" ON "events" USING btree ("taker_id");--> statement-breakpoint
-CREATE INDEX "inbox_items_household_id_index" ON "inbox_items" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "files_inbox_item_id_index" ON "files" USING btree ("inbox_item_id");--> statement-breakpoint
+CREATE INDEX "files_document_id_index" ON "files" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "files_household_id_index" ON "files" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "inbox_items_household_id_position_index" ON "inbox_items" USING btree ("household_id","position");--> statement-breakpoint
+CREATE INDEX "inbox_items_submitted_by_position_index" ON "inbox_items" USING btree ("submitted_by","position");--> statement-breakpoint
+CREATE INDEX "inbox_items_household_id_content_hash_index" ON "inbox_items" USING btree ("household_id","content_hash");--> statement-breakpoint
+CREATE INDEX "inbox_items_earlier_copy_id_index" ON "inbox_items" USING btree ("earlier_copy_id");--> statement-breakpoint
+CREATE INDEX "inbox_items_reader_id_index" ON "inbox_items" USING btree ("reader_id");--> statement-breakpoint
+CREATE INDEX "inbox_items_progress_at_index" ON "inbox_items" USING btree ("progress_at") WHERE "inbox_items"."status" = 'processing';--> statement-breakpoint
 CREATE INDEX "members_household_id_index" ON "members" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "notes_household_id_index" ON "notes" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "notes_child_id_index" ON "notes" USING btree ("child_id");--> statement-breakpoint
