@@ -7,18 +7,29 @@ import { Refusal } from '../refusal';
 import { checkFile } from './check-file';
 import type { FileContent, Upload } from './upload';
 
+const MAX_DETAILS_BYTES = 4_096;
+
 export async function acceptUploads(server: Server): Promise<void> {
   await server.register(multipart, {
-    // One file past the limit is let in, so that it can be refused by name.
-    limits: { fileSize: MAX_FILE_BYTES, files: MAX_LETTER_PHOTOS + 1, fields: 0 },
+    limits: {
+      fileSize: MAX_FILE_BYTES,
+      // One file past the limit is let in, so that it can be refused by name.
+      files: MAX_LETTER_PHOTOS + 1,
+      fields: 1,
+      fieldSize: MAX_DETAILS_BYTES,
+    },
     throwFileSizeLimit: false,
   });
 }
 
 /** One at a time, so that a request holds a single unchecked file in memory. */
-async function* receiveFiles(request: FastifyRequest): AsyncGenerator<FileContent> {
+async function* receiveParts(request: FastifyRequest): AsyncGenerator<FileContent | string> {
   try {
-    for await (const part of request.files()) {
+    for await (const part of request.parts()) {
+      if (part.type === 'field') {
+        yield String(part.value);
+        continue;
+      }
       const bytes = await part.toBuffer();
       if (part.file.truncated) throw new Refusal('fileTooLarge');
       yield { bytes, mediaType: part.mimetype };
@@ -35,13 +46,21 @@ function joinPhotos(first: Upload, next: Upload): Upload {
   return { ...first, pages, fingerprint: first.fingerprint + next.fingerprint };
 }
 
-/** Reads a multipart body that holds one file, or several photos as the pages of one thing. */
-export async function readUpload(request: FastifyRequest): Promise<Upload> {
+/**
+ * Reads a multipart body that holds one file, or several photos as the pages of one thing.
+ * `details` is the one text field that may come with them.
+ */
+export async function readUpload(request: FastifyRequest): Promise<Upload & { details: string }> {
   let upload: Upload | undefined;
-  for await (const { bytes, mediaType } of receiveFiles(request)) {
-    const file = await checkFile(bytes, mediaType);
+  let details = '';
+  for await (const part of receiveParts(request)) {
+    if (typeof part === 'string') {
+      details = part;
+      continue;
+    }
+    const file = await checkFile(part.bytes, part.mediaType);
     upload = upload ? joinPhotos(upload, file) : file;
   }
   if (!upload) throw new Refusal('invalidInput');
-  return upload;
+  return { ...upload, details };
 }
