@@ -14,6 +14,9 @@ export const MAX_NOTE_CHARACTERS = 2_000;
 export const MAX_MEMBERS = 30;
 export const MAX_CONTACTS = 200;
 export const MAX_NOTES = 500;
+export const MAX_DOCUMENTS = 500;
+export const MAX_TRIPS = 500;
+export const MAX_CHECKLIST_ITEMS = 300;
 export const MAX_SKIPPED_DATES = 1_000;
 
 export const REQUESTS_PER_ADDRESS_PER_MINUTE = 1_200;
