@@ -1,5 +1,6 @@
 import { type Frame, frameSchema, SOCKET_PROTOCOL } from '@pencilled/core/frames';
 
+import { waitBeforeRetry } from '@/utils/backoff';
 import type { Stop } from '@/utils/emitter';
 
 import { services } from './device/services';
@@ -8,14 +9,6 @@ interface Handlers {
   onOpen(): void;
   onFrame(frame: Frame): void;
   onClose(): void;
-}
-
-const FIRST_WAIT_MS = 500;
-const LONGEST_WAIT_MS = 30_000;
-
-/** Doubles each time, and varies so that phones do not all return at once. */
-function waitBeforeRetry(failures: number): number {
-  return Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS) * (0.5 + Math.random() / 2);
 }
 
 /** Keeps a socket open until it is stopped. */

@@ -2,7 +2,7 @@ import { contactFieldsSchema } from '@pencilled/core/contacts';
 import { eventDeletionSchema, eventEditSchema } from '@pencilled/core/event-edits';
 import { eventFieldsSchema } from '@pencilled/core/events';
 import { idSchema as id } from '@pencilled/core/fields';
-import { changeSchema } from '@pencilled/core/proposals';
+import { changeSchema, memberChangeSchema } from '@pencilled/core/proposals';
 import { reminderSchema } from '@pencilled/core/reminders';
 import { z } from 'zod';
 
@@ -13,7 +13,7 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('addEvent'), id, body: eventFieldsSchema }),
   z.object({ kind: z.literal('editEvent'), id, body: eventEditSchema }),
   z.object({ kind: z.literal('deleteEvent'), id, body: eventDeletionSchema }),
-  z.object({ kind: z.literal('propose'), id, body: changeSchema }),
+  z.object({ kind: z.literal('propose'), id, body: memberChangeSchema }),
   z.object({ kind: z.literal('approve'), id, body: changeSchema }),
   z.object({ kind: z.literal('reject'), id }),
   z.object({ kind: z.literal('saveReminder'), id, body: reminderSchema.omit({ id: true }) }),
@@ -22,6 +22,13 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('deleteContact'), id }),
 ]);
 export type Write = z.infer<typeof writeSchema>;
+
+type EventEditWrite = Extract<Write, { kind: 'editEvent' | 'deleteEvent' }>;
+
+/** Whether a write holds the version of the event that it changes. */
+export function isEventEdit(write: Write): write is EventEditWrite {
+  return write.kind === 'editEvent' || write.kind === 'deleteEvent';
+}
 
 const ROUTES: Record<Write['kind'], { method: string; path: string }> = {
   addEvent: { method: 'PUT', path: '/events/:id' },

@@ -3,13 +3,24 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { api } from '@/services/api';
-import { snapshotCache } from '@/services/snapshot-cache';
+import { services } from '@/services/device/services';
+import type { OutboxEntry } from '@/services/outbox-entries';
+import { withQueued } from '@/services/queued-view';
+import { cacheSnapshot, loadCachedSnapshot, removeCachedSnapshot } from '@/services/snapshot-cache';
 import type { Stop } from '@/utils/emitter';
 
 import { signOuts, useSession } from './session-store';
 
 interface HouseholdState {
+  /** What the screens show: the server's snapshot with the queued writes laid over it. */
   readonly snapshot?: Snapshot;
+  /** The server's snapshot as it came. */
+  readonly served?: Snapshot;
+  readonly tag?: string;
+}
+
+interface Fetched {
+  readonly served: Snapshot;
   readonly tag?: string;
 }
 
@@ -17,27 +28,51 @@ const NOT_MODIFIED = 304;
 
 export const useHousehold = create<HouseholdState>(() => ({}));
 
-export async function refreshSnapshot(loginId: string): Promise<Snapshot> {
-  const known = useHousehold.getState();
-  const response = await api.send({ url: '/snapshot', headers: { 'if-none-match': known.tag } });
-  if (response.status === NOT_MODIFIED && known.snapshot) return known.snapshot;
+/** Parts that did not change keep their identity, so what shows them is not drawn again. */
+function keepingUnchanged(known: Snapshot | undefined, fresh: Snapshot): Snapshot {
+  const knownEvents = new Map(known?.events.map((event) => [event.id, event]));
+  const events = fresh.events.map((event) => replaceEqualDeep(knownEvents.get(event.id), event));
+  const areSame =
+    known?.events.length === events.length &&
+    events.every((event, index) => event === known.events[index]);
+  const rest = replaceEqualDeep(known, { ...fresh, events: [] });
+  return { ...rest, events: areSame ? known.events : events };
+}
 
-  // Parts that did not change keep their identity, so what shows them is not drawn again.
-  const snapshot = replaceEqualDeep(known.snapshot, snapshotSchema.parse(response.data));
-  const tag = String(response.headers.etag);
-  useHousehold.setState({ snapshot, tag });
-  await snapshotCache.save({ loginId, tag, snapshot });
-  return snapshot;
+export async function fetchSnapshot(): Promise<Fetched> {
+  const { served, tag } = useHousehold.getState();
+  const response = await api.send({ url: '/snapshot', headers: { 'if-none-match': tag } });
+  if (response.status === NOT_MODIFIED && served) return { served, tag };
+  const fresh = snapshotSchema.parse(response.data);
+  return { served: keepingUnchanged(served, fresh), tag: String(response.headers.etag) };
+}
+
+export function showQueued(queued: readonly OutboxEntry[]): void {
+  const { served } = useHousehold.getState();
+  useHousehold.setState({ snapshot: served && queued.reduce(withQueued, served) });
+}
+
+/** Shows a fetched snapshot under the writes that it does not hold yet, then stores it. */
+export async function replaceSnapshot(
+  loginId: string,
+  { served, tag }: Fetched,
+  queued: readonly OutboxEntry[],
+): Promise<void> {
+  const isNew = served !== useHousehold.getState().served;
+  useHousehold.setState({ served, tag, snapshot: queued.reduce(withQueued, served) });
+  if (!isNew) return;
+  // A phone with no room for the copy still syncs.
+  await cacheSnapshot({ loginId, tag, snapshot: served }).catch(services().crashReports.report);
 }
 
 function forgetHousehold(): Promise<void> {
   useHousehold.setState({}, true);
-  return snapshotCache.remove();
+  return removeCachedSnapshot();
 }
 
 export async function startHousehold(): Promise<Stop> {
-  const cached = await snapshotCache.load();
-  const isOurs = cached && cached.loginId === useSession.getState().credentials?.loginId;
-  useHousehold.setState(isOurs ? { snapshot: cached.snapshot, tag: cached.tag } : {}, true);
+  const { loginId, snapshot, tag } = (await loadCachedSnapshot()) ?? {};
+  const isOurs = loginId === useSession.getState().credentials?.loginId;
+  useHousehold.setState(isOurs ? { snapshot, served: snapshot, tag } : {}, true);
   return signOuts.on(forgetHousehold);
 }

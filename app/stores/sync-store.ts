@@ -3,10 +3,13 @@ import { create } from 'zustand';
 
 import { reachability } from '@/services/api';
 import { services } from '@/services/device/services';
+import { waitBeforeRetry } from '@/utils/backoff';
 import { createEmitter, type Stop, stopAll } from '@/utils/emitter';
 import { type Failure, toFailure } from '@/utils/failure';
+import { oneAtATime } from '@/utils/one-at-a-time';
 
-import { refreshSnapshot } from './household-store';
+import { fetchSnapshot, replaceSnapshot } from './household-store';
+import { forgetSentEntries, sendOutbox, startOutbox, waitingEntries } from './outbox-queue';
 import { useSession } from './session-store';
 
 interface SyncState {
@@ -20,30 +23,41 @@ export const useSync = create<SyncState>(() => ({ isOnline: true }));
 /** The server's snapshot, after each sync that reached it. The sync waits for the listeners. */
 export const syncs = createEmitter<Snapshot>();
 
-let latest = Promise.resolve();
-let isOneWaiting = false;
+let failuresInARow = 0;
+let retry: ReturnType<typeof setTimeout> | undefined;
 
-async function syncOnce(): Promise<void> {
-  isOneWaiting = false;
+async function sendAndFetch(loginId: string): Promise<void> {
+  const holdUp = await sendOutbox();
+  // With no answer the write may have gone through, and a snapshot could then show it twice.
+  if (holdUp?.code === 'offline' || holdUp?.code === 'signedOut') throw holdUp;
+
+  const fetched = await fetchSnapshot();
+  await Promise.all([replaceSnapshot(loginId, fetched, waitingEntries()), forgetSentEntries()]);
+  if (useSession.getState().credentials?.loginId === loginId) await syncs.emit(fetched.served);
+  if (holdUp) throw holdUp;
+}
+
+/** One sync runs at a time, and one that fails is tried again. It never rejects. */
+export const sync = oneAtATime(async () => {
+  clearTimeout(retry);
   const { credentials } = useSession.getState();
   if (!credentials) return;
-  try {
-    await syncs.emit(await refreshSnapshot(credentials.loginId));
-    useSync.setState({ failure: undefined });
-  } catch (error) {
-    useSync.setState({ failure: toFailure(error) });
-  }
-}
 
-/** One sync runs at a time, and all who ask meanwhile share the next. It never rejects. */
-export function sync(): Promise<void> {
-  if (!isOneWaiting) latest = latest.then(syncOnce);
-  isOneWaiting = true;
-  return latest;
-}
+  const failure = await sendAndFetch(credentials.loginId).then(() => undefined, toFailure);
+  if (useSession.getState().credentials !== credentials) return;
+  useSync.setState({ failure });
+  failuresInARow = failure ? failuresInARow + 1 : 0;
+  if (failure) retry = setTimeout(sync, waitBeforeRetry(failuresInARow));
+});
 
-export function startSync(): Stop {
+export async function startSync(): Promise<Stop> {
   const setOnline = (isOnline: boolean): void => useSync.setState({ isOnline });
   useSync.setState({ isOnline: true }, true);
-  return stopAll([reachability.on(setOnline), services().appEvents.onConnection(setOnline)]);
+  failuresInARow = 0;
+  return stopAll([
+    await startOutbox(),
+    reachability.on(setOnline),
+    services().appEvents.onConnection(setOnline),
+    () => clearTimeout(retry),
+  ]);
 }

@@ -9,9 +9,17 @@ import { remarksSchema } from './remarks';
 import { reminderFieldsSchema } from './reminders';
 import { tripFieldsSchema } from './trips';
 
+/** What a nanny or a child may put on a card by hand. */
+export const memberChangeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('addEvent'), event: eventFieldsSchema }),
+  z.object({ kind: z.literal('addReminder'), reminder: reminderFieldsSchema }),
+  z.object({ kind: z.literal('addNote'), note: noteFieldsSchema }),
+]);
+export type MemberChange = z.infer<typeof memberChangeSchema>;
+
 /** What approving a card would do. */
 export const changeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('addEvent'), event: eventFieldsSchema }),
+  ...memberChangeSchema.options,
   z.object({
     kind: z.literal('moveEvent'),
     eventId: idSchema,
@@ -26,12 +34,11 @@ export const changeSchema = z.discriminatedUnion('kind', [
     /** The first day of each occurrence that is off. */
     dates: z.array(daySchema).min(1).max(MAX_SKIPPED_DATES),
   }),
-  z.object({ kind: z.literal('addReminder'), reminder: reminderFieldsSchema }),
-  z.object({ kind: z.literal('addNote'), note: noteFieldsSchema }),
   z.object({ kind: z.literal('addDocument'), document: documentDraftSchema }),
   z.object({ kind: z.literal('addTrip'), trip: tripFieldsSchema }),
 ]);
 export type Change = z.infer<typeof changeSchema>;
+export type ChangeOf<Kind extends Change['kind']> = Extract<Change, { kind: Kind }>;
 
 /** A card before it is saved. */
 export const cardSchema = z.object({
@@ -61,3 +68,5 @@ export const proposalSchema = cardSchema.extend({
   createdAt: instantSchema,
 });
 export type Proposal = z.infer<typeof proposalSchema>;
+
+export const proposalsSchema = z.array(proposalSchema);

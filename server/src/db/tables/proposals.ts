@@ -28,8 +28,12 @@ export const proposals = pgTable(
   },
   (table) => [
     index().on(table.householdId, table.status),
+    index().on(table.householdId, table.decidedAt),
     index().on(table.sourceItemId),
     index().on(table.chatMessageId),
+    index().on(table.privateLoginId),
+    index().on(table.authorId),
+    index().on(table.decidedBy),
   ],
 );
 export type ProposalRow = typeof proposals.$inferSelect;

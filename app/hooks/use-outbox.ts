@@ -1,0 +1,30 @@
+import type { OutboxEntry } from '@/services/outbox-entries';
+import { isWaiting } from '@/services/outbox-rules';
+import { useOutbox } from '@/stores/outbox-queue';
+import { useSync } from '@/stores/sync-store';
+
+export function useOutboxEntries(state: OutboxEntry['state']): OutboxEntry[] {
+  return useOutbox(({ entries }) => entries).filter((entry) => entry.state === state);
+}
+
+/** How many changes a sign-out would lose. */
+export function useUnsentCount(): number {
+  return useOutboxEntries('waiting').length + useOutboxEntries('setAside').length;
+}
+
+/** A write on its way over a good connection is not worth a word. */
+function useIsHeldUp(): boolean {
+  return useSync(({ isOnline, failure }) => !isOnline || failure !== undefined);
+}
+
+export function useWaitingCount(): number {
+  const isHeldUp = useIsHeldUp();
+  return useOutbox(({ entries }) => (isHeldUp ? entries.filter(isWaiting).length : 0));
+}
+
+export function useIsWaitingToSync(recordId: string): boolean {
+  const isHeldUp = useIsHeldUp();
+  return useOutbox(
+    ({ entries }) => isHeldUp && entries.some((it) => isWaiting(it) && it.write.id === recordId),
+  );
+}

@@ -1,0 +1,54 @@
+import { ERROR_STATUS, errorBodySchema } from '@pencilled/core/errors';
+
+import type { Failure } from '@/utils/failure';
+
+import type { OutboxEntry } from './outbox-entries';
+import { isEventEdit, type Write } from './writes';
+
+const SERVER_FAULTS_BEFORE_SETTING_ASIDE = 3;
+
+export function isWaiting({ state }: OutboxEntry): boolean {
+  return state === 'waiting';
+}
+
+/** Whether the screen shows the write as done. */
+export function isUnderWay({ state }: OutboxEntry): boolean {
+  return state === 'waiting' || state === 'sent';
+}
+
+/** What becomes of an entry whose sending failed. */
+export function afterFailure(entry: OutboxEntry, { code, details }: Failure): OutboxEntry {
+  const reason = errorBodySchema.safeParse({ code, details }).data;
+  if (!reason || code === 'signedOut') return entry;
+
+  const status = ERROR_STATUS[reason.code];
+  if (status === ERROR_STATUS.tooManyRequests) return entry;
+  if (code === 'editConflict') return { ...entry, state: 'setAside', reason };
+  if (status < ERROR_STATUS.serverFault) return { ...entry, state: 'refused', reason };
+
+  const serverFaults = entry.serverFaults + 1;
+  if (serverFaults < SERVER_FAULTS_BEFORE_SETTING_ASIDE) return { ...entry, serverFaults };
+  return { ...entry, serverFaults, state: 'setAside', reason };
+}
+
+function eventIdsWrittenBy(write: Write): string[] {
+  if (isEventEdit(write)) return [write.id, write.body.writeId];
+  if (write.kind === 'approve' && 'eventId' in write.body) return [write.id, write.body.eventId];
+  return [write.id];
+}
+
+/**
+ * Sets aside the edits that were made on top of a write that did not go through. Each counts on a
+ * version that never came to be, and the other parent's edit may have taken that very number.
+ */
+export function heldBackBy(failed: OutboxEntry, entries: readonly OutboxEntry[]): OutboxEntry[] {
+  const eventIds = eventIdsWrittenBy(failed.write);
+  const heldBack: OutboxEntry[] = [];
+  for (const entry of entries) {
+    const isLater = entry.position > failed.position && isWaiting(entry);
+    if (!isLater || !isEventEdit(entry.write) || !eventIds.includes(entry.write.id)) continue;
+    eventIds.push(entry.write.body.writeId);
+    heldBack.push({ ...entry, state: 'setAside', reason: failed.reason });
+  }
+  return heldBack;
+}

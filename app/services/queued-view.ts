@@ -1,0 +1,123 @@
+import {
+  applyCancellation,
+  applyEventDeletion,
+  applyEventEdit,
+  applyMove,
+  type EventOrigin,
+  newEvent,
+} from '@pencilled/core/event-edits';
+import type { CalendarEvent } from '@pencilled/core/events';
+import { startsOn } from '@pencilled/core/occurrences';
+import type { Change, Proposal } from '@pencilled/core/proposals';
+import { NO_REMARKS } from '@pencilled/core/remarks';
+import type { Snapshot } from '@pencilled/core/snapshot';
+import { undoesAnEdit } from '@pencilled/core/stale-moves';
+
+import type { OutboxEntry } from './outbox-entries';
+
+const NO_SOURCE = { sourcePhrase: '', sourceItemId: null };
+
+function without<Item extends { id: string }>(items: Item[], id: string): Item[] {
+  return items.filter((item) => item.id !== id);
+}
+
+function withSaved<Item extends { id: string }>(items: Item[], saved: Item): Item[] {
+  if (!items.some(({ id }) => id === saved.id)) return [...items, saved];
+  return items.map((item) => (item.id === saved.id ? saved : item));
+}
+
+function addEvent(snapshot: Snapshot, event: CalendarEvent): Snapshot {
+  if (snapshot.events.some(({ id }) => id === event.id)) return snapshot;
+  return { ...snapshot, events: [...snapshot.events, event] };
+}
+
+/** `change` gives the events that take its place, or false where the server would refuse. */
+function changeEvent(
+  snapshot: Snapshot,
+  id: string,
+  change: (event: CalendarEvent) => CalendarEvent[] | false,
+): Snapshot {
+  const event = snapshot.events.find((each) => each.id === id);
+  const successors = event && change(event);
+  if (!successors) return snapshot;
+  return { ...snapshot, events: [...without(snapshot.events, id), ...successors] };
+}
+
+function addRecord(snapshot: Snapshot, origin: EventOrigin, change: Change): Snapshot {
+  switch (change.kind) {
+    case 'addEvent':
+      return addEvent(snapshot, newEvent(change.event, origin));
+    case 'moveEvent':
+      return changeEvent(snapshot, change.eventId, (event) => {
+        const stillFits = startsOn(event, change.before.date) && !undoesAnEdit(change, event);
+        return stillFits && applyMove(event, change, origin);
+      });
+    case 'cancelEvent':
+      return changeEvent(snapshot, change.eventId, (it) => applyCancellation(it, change.dates));
+    case 'addReminder': {
+      const reminder = { ...change.reminder, id: origin.id, done: false };
+      return { ...snapshot, reminders: withSaved(snapshot.reminders, reminder) };
+    }
+    default:
+      return snapshot;
+  }
+}
+
+function ownCard({ me }: Snapshot, id: string, change: Change, createdAt: string): Proposal {
+  return {
+    ...NO_SOURCE,
+    id,
+    change,
+    createdAt,
+    createdBy: 'member',
+    authorId: me.id,
+    status: 'pending',
+    remarks: NO_REMARKS,
+    isPrivate: false,
+    sourceTitle: '',
+    phraseStart: null,
+    chatMessageId: null,
+    decidedBy: null,
+    decidedAt: null,
+  };
+}
+
+/** The snapshot as it will be once the server has taken a queued write. It is only for showing. */
+export function withQueued(snapshot: Snapshot, { write, queuedAt }: OutboxEntry): Snapshot {
+  const { id } = write;
+  const { proposals, reminders, contacts } = snapshot;
+  switch (write.kind) {
+    case 'addEvent':
+      return addEvent(snapshot, newEvent(write.body, { ...NO_SOURCE, id }));
+    case 'editEvent':
+      return changeEvent(
+        snapshot,
+        id,
+        (event) => event.version === write.body.version && applyEventEdit(event, write.body),
+      );
+    case 'deleteEvent':
+      return changeEvent(
+        snapshot,
+        id,
+        (event) => event.version === write.body.version && applyEventDeletion(event, write.body),
+      );
+    case 'propose': {
+      const card = ownCard(snapshot, id, write.body, queuedAt);
+      return { ...snapshot, proposals: withSaved(proposals, card) };
+    }
+    case 'approve': {
+      const origin = proposals.find((card) => card.id === id) ?? { ...NO_SOURCE, id };
+      return addRecord({ ...snapshot, proposals: without(proposals, id) }, origin, write.body);
+    }
+    case 'reject':
+      return { ...snapshot, proposals: without(proposals, id) };
+    case 'saveReminder':
+      return { ...snapshot, reminders: withSaved(reminders, { ...write.body, id }) };
+    case 'deleteReminder':
+      return { ...snapshot, reminders: without(reminders, id) };
+    case 'saveContact':
+      return { ...snapshot, contacts: withSaved(contacts, { ...write.body, id }) };
+    case 'deleteContact':
+      return { ...snapshot, contacts: without(contacts, id) };
+  }
+}

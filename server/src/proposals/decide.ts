@@ -1,0 +1,106 @@
+import type { Change, Proposal } from '@pencilled/core/proposals';
+import { and, eq } from 'drizzle-orm';
+
+import { type Caller, proposalAudience, requireMayDecide } from '../access';
+import { type Context, inTransaction } from '../context';
+import { type ProposalRow, proposals } from '../db/tables/proposals';
+import { listMembers } from '../family/members';
+import { changeHousehold } from '../household/changes';
+import { publish } from '../live/publish';
+import { Refusal } from '../refusal';
+import { makeRecord } from './make-record';
+import { findProposalRow, loadProposal, sealedProposalSchema, toProposal } from './read-proposals';
+
+interface Decision {
+  readonly status: 'approved' | 'rejected';
+  /** The card with its approved fields. */
+  readonly sealed?: Buffer;
+}
+
+/** A replay of one's own decision is harmless. Anyone else is told who came first. */
+async function answerLateDecision(
+  context: Context,
+  caller: Caller,
+  id: string,
+  { status }: Decision,
+): Promise<Proposal> {
+  const proposal = await loadProposal(context, caller, id);
+  if (proposal.decidedBy === caller.id && proposal.status === status) return proposal;
+  const family = await listMembers(context, caller);
+  const first = family.find((member) => member.id === proposal.decidedBy);
+  throw new Refusal('alreadyDecided', first && { name: first.displayName });
+}
+
+async function settle(
+  context: Context,
+  caller: Caller,
+  id: string,
+  decision: Decision,
+): Promise<Proposal> {
+  const [row] = await context.db
+    .update(proposals)
+    .set({ ...decision, decidedBy: caller.id, decidedAt: context.clock.now() })
+    .where(and(eq(proposals.id, id), eq(proposals.status, 'pending')))
+    .returning();
+  if (!row) return answerLateDecision(context, caller, id, decision);
+
+  const proposal = toProposal(context, row);
+  if (proposal.status === 'approved') await makeRecord(context, caller, proposal);
+  return proposal;
+}
+
+/** Only the login's own phones hear of it, and the household's revision stays as it is. */
+function settlePrivately(
+  outer: Context,
+  caller: Caller,
+  row: ProposalRow,
+  decision: Decision,
+): Promise<Proposal> {
+  return inTransaction(outer, async (context) => {
+    const frame = { type: 'proposal.created', id: row.id } as const;
+    await publish(context, row.householdId, proposalAudience(row), frame);
+    return settle(context, caller, row.id, decision);
+  });
+}
+
+function decide(
+  outer: Context,
+  caller: Caller,
+  row: ProposalRow,
+  decision: Decision,
+): Promise<Proposal> {
+  const { id, householdId } = row;
+  if (row.status !== 'pending') return answerLateDecision(outer, caller, id, decision);
+  if (row.privateLoginId) return settlePrivately(outer, caller, row, decision);
+  return changeHousehold(outer, householdId, (context) => settle(context, caller, id, decision));
+}
+
+function targetOf(change: Change): string {
+  return 'eventId' in change ? `${change.kind} ${change.eventId}` : change.kind;
+}
+
+/** The fields may have been edited, but not the card's kind, nor the event that it changes. */
+export async function approveProposal(
+  context: Context,
+  caller: Caller,
+  id: string,
+  change: Change,
+): Promise<Proposal> {
+  const row = await findProposalRow(context, caller, id);
+  requireMayDecide(caller, row);
+  const proposal = toProposal(context, row);
+  if (targetOf(change) !== targetOf(proposal.change)) throw new Refusal('invalidInput');
+
+  const sealed = context.sealer.seal(sealedProposalSchema, { ...proposal, change });
+  return decide(context, caller, row, { status: 'approved', sealed });
+}
+
+export async function rejectProposal(
+  context: Context,
+  caller: Caller,
+  id: string,
+): Promise<Proposal> {
+  const row = await findProposalRow(context, caller, id);
+  requireMayDecide(caller, row);
+  return decide(context, caller, row, { status: 'rejected' });
+}
