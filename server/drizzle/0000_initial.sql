@@ -236,7 +236,11 @@ CREATE INDEX "notes_household_id_index" ON "notes" USING btree ("household_id");
 CREATE INDEX "notes_child_id_index" ON "notes" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "notes_author_id_index" ON "notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "proposals_household_id_status_index" ON "proposals" USING btree ("household_id","status");--> statement-breakpoint
+CREATE INDEX "proposals_household_id_decided_at_index" ON "proposals" USING btree ("household_id","decided_at");--> statement-breakpoint
 CREATE INDEX "proposals_source_item_id_index" ON "proposals" USING btree ("source_item_id");--> statement-breakpoint
 CREATE INDEX "proposals_chat_message_id_index" ON "proposals" USING btree ("chat_message_id");--> statement-breakpoint
+CREATE INDEX "proposals_private_login_id_index" ON "proposals" USING btree ("private_login_id");--> statement-breakpoint
+CREATE INDEX "proposals_author_id_index" ON "proposals" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "proposals_decided_by_index" ON "proposals" USING btree ("decided_by");--> statement-breakpoint
 CREATE INDEX "reminders_household_id_private_owner_id_index" ON "reminders" USING btree ("household_id","private_owner_id");--> statement-breakpoint
 CREATE INDEX "reminders_date_index" ON "reminders" USING btree ("date") WHERE not done;
