@@ -7,6 +7,7 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import type { SheetFrameProps } from '@/components/ui/SheetFrame';
+import { Failure } from '@/utils/failure';
 
 interface Props<Values extends FieldValues> extends SheetFrameProps {
   readonly form: UseFormReturn<Values>;
@@ -20,7 +21,7 @@ interface Props<Values extends FieldValues> extends SheetFrameProps {
 export function FormSheet<Values extends FieldValues>(props: Props<Values>): ReactNode {
   const { title, form, onSave, onClose, saveLabel, otherActions = [], children } = props;
   const { t } = useTranslation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const saving = useMutation({
     mutationFn: (values: Values) => onSave(values),
@@ -33,10 +34,12 @@ export function FormSheet<Values extends FieldValues>(props: Props<Values>): Rea
     onPress: () => void form.handleSubmit((values) => saving.mutate(values))(),
   };
 
+  // In a long form the wrong field may be scrolled out of view.
+  const hasWrongField = Object.keys(errors).length > 0;
   return (
     <Sheet
       title={title}
-      error={saving.error}
+      error={hasWrongField ? new Failure('invalidInput') : saving.error}
       actions={[...otherActions, save]}
       onClose={isDirty ? () => setIsAskingToDiscard(true) : onClose}
     >

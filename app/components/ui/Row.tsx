@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface Props {
   readonly title: string;
   readonly subtitle?: string;
+  /** For a screen reader, where the row says more than its words do. */
+  readonly label?: string;
   readonly tone?: Tone;
   readonly icon?: IconName;
   readonly leading?: ReactNode;
@@ -21,7 +23,7 @@ interface Props {
 
 /** One ruled line of a page. */
 export function Row(props: Props): ReactNode {
-  const { title, subtitle, tone, icon, leading, trailing, isSelected, onPress } = props;
+  const { title, subtitle, label, tone, icon, leading, trailing, isSelected, onPress } = props;
   const styles = useStyles();
 
   const line = (
@@ -44,7 +46,12 @@ export function Row(props: Props): ReactNode {
 
   if (!onPress) return line;
   return (
-    <Touchable aria-selected={isSelected} onPress={onPress} style={isSelected && styles.selected}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={isSelected && styles.selected}
+    >
       {line}
     </Touchable>
   );
