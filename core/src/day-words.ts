@@ -12,6 +12,8 @@ const LOCALES = { en: enGB, ru };
 const PATTERNS = {
   /** Fri 14 May 2027 */
   full: { en: 'EEE d MMM yyyy', ru: 'EEEEEE, d MMMM yyyy' },
+  /** Friday 14 May 2027 */
+  long: { en: 'EEEE d MMMM yyyy', ru: 'EEEE, d MMMM yyyy' },
   /** Fri 14 May */
   short: { en: 'EEE d MMM', ru: 'EEEEEE, d MMM' },
   /** Friday 14 May */

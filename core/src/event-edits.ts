@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { addDays, type Day } from './days';
 import { type CalendarEvent, type EventFields, eventFieldsSchema } from './events';
 import { daySchema, idSchema } from './fields';
-import { nextStartDay, startsOn } from './occurrences';
+import { nextStartDay, type Occurrence, startsOn } from './occurrences';
 import { repeatOf, toRrule } from './series';
 
-export const SCOPES = ['one', 'following', 'all'] as const;
+const SCOPES = ['one', 'following', 'all'] as const;
 export type Scope = (typeof SCOPES)[number];
 
 export const eventDeletionSchema = z.object({
@@ -35,6 +35,11 @@ export interface Move {
 export function newEvent(fields: EventFields, origin: EventOrigin): CalendarEvent {
   const { id, sourcePhrase, sourceItemId } = origin;
   return { ...fields, id, sourcePhrase, sourceItemId, version: 1 };
+}
+
+/** From a series' first date, "this and following" would be all of it. */
+export function scopesFor({ event, date }: Occurrence): readonly Scope[] {
+  return nextStartDay(event, event.date) === date ? ['one', 'all'] : SCOPES;
 }
 
 /** The next version of an event, or nothing if the change leaves it no occurrence. */

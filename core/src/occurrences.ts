@@ -61,6 +61,13 @@ export function occurrenceNear(event: CalendarEvent, day: Day): Occurrence {
   return occurrenceOn(event, date ?? event.date);
 }
 
+/** What a link to an event on a day opens: nothing, if that day was taken out of its series. */
+export function findOccurrence(event: CalendarEvent, day: Day): Occurrence | undefined {
+  const isPastTheEnd = day > (lastDayOf(event) ?? day);
+  if (event.rrule && (isPastTheEnd || event.skippedDates.includes(day))) return undefined;
+  return occurrenceNear(event, day);
+}
+
 /** An occurrence, written as an event of its own. */
 export function fieldsOfOccurrence({ event, date, lastDate }: Occurrence): EventFields {
   const endDate = event.endDate && lastDate;

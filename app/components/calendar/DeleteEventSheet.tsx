@@ -1,0 +1,57 @@
+import { type Scope, scopesFor } from '@pencilled/core/event-edits';
+import type { Occurrence } from '@pencilled/core/occurrences';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Choices } from '@/components/ui/Choices';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useFormatDay } from '@/hooks/use-days';
+import { services } from '@/services/device/services';
+import { queueWrite } from '@/stores/outbox-store';
+
+interface Props {
+  readonly occurrence: Occurrence;
+  readonly onDeleted: () => void;
+  readonly onClose: () => void;
+}
+
+export function DeleteEventSheet({ occurrence, onDeleted, onClose }: Props): ReactNode {
+  const { event, date } = occurrence;
+  const { t } = useTranslation();
+  const formatDay = useFormatDay();
+  const [scope, setScope] = useState<Scope>(event.rrule ? 'one' : 'all');
+
+  const deleting = useMutation({
+    mutationFn: () => {
+      const writeId = services().phone.randomId();
+      const body = { writeId, version: event.version, scope, occurrenceDate: date };
+      return queueWrite({ kind: 'deleteEvent', id: event.id, body });
+    },
+    onSuccess: () => onDeleted(),
+  });
+
+  return (
+    <ConfirmSheet
+      title={t('calendar.delete.title', { title: event.title })}
+      text={t(`calendar.delete.${event.rrule ? scope : 'single'}`, {
+        day: formatDay(date, 'dayAndMonth'),
+      })}
+      error={deleting.error}
+      confirm={{ label: t('common.delete'), isBusy: deleting.isPending, onPress: deleting.mutate }}
+      onClose={onClose}
+    >
+      {event.rrule && (
+        <Choices
+          role="radio"
+          choices={scopesFor(occurrence).map((value) => ({
+            value,
+            label: t(`calendar.scopes.${value}`),
+          }))}
+          chosen={[scope]}
+          onPress={setScope}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

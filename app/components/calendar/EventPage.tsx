@@ -1,0 +1,85 @@
+import { addDays } from '@pencilled/core/days';
+import { fieldsOfOccurrence, nextStartDay, type Occurrence } from '@pencilled/core/occurrences';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '@/components/form/Field';
+import { Block } from '@/components/ui/Block';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { PageHeading } from '@/components/ui/PageHeading';
+import { Quote } from '@/components/ui/Quote';
+import { RuledScroll } from '@/components/ui/RuledScroll';
+import { Text } from '@/components/ui/Text';
+import { useCan } from '@/hooks/use-snapshot';
+import { goTo } from '@/stores/navigation-store';
+
+import { ClashWarning } from './ClashWarning';
+import { EventFacts } from './EventFacts';
+import { SeriesPreview } from './SeriesPreview';
+
+interface Props {
+  readonly occurrence: Occurrence;
+  readonly onEdit: () => void;
+  readonly onDelete: () => void;
+}
+
+export function EventPage({ occurrence, onEdit, onDelete }: Props): ReactNode {
+  const { event, lastDate } = occurrence;
+  const { t } = useTranslation();
+  const mayEdit = useCan('editSchedule');
+  const nextDate = nextStartDay(event, addDays(lastDate, 1));
+
+  return (
+    <RuledScroll>
+      <PageHeading title={event.title} />
+      <EventFacts occurrence={occurrence} />
+      <Block>
+        <ClashWarning event={fieldsOfOccurrence(occurrence)} exceptId={event.id} />
+        {event.note !== '' && (
+          <Field label={t('calendar.form.note')}>
+            <Text selectable>{event.note}</Text>
+          </Field>
+        )}
+        {nextDate && (
+          <Field label={t('calendar.detail.nextDates')}>
+            <SeriesPreview event={event} from={nextDate} />
+          </Field>
+        )}
+        {event.sourcePhrase !== '' && (
+          <Field label={t('calendar.detail.source')}>
+            <Quote phrase={event.sourcePhrase} />
+          </Field>
+        )}
+        {event.sourceItemId && (
+          <Button
+            kind="link"
+            icon="email-open-outline"
+            label={t('calendar.detail.openLetter')}
+            onPress={() => goTo('inbox', event.sourceItemId)}
+            style={styles.link}
+          />
+        )}
+        {mayEdit && (
+          <ButtonRow>
+            <Button
+              kind="outline"
+              icon="pencil-outline"
+              label={t('common.edit')}
+              onPress={onEdit}
+            />
+            <Button
+              kind="quiet"
+              icon="trash-can-outline"
+              label={t('calendar.delete.button')}
+              onPress={onDelete}
+            />
+          </ButtonRow>
+        )}
+      </Block>
+    </RuledScroll>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', margin: -8 } });

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { GoneNotice } from '@/components/ui/GoneNotice';
+import { selectedEventOf } from '@/utils/record-ids';
+
+import { EventDetail } from './EventDetail';
+
+interface Props {
+  readonly selectedId: string;
+  readonly onClose: () => void;
+}
+
+/** Whatever is selected in Today, Week or Assistant. */
+export function RecordDetail({ selectedId, onClose }: Props): ReactNode {
+  const event = selectedEventOf(selectedId);
+  if (event) return <EventDetail key={selectedId} {...event} onClose={onClose} />;
+  return <GoneNotice />;
+}
