@@ -14,5 +14,7 @@ export const householdSchema = householdFieldsSchema.extend({
   ownerId: idSchema,
   subscriptionActive: z.boolean(),
   subscriptionExpiresAt: instantSchema,
+  /** Who runs the AI model that consent is asked for, or null when nothing leaves the server. */
+  modelProvider: z.string().nullable(),
 });
 export type Household = z.infer<typeof householdSchema>;

@@ -1,7 +1,15 @@
-import { type Household, householdFieldsSchema } from '@pencilled/core/households';
+import {
+  type Household,
+  type HouseholdFields,
+  householdFieldsSchema,
+} from '@pencilled/core/households';
+import { eq } from 'drizzle-orm';
 
+import type { Viewer } from '../access';
 import type { Context } from '../context';
-import type { HouseholdRow } from '../db/tables/households';
+import { onlyRow } from '../db/rows';
+import { type HouseholdRow, households } from '../db/tables/households';
+import { changeHousehold } from './changes';
 
 export const sealedHouseholdSchema = householdFieldsSchema.pick({ name: true });
 
@@ -9,7 +17,10 @@ export function isSubscribed(household: HouseholdRow, now: Date): boolean {
   return household.subscriptionExpiresAt > now;
 }
 
-export function toHousehold({ sealer, clock }: Context, row: HouseholdRow): Household {
+export function toHousehold(
+  { sealer, clock, modelProvider }: Context,
+  row: HouseholdRow,
+): Household {
   return {
     ...sealer.open(sealedHouseholdSchema, row.sealed),
     id: row.id,
@@ -18,5 +29,25 @@ export function toHousehold({ sealer, clock }: Context, row: HouseholdRow): Hous
     ownerId: row.ownerId,
     subscriptionActive: isSubscribed(row, clock.now()),
     subscriptionExpiresAt: row.subscriptionExpiresAt.toISOString(),
+    modelProvider,
   };
+}
+
+export async function loadHousehold({ db }: Context, id: string): Promise<HouseholdRow> {
+  return onlyRow(await db.select().from(households).where(eq(households.id, id)));
+}
+
+/** Events hold wall-clock times, so in a new zone 17:00 is still 17:00. */
+export function editHousehold(
+  outer: Context,
+  viewer: Viewer,
+  fields: HouseholdFields,
+): Promise<void> {
+  const { language, timeZone } = fields;
+  return changeHousehold(outer, viewer.householdId, async ({ db, sealer }) => {
+    await db
+      .update(households)
+      .set({ sealed: sealer.seal(sealedHouseholdSchema, fields), language, timeZone })
+      .where(eq(households.id, viewer.householdId));
+  });
 }
