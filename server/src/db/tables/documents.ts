@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPES } from '@pencilled/core/documents';
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { bytes, CASCADE } from '../columns';
 import { familyColumns } from './households';
@@ -14,7 +14,9 @@ export const documents = pgTable(
       .notNull()
       .references(() => members.id, CASCADE),
     type: text({ enum: DOCUMENT_TYPES }).notNull(),
-    expiresOn: date().notNull(),
+    /** Null for a document that never expires. */
+    expiresOn: date(),
+    version: integer().notNull().default(1),
   },
-  (table) => [index().on(table.householdId)],
+  (table) => [index().on(table.householdId), index().on(table.memberId)],
 );
