@@ -44,7 +44,8 @@ CREATE TABLE "documents" (
 	"sealed" "bytea" NOT NULL,
 	"member_id" uuid NOT NULL,
 	"type" text NOT NULL,
-	"expires_on" date NOT NULL
+	"expires_on" date,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "event_writes" (
@@ -180,6 +181,36 @@ CREATE TABLE "reminders" (
 	"ticked_on" date
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"position" bigserial NOT NULL,
+	"traveller_id" uuid NOT NULL,
+	"kind" text,
+	"sealed" "bytea",
+	"done" boolean DEFAULT false NOT NULL,
+	"document_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "travellers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "travellers_tripId_memberId_unique" UNIQUE("trip_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -214,11 +245,19 @@ ALTER TABLE "proposals" ADD CONSTRAINT "proposals_author_id_members_id_fk" FOREI
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_decided_by_members_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_private_owner_id_members_id_fk" FOREIGN KEY ("private_owner_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_traveller_id_travellers_id_fk" FOREIGN KEY ("traveller_id") REFERENCES "public"."travellers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "travellers" ADD CONSTRAINT "travellers_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "travellers" ADD CONSTRAINT "travellers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "travellers" ADD CONSTRAINT "travellers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_member_id_index" ON "logins" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sessions_login_id_index" ON "sessions" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_household_id_private_login_id_position_index" ON "chat_messages" USING btree ("household_id","private_login_id","position");--> statement-breakpoint
 CREATE INDEX "contacts_household_id_index" ON "contacts" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "documents_household_id_index" ON "documents" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "documents_member_id_index" ON "documents" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "events_household_id_last_date_index" ON "events" USING btree ("household_id","last_date");--> statement-breakpoint
 CREATE INDEX "events_source_item_id_index" ON "events" USING btree ("source_item_id");--> statement-breakpoint
 CREATE INDEX "events_taker_id_index" ON "events" USING btree ("taker_id");--> statement-breakpoint
@@ -243,4 +282,10 @@ CREATE INDEX "proposals_private_login_id_index" ON "proposals" USING btree ("pri
 CREATE INDEX "proposals_author_id_index" ON "proposals" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "proposals_decided_by_index" ON "proposals" USING btree ("decided_by");--> statement-breakpoint
 CREATE INDEX "reminders_household_id_private_owner_id_index" ON "reminders" USING btree ("household_id","private_owner_id");--> statement-breakpoint
-CREATE INDEX "reminders_date_index" ON "reminders" USING btree ("date") WHERE not done;
+CREATE INDEX "reminders_date_index" ON "reminders" USING btree ("date") WHERE not done;--> statement-breakpoint
+CREATE INDEX "checklist_items_traveller_id_index" ON "checklist_items" USING btree ("traveller_id");--> statement-breakpoint
+CREATE INDEX "checklist_items_household_id_index" ON "checklist_items" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "checklist_items_document_id_index" ON "checklist_items" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "travellers_household_id_index" ON "travellers" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "travellers_member_id_index" ON "travellers" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "trips_household_id_start_date_index" ON "trips" USING btree ("household_id","start_date");
