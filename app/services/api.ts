@@ -7,17 +7,20 @@ import { createEmitter } from '@/utils/emitter';
 import { Failure } from '@/utils/failure';
 
 import { services } from './device/services';
+import { parseStored } from './storage';
 
 /** Each call checks its answer against the schema, and rejects with a `Failure`. */
 export interface Api {
-  send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>>;
+  send<Data = unknown>(request: AxiosRequestConfig): Promise<AxiosResponse<Data>>;
   get<Answer>(path: string, answer: z.ZodType<Answer>, query?: object): Promise<Answer>;
+  getBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
   post<Answer>(path: string, answer: z.ZodType<Answer>, body?: unknown): Promise<Answer>;
   put<Answer>(path: string, answer: z.ZodType<Answer>, body?: unknown): Promise<Answer>;
   delete(path: string): Promise<void>;
 }
 
 const TIMEOUT_MS = 20_000;
+const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 /** Both live in memory. The session store and the lock store set them. */
 export const tokens: { session?: string; unlock?: string } = {};
@@ -38,15 +41,18 @@ export function unlockedHeaders(): Record<string, string> {
 
 /** An error page that is not in our format comes from a proxy, so the server was not reached. */
 function failureOf(error: unknown): Failure {
-  const body = axios.isAxiosError(error) ? error.response?.data : undefined;
-  const refusal = errorBodySchema.safeParse(body).data;
+  const response = axios.isAxiosError(error) ? error.response : undefined;
+  const refusal =
+    response?.config.responseType === 'arraybuffer'
+      ? parseStored(errorBodySchema, new TextDecoder().decode(response.data))
+      : errorBodySchema.safeParse(response?.data).data;
   return refusal ? new Failure(refusal.code, refusal.details) : new Failure('offline');
 }
 
-async function sendWithSession(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+async function sendWithSession<Data>(request: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
   const { session } = tokens;
   const outcome = await axios
-    .request<unknown>({
+    .request<Data>({
       baseURL: services().apiUrl,
       timeout: TIMEOUT_MS,
       validateStatus: (status) => status < 400,
@@ -63,11 +69,11 @@ async function sendWithSession(request: AxiosRequestConfig): Promise<AxiosRespon
   throw outcome;
 }
 
-async function sendUnlocked(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+async function sendUnlocked<Data>(request: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
   const { unlock } = tokens;
   if (!unlock) throw new Failure('locked');
   const headers = { ...unlockedHeaders(), ...request.headers };
-  const response = await sendWithSession({ ...request, headers });
+  const response = await sendWithSession<Data>({ ...request, headers });
   // An answer that arrives after a lock is dropped.
   if (unlock !== tokens.unlock) throw new Failure('locked');
   return response;
@@ -87,6 +93,10 @@ function createApi(send: Api['send']): Api {
     get: (url, answer, params) => ask(answer, { method: 'GET', url, params }),
     post: (url, answer, data = {}) => ask(answer, { method: 'POST', url, data }),
     put: (url, answer, data = {}) => ask(answer, { method: 'PUT', url, data }),
+    async getBytes(url) {
+      const request = { url, responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS } as const;
+      return new Uint8Array((await send<ArrayBuffer>(request)).data);
+    },
     async delete(url) {
       await send({ method: 'DELETE', url });
     },

@@ -12,6 +12,7 @@ import { type MemberRow, members } from './db/tables/members';
 import { notes } from './db/tables/notes';
 import { type ProposalRow, proposals } from './db/tables/proposals';
 import { reminders } from './db/tables/reminders';
+import { checklistItems, trips } from './db/tables/trips';
 import { Refusal } from './refusal';
 
 /** A member, with what they may do today. */
@@ -201,6 +202,14 @@ export function visibleDocuments(viewer: Viewer): Filter {
     eq(documents.householdId, viewer.householdId),
     can(viewer, 'manageDocuments') ? undefined : eq(documents.memberId, viewer.id),
   );
+}
+
+export function visibleTrips(viewer: Viewer): Filter {
+  return can(viewer, 'manageTrips') ? eq(trips.householdId, viewer.householdId) : NO_ROWS;
+}
+
+export function visibleChecklistItems(viewer: Viewer): Filter {
+  return can(viewer, 'manageTrips') ? eq(checklistItems.householdId, viewer.householdId) : NO_ROWS;
 }
 
 export const WHOLE_HOUSEHOLD: Audience = [{ action: 'readSchedule' }];
