@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, lineSchema, nameSchema } from './fields';
+import { idSchema, instantSchema, lineSchema, nameSchema } from './fields';
 import { householdFieldsSchema } from './households';
 
 export const newHouseholdSchema = householdFieldsSchema.extend({
@@ -23,8 +23,16 @@ export const credentialsSchema = z.object({
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 /** Only a hash of the recovery code is stored, so this is the one time that it can be shown. */
-export const newLoginSchema = z.object({
-  credentials: credentialsSchema,
-  recoveryCode: z.string(),
-});
+export const newRecoveryCodeSchema = z.object({ recoveryCode: lineSchema });
+export type NewRecoveryCode = z.infer<typeof newRecoveryCodeSchema>;
+
+export const newLoginSchema = newRecoveryCodeSchema.extend({ credentials: credentialsSchema });
 export type NewLogin = z.infer<typeof newLoginSchema>;
+
+export const deviceSchema = z.object({
+  id: idSchema,
+  deviceName: nameSchema,
+  isThisOne: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Device = z.infer<typeof deviceSchema>;

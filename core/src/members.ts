@@ -6,6 +6,12 @@ export const ROLES = ['parent', 'child', 'nanny', 'driver'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
+export const adultRoleSchema = roleSchema.exclude(['child']);
+export type AdultRole = z.infer<typeof adultRoleSchema>;
+
+export const roleChangeSchema = z.object({ role: adultRoleSchema });
+export const handOverSchema = z.object({ ownerId: idSchema });
+
 export const MEMBER_COLOURS = [
   '#f06292',
   '#4fc3f7',
@@ -24,7 +30,7 @@ export function firstFreeColour(taken: readonly string[]): MemberColour {
   return MEMBER_COLOURS.find((colour) => !taken.includes(colour)) ?? MEMBER_COLOURS[0];
 }
 
-const MAX_NAMES_IN_A_LIST = 10;
+export const MAX_NAMES_IN_A_LIST = 10;
 
 export const profileSchema = z.object({
   displayName: nameSchema,
@@ -36,6 +42,12 @@ export const profileSchema = z.object({
   colour: colourSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** The part of a profile that everyone has. The rest is for matching letters to children. */
+export const nameAndColourSchema = profileSchema.pick({ displayName: true, colour: true });
+export type NameAndColour = z.infer<typeof nameAndColourSchema>;
+
+export const NO_SCHOOL_DETAILS = { otherNames: [], classes: [], birthDate: null };
 
 export const memberSchema = profileSchema.extend({
   id: idSchema,

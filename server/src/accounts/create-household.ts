@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { NewHousehold, NewLogin } from '@pencilled/core/accounts';
-import type { MemberColour } from '@pencilled/core/members';
+import { type MemberColour, NO_SCHOOL_DETAILS } from '@pencilled/core/members';
 import { addHours } from 'date-fns';
 
 import { type Context, inTransaction } from '../context';
@@ -33,7 +33,7 @@ export function createHousehold(outer: Context, input: NewHousehold): Promise<Ne
       id: ownerId,
       householdId,
       role: 'parent',
-      profile: { displayName, otherNames: [], classes: [], birthDate: null, colour: OWNER_COLOUR },
+      profile: { ...NO_SCHOOL_DETAILS, displayName, colour: OWNER_COLOUR },
     });
     return startLogin(context, { householdId, memberId: ownerId }, deviceName);
   });

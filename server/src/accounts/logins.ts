@@ -1,29 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  type CodeSignIn,
-  codeSignInSchema,
-  type Credentials,
-  type NewLogin,
-} from '@pencilled/core/accounts';
+import type { CodeSignIn, Credentials, NewLogin, NewRecoveryCode } from '@pencilled/core/accounts';
 import { CODE_ALPHABET, normaliseCode } from '@pencilled/core/codes';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
+import type { Caller } from '../access';
 import type { Context } from '../context';
-import { logins, sessions } from '../db/tables/accounts';
+import { logins } from '../db/tables/accounts';
 import { Refusal } from '../refusal';
-import { hashSecret, randomCode, randomToken } from '../secrets';
+import { hashSecret, randomCode } from '../secrets';
+import { type Login, startSession } from './devices';
+import { tryRecoveryCode } from './failed-tries';
 
 const RECOVERY_GROUPS = 5;
 const RECOVERY_GROUP_LENGTH = 4;
-
-const sealedSessionSchema = codeSignInSchema.pick({ deviceName: true });
-
-interface Login {
-  readonly id: string;
-  readonly householdId: string;
-  readonly memberId: string;
-}
 
 function randomRecoveryCode(): string {
   const groups = Array.from({ length: RECOVERY_GROUPS }, () =>
@@ -34,30 +24,6 @@ function randomRecoveryCode(): string {
 
 function hashRecoveryCode(code: string): Buffer {
   return hashSecret(normaliseCode(code));
-}
-
-async function startSession(
-  { db, sealer, clock }: Context,
-  login: Login,
-  deviceName: string,
-): Promise<Credentials> {
-  const credentials = {
-    token: randomToken(),
-    vaultKey: randomToken(),
-    memberId: login.memberId,
-    loginId: login.id,
-    deviceId: randomUUID(),
-  };
-  await db.insert(sessions).values({
-    id: credentials.deviceId,
-    householdId: login.householdId,
-    loginId: login.id,
-    sealed: sealer.seal(sealedSessionSchema, { deviceName }),
-    tokenHash: hashSecret(credentials.token),
-    vaultKeyHash: hashSecret(credentials.vaultKey),
-    createdAt: clock.now(),
-  });
-  return credentials;
 }
 
 export async function startLogin(
@@ -75,14 +41,45 @@ export async function startLogin(
   return { recoveryCode, credentials: await startSession(context, login, deviceName) };
 }
 
-export async function signInByRecoveryCode(
-  context: Context,
-  { code, deviceName }: CodeSignIn,
-): Promise<Credentials> {
-  const [login] = await context.db
+async function findLogin({ db }: Context, code: string): Promise<Login> {
+  const [login] = await db
     .select()
     .from(logins)
     .where(eq(logins.recoveryHash, hashRecoveryCode(code)));
   if (!login) throw new Refusal('wrongCode');
+  return login;
+}
+
+export async function signInByRecoveryCode(
+  context: Context,
+  address: string,
+  { code, deviceName }: CodeSignIn,
+): Promise<Credentials> {
+  const login = await tryRecoveryCode(context, address, () => findLogin(context, code));
   return startSession(context, login, deviceName);
+}
+
+/** The earlier code stops working. Devices that are signed in stay so. */
+export async function renewRecoveryCode({ db }: Context, caller: Caller): Promise<NewRecoveryCode> {
+  const recoveryCode = randomRecoveryCode();
+  await db
+    .update(logins)
+    .set({ recoveryHash: hashRecoveryCode(recoveryCode), recoverySavedAt: null })
+    .where(eq(logins.id, caller.loginId));
+  return { recoveryCode };
+}
+
+/** Refuses a code that another device has replaced meanwhile, which it would be no use to save. */
+export async function markRecoveryCodeSaved(
+  { db, clock }: Context,
+  caller: Caller,
+  { recoveryCode }: NewRecoveryCode,
+): Promise<void> {
+  const { rowCount } = await db
+    .update(logins)
+    .set({ recoverySavedAt: clock.now() })
+    .where(
+      and(eq(logins.id, caller.loginId), eq(logins.recoveryHash, hashRecoveryCode(recoveryCode))),
+    );
+  if (rowCount === 0) throw new Refusal('wrongCode');
 }

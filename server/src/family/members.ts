@@ -1,4 +1,5 @@
 import { type Day, hasReachedAge } from '@pencilled/core/days';
+import { MAX_MEMBERS } from '@pencilled/core/limits';
 import {
   isChild,
   type Member,
@@ -6,13 +7,14 @@ import {
   profileSchema,
   type Role,
 } from '@pencilled/core/members';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { memberAsSeenBy, toViewer, type Viewer } from '../access';
 import type { Context } from '../context';
 import { onlyRow } from '../db/rows';
 import { households } from '../db/tables/households';
 import { type MemberRow, members } from '../db/tables/members';
+import { Refusal } from '../refusal';
 
 const AGE_OF_OWN_CONSENT = 16;
 
@@ -35,13 +37,23 @@ export function isUnder16(row: MemberRow, today: Day): boolean {
   return row.birthDate === null || !hasReachedAge(row.birthDate, AGE_OF_OWN_CONSENT, today);
 }
 
-function toMember({ sealer }: Context, row: MemberRow, today: Day): Member {
+export function toProfile({ sealer }: Context, { sealed, colour, birthDate }: MemberRow): Profile {
+  return { ...sealer.open(sealedMemberSchema, sealed), colour, birthDate };
+}
+
+function toProfileColumns(
+  { sealer }: Context,
+  profile: Profile,
+): Pick<MemberRow, 'sealed' | 'colour' | 'birthDate'> {
+  const { colour, birthDate } = profile;
+  return { sealed: sealer.seal(sealedMemberSchema, profile), colour, birthDate };
+}
+
+function toMember(context: Context, row: MemberRow, today: Day): Member {
   return {
-    ...sealer.open(sealedMemberSchema, row.sealed),
+    ...toProfile(context, row),
     id: row.id,
     role: row.role,
-    colour: row.colour,
-    birthDate: row.birthDate,
     isUnder16: isUnder16(row, today),
     hasAiPermission: row.aiPermittedAt !== null,
     createdAt: row.createdAt.toISOString(),
@@ -72,15 +84,47 @@ export async function loadViewer({ db, clock }: Context, memberId: string): Prom
   return toViewer(member, household, clock.now());
 }
 
+export async function findMember(
+  { db }: Context,
+  householdId: string,
+  id: string,
+): Promise<MemberRow> {
+  const isThem = and(eq(members.householdId, householdId), eq(members.id, id));
+  return onlyRow(await db.select().from(members).where(isThem));
+}
+
+export async function findChild(
+  context: Context,
+  householdId: string,
+  id: string,
+): Promise<MemberRow> {
+  const member = await findMember(context, householdId, id);
+  if (!isChild(member)) throw new Refusal('notFound');
+  return member;
+}
+
+export async function requireRoomForMember({ db }: Context, householdId: string): Promise<void> {
+  const count = await db.$count(members, eq(members.householdId, householdId));
+  if (count >= MAX_MEMBERS) throw new Refusal('tooManyMembers');
+}
+
 export async function insertMember(
-  { db, sealer, clock }: Context,
+  context: Context,
   { profile, ...member }: NewMember,
 ): Promise<void> {
-  await db.insert(members).values({
-    ...member,
-    sealed: sealer.seal(sealedMemberSchema, profile),
-    colour: profile.colour,
-    birthDate: profile.birthDate,
-    createdAt: clock.now(),
-  });
+  await requireRoomForMember(context, member.householdId);
+  await context.db
+    .insert(members)
+    .values({ ...member, ...toProfileColumns(context, profile), createdAt: context.clock.now() });
+}
+
+export async function updateProfile(
+  context: Context,
+  { id }: MemberRow,
+  profile: Profile,
+): Promise<void> {
+  await context.db
+    .update(members)
+    .set(toProfileColumns(context, profile))
+    .where(eq(members.id, id));
 }
