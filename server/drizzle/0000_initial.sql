@@ -30,6 +30,26 @@ CREATE TABLE "chat_messages" (
 	"private_login_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"hash" "bytea" NOT NULL,
+	"role" text NOT NULL,
+	"member_id" uuid,
+	"created_by" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	CONSTRAINT "codes_hash_unique" UNIQUE("hash")
+);
+--> statement-breakpoint
+CREATE TABLE "failed_tries" (
+	"key" "bytea" PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"forgotten_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "contacts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"household_id" uuid NOT NULL,
@@ -217,6 +237,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_household_id_households_id_fk" F
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_private_login_id_logins_id_fk" FOREIGN KEY ("private_login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "codes" ADD CONSTRAINT "codes_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "codes" ADD CONSTRAINT "codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "codes" ADD CONSTRAINT "codes_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +278,9 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_household_id_households_id_fk" FOREIGN
 CREATE INDEX "logins_member_id_index" ON "logins" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sessions_login_id_index" ON "sessions" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_household_id_private_login_id_position_index" ON "chat_messages" USING btree ("household_id","private_login_id","position");--> statement-breakpoint
+CREATE INDEX "codes_household_id_index" ON "codes" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "codes_member_id_index" ON "codes" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "codes_created_by_index" ON "codes" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "contacts_household_id_index" ON "contacts" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "documents_household_id_index" ON "documents" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "documents_member_id_index" ON "documents" USING btree ("member_id");--> statement-breakpoint
