@@ -1,5 +1,5 @@
 import { type DayStyle, formatDay } from '@pencilled/core/day-words';
-import { type Day, type WallClock, wallClockAt } from '@pencilled/core/days';
+import type { Day, WallClock } from '@pencilled/core/days';
 import type { Language } from '@pencilled/core/fields';
 import { useTranslation } from 'react-i18next';
 
@@ -20,10 +20,11 @@ export function useFormatDay(): (day: Day, style: DayStyle) => string {
 /** The day and time in the household's zone, wherever the phone is. */
 export function useWallClock(): WallClock {
   const timeZone = useSnapshot(({ household }) => household.timeZone);
-  const now = useClock((clock) => clock.now);
-  return wallClockAt(now, timeZone);
+  return useClock((clock) => clock.wallClockIn(timeZone));
 }
 
+/** Unlike the wall clock, this does not draw its component again each minute. */
 export function useToday(): Day {
-  return useWallClock().day;
+  const timeZone = useSnapshot(({ household }) => household.timeZone);
+  return useClock((clock) => clock.wallClockIn(timeZone).day);
 }
