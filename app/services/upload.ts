@@ -11,6 +11,8 @@ interface Upload {
   readonly method: 'POST' | 'PUT';
   readonly url: string;
   readonly files: readonly LocalFile[];
+  /** Sent as JSON, ahead of the files. */
+  readonly details?: object;
   /** Hears the share that has been sent, from 0 to 1. */
   readonly onProgress?: (share: number) => void;
 }
@@ -31,10 +33,11 @@ async function requireFiles(files: readonly LocalFile[]): Promise<void> {
 export async function upload<Answer>(
   client: Api,
   answer: z.ZodType<Answer>,
-  { files, onProgress, ...request }: Upload,
+  { files, details, onProgress, ...request }: Upload,
 ): Promise<Answer> {
   await requireFiles(files);
   const form = new FormData();
+  if (details) form.append('details', JSON.stringify(details));
   for (const file of files) services().files.appendTo(form, 'file', file);
 
   const { data } = await client.send({
@@ -43,5 +46,5 @@ export async function upload<Answer>(
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   });
-  return answer.parse(data);
+  return answer.parse(data || undefined);
 }
