@@ -1,5 +1,87 @@
-import type { Stop } from '@/utils/emitter';
+import { type Notice, noticesSchema } from '@pencilled/core/notices';
+import { z } from 'zod';
+import { create } from 'zustand';
 
-export function startNotices(): Stop {
-  return () => {};
+import { api } from '@/services/api';
+import type { NoticePermission } from '@/services/device/notifications';
+import { services } from '@/services/device/services';
+import { eraseNotices, handOverNotices } from '@/services/notice-schedule';
+import { storedValue } from '@/services/storage';
+import { type Stop, stopAll } from '@/utils/emitter';
+import { oneAtATime } from '@/utils/one-at-a-time';
+
+import { openLink } from './navigation-store';
+import { signOuts, useSession } from './session-store';
+import { sync, syncs } from './sync-store';
+
+interface NoticesState {
+  readonly permission?: NoticePermission;
+  /** Those just sent, and the coming ones, as of the last sync. */
+  readonly notices: readonly Notice[];
+  /** The banners that were put away on this phone. */
+  readonly dismissed: readonly string[];
+}
+
+const NOTHING: NoticesState = { notices: [], dismissed: [] };
+const storedDismissals = storedValue('dismissedBanners', z.array(z.string()));
+
+export const useNotices = create<NoticesState>(() => NOTHING);
+
+let registeredToken: string | undefined;
+
+function report(error: unknown): void {
+  services().crashReports.report(error);
+}
+
+/** Erasing waits its turn too, or a run under way would schedule behind it. */
+const updateSystem = oneAtATime(async () => {
+  const { permission, notices } = useNotices.getState();
+  if (!useSession.getState().credentials) await eraseNotices().catch(report);
+  else if (permission === 'granted') await handOverNotices(notices).catch(report);
+});
+
+async function registerOnce(): Promise<void> {
+  const token = useSession.getState().credentials?.deviceId;
+  if (!token || token === registeredToken) return;
+  await services().notifications.register(token);
+  registeredToken = token;
+}
+
+async function refreshNotices(): Promise<void> {
+  const permission = await services().notifications.permission();
+  if (permission === 'granted') await registerOnce();
+  useNotices.setState({ permission, notices: await api.get('/notices', noticesSchema) });
+  await updateSystem();
+}
+
+export async function allowNotices(): Promise<void> {
+  useNotices.setState({ permission: await services().notifications.askPermission() });
+  await sync();
+}
+
+export function dismissBanner(name: string): Promise<void> {
+  const dismissed = [...useNotices.getState().dismissed, name];
+  useNotices.setState({ dismissed });
+  return storedDismissals.save(dismissed);
+}
+
+async function forgetNotices(): Promise<void> {
+  useNotices.setState(NOTHING);
+  await Promise.all([updateSystem(), storedDismissals.remove()]);
+}
+
+export async function startNotices(): Promise<Stop> {
+  const { notifications, backgroundSync } = services();
+  const [permission, dismissed = []] = await Promise.all([
+    notifications.permission(),
+    storedDismissals.load(),
+  ]);
+  useNotices.setState({ ...NOTHING, permission, dismissed });
+  registeredToken = undefined;
+  backgroundSync.enable().catch(report);
+  return stopAll([
+    syncs.on(refreshNotices),
+    signOuts.on(forgetNotices),
+    notifications.onNotification(({ link }) => openLink(link)),
+  ]);
 }

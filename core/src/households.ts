@@ -18,3 +18,6 @@ export const householdSchema = householdFieldsSchema.extend({
   modelProvider: z.string().nullable(),
 });
 export type Household = z.infer<typeof householdSchema>;
+
+export const calendarExportSchema = z.object({ ics: z.string() });
+export type CalendarExport = z.infer<typeof calendarExportSchema>;

@@ -26,6 +26,16 @@ export type Notice = z.infer<typeof noticeSchema>;
 
 export const noticesSchema = z.array(noticeSchema);
 
+const SIGN_IN_PREFIX = 'sign-in:';
+
+export function signInKey(deviceId: string): string {
+  return SIGN_IN_PREFIX + deviceId;
+}
+
+export function isSignInNotice({ key }: Notice): boolean {
+  return key.startsWith(SIGN_IN_PREFIX);
+}
+
 /** A device's push token is its own id. */
 export const pushRegistrationSchema = z.object({ token: idSchema });
 

@@ -5,6 +5,12 @@ import type { Context } from '../context';
 import { members } from '../db/tables/members';
 import { requireMembers } from '../family/require-members';
 import { changeHousehold } from '../household/changes';
+import { cancelReading } from '../inbox/attempts';
+
+/** The last consenting parent's withdrawal stops everyone, so the whole household is gone through. */
+async function cancelWhatIsNoLongerAllowed(context: Context, householdId: string): Promise<void> {
+  await cancelReading(context, householdId);
+}
 
 export function setConsent(outer: Context, viewer: Viewer, agreed: boolean): Promise<void> {
   return changeHousehold(outer, viewer.householdId, async (context) => {
@@ -12,6 +18,7 @@ export function setConsent(outer: Context, viewer: Viewer, agreed: boolean): Pro
       .update(members)
       .set({ aiConsentAt: agreed ? context.clock.now() : null })
       .where(eq(members.id, viewer.id));
+    if (!agreed) await cancelWhatIsNoLongerAllowed(context, viewer.householdId);
   });
 }
 
@@ -27,5 +34,6 @@ export function setAiPermission(
       .update(members)
       .set({ aiPermittedAt: allowed ? context.clock.now() : null })
       .where(eq(members.id, childId));
+    if (!allowed) await cancelWhatIsNoLongerAllowed(context, viewer.householdId);
   });
 }

@@ -1,0 +1,7 @@
+import { nothingSchema } from '@pencilled/core/fields';
+
+import { api } from './api';
+
+export function registerPushToken(token: string): Promise<void> {
+  return api.put('/push-token', nothingSchema, { token });
+}
