@@ -172,6 +172,25 @@ CREATE TABLE "notes" (
 	"remembered" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"position" bigserial PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"document_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"stale_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "notices_member_key_unique" UNIQUE("member_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"token" uuid PRIMARY KEY NOT NULL,
+	"household_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "proposals" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"household_id" uuid NOT NULL,
@@ -260,6 +279,12 @@ ALTER TABLE "model_calls" ADD CONSTRAINT "model_calls_member_id_members_id_fk" F
 ALTER TABLE "notes" ADD CONSTRAINT "notes_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_child_id_members_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_token_sessions_id_fk" FOREIGN KEY ("token") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_source_item_id_inbox_items_id_fk" FOREIGN KEY ("source_item_id") REFERENCES "public"."inbox_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "proposals_chat_message_id_chat_messages_id_fk" FOREIGN KEY ("chat_message_id") REFERENCES "public"."chat_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +325,11 @@ CREATE INDEX "members_household_id_index" ON "members" USING btree ("household_i
 CREATE INDEX "notes_household_id_index" ON "notes" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "notes_child_id_index" ON "notes" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "notes_author_id_index" ON "notes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "notices_household_id_key_index" ON "notices" USING btree ("household_id","key");--> statement-breakpoint
+CREATE INDEX "notices_document_id_index" ON "notices" USING btree ("document_id") WHERE "notices"."document_id" is not null;--> statement-breakpoint
+CREATE INDEX "notices_unsent_index" ON "notices" USING btree ("position") WHERE "notices"."sent_at" is null;--> statement-breakpoint
+CREATE INDEX "push_devices_member_id_index" ON "push_devices" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "push_devices_household_id_index" ON "push_devices" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "proposals_household_id_status_index" ON "proposals" USING btree ("household_id","status");--> statement-breakpoint
 CREATE INDEX "proposals_household_id_decided_at_index" ON "proposals" USING btree ("household_id","decided_at");--> statement-breakpoint
 CREATE INDEX "proposals_source_item_id_index" ON "proposals" USING btree ("source_item_id");--> statement-breakpoint
