@@ -1,5 +1,144 @@
-import type { Stop } from '@/utils/emitter';
+import { MAX_LETTER_CHARACTERS } from '@pencilled/core/limits';
+import { z } from 'zod';
+import { create } from 'zustand';
 
-export function startUploads(): Stop {
-  return () => {};
+import { services } from '@/services/device/services';
+import { removeFiles } from '@/services/prepare-files';
+import { refetchTopic } from '@/services/queries';
+import { sendLetter } from '@/services/send-letter';
+import { storedValue } from '@/services/storage';
+import { type Stop, stopAll } from '@/utils/emitter';
+import { Failure, toFailure } from '@/utils/failure';
+import type { LocalFile } from '@/utils/local-file';
+import { type QueuedLetter, storedLetterSchema } from '@/utils/queued-letter';
+
+import { signOuts, useSession } from './session-store';
+import { useSetup } from './setup-store';
+import { syncs } from './sync-store';
+import { showFailure } from './toast-store';
+
+interface UploadsState {
+  /** Oldest first. */
+  readonly letters: readonly QueuedLetter[];
+  readonly justSentId?: string;
+}
+
+interface NewLetter {
+  readonly text?: string;
+  /** Passing copies, which the queue takes over. */
+  readonly files?: readonly LocalFile[];
+  readonly inChat?: boolean;
+}
+
+/** Keeps the stored queue well under Android's 2 MB for one value. */
+const MAX_QUEUED_CHARACTERS = 4 * MAX_LETTER_CHARACTERS;
+
+const storedSchema = z.array(storedLetterSchema);
+const stored = storedValue('uploads', storedSchema);
+
+export const useUploads = create<UploadsState>(() => ({ letters: [] }));
+
+let sending = Promise.resolve();
+
+function queued(): readonly QueuedLetter[] {
+  return useUploads.getState().letters;
+}
+
+function setQueue(letters: readonly QueuedLetter[]): Promise<void> {
+  useUploads.setState({ letters });
+  return stored.save(storedSchema.parse(letters));
+}
+
+function mark(id: string, state: Pick<QueuedLetter, 'progress' | 'failure'>): void {
+  const letters = queued().map((letter) => (letter.id === id ? { ...letter, ...state } : letter));
+  useUploads.setState({ letters });
+}
+
+export async function removeQueuedLetter({ id, files }: QueuedLetter): Promise<void> {
+  await setQueue(queued().filter((letter) => letter.id !== id));
+  await removeFiles(files);
+}
+
+async function send(letter: QueuedLetter): Promise<void> {
+  const { id } = letter;
+  if (!queued().some((each) => each.id === id)) return;
+  mark(id, { progress: 0, failure: undefined });
+  try {
+    await sendLetter(letter, (progress) => mark(id, { progress }));
+    useUploads.setState({ justSentId: id });
+    // The list has the item before the queue lets it go, so that its row never blinks.
+    await refetchTopic('inbox');
+    await removeQueuedLetter(letter);
+  } catch (error) {
+    const failure = toFailure(error);
+    mark(id, { progress: undefined, failure });
+    // Whoever sent it from the chat is not looking at the Inbox.
+    if (letter.inChat && !letter.failure) showFailure(failure);
+  }
+}
+
+/** Sends, one at a time, all but what the server refused. Set-up comes first: it asks for consent. */
+function sendQueued(): void {
+  sending = sending.then(async () => {
+    if (!useSession.getState().credentials || useSetup.getState().isSettingUp) return;
+    for (const letter of queued()) {
+      if (!letter.failure || letter.failure.code === 'offline') await send(letter);
+    }
+  });
+}
+
+export function retryQueuedLetter({ id }: QueuedLetter): void {
+  mark(id, { failure: undefined });
+  sendQueued();
+}
+
+function requireRoomFor(text: string): void {
+  if (text.length > MAX_LETTER_CHARACTERS) throw new Failure('textTooLong');
+  const total = queued().reduce((sum, letter) => sum + letter.text.length, text.length);
+  // So much text gathers only with no connection.
+  if (total > MAX_QUEUED_CHARACTERS) throw new Failure('offline');
+}
+
+/** Stores a letter on the phone and starts sending it. Gives the id that its item will have. */
+export async function queueLetter({
+  text = '',
+  files = [],
+  inChat = false,
+}: NewLetter): Promise<string> {
+  requireRoomFor(text);
+  const { phone, files: disk } = services();
+  const letter = {
+    id: phone.randomId(),
+    text,
+    inChat,
+    loginId: useSession.getState().credentials?.loginId ?? null,
+    createdAt: phone.now().toISOString(),
+    files: await Promise.all(files.map((file) => disk.keep(file))),
+  };
+  await setQueue([...queued(), letter]);
+  sendQueued();
+  return letter.id;
+}
+
+/** True once, for the item that this phone sent last. */
+export function takeJustSent(id: string): boolean {
+  const isJustSent = useUploads.getState().justSentId === id;
+  if (isJustSent) useUploads.setState({ justSentId: undefined });
+  return isJustSent;
+}
+
+async function forgetQueue(): Promise<void> {
+  const files = queued().flatMap((letter) => letter.files);
+  useUploads.setState({ letters: [] }, true);
+  await Promise.all([stored.remove(), removeFiles(files)]);
+}
+
+export async function startUploads(): Promise<Stop> {
+  sending = Promise.resolve();
+  useUploads.setState({ letters: (await stored.load()) ?? [] }, true);
+  const ourLoginId = useSession.getState().credentials?.loginId;
+  for (const letter of queued()) {
+    if (letter.loginId && letter.loginId !== ourLoginId) await removeQueuedLetter(letter);
+  }
+  return stopAll([syncs.on(sendQueued), useSetup.subscribe(sendQueued), signOuts.on(forgetQueue)]);
 }

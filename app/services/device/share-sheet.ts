@@ -1,3 +1,56 @@
-export type ShareSheet = object;
+import * as Linking from 'expo-linking';
+import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from 'expo-share-intent';
+import { AppState, Platform } from 'react-native';
 
-export const shareSheet: ShareSheet = {};
+import type { Stop } from '@/utils/emitter';
+import type { LocalFile } from '@/utils/local-file';
+
+/** What another app handed over. A link is text. Both are empty if it could not be taken. */
+export interface Share {
+  readonly text: string;
+  readonly files: readonly LocalFile[];
+}
+
+export interface ShareSheet {
+  /** Also hears the share that started the app. Each is heard once. */
+  onShare(listener: (share: Share) => unknown): Stop;
+}
+
+function toShare(value: string): Share {
+  const { text, files } = parseShareIntent(value, {});
+  return {
+    text: text ?? '',
+    files: (files ?? []).map(({ path, fileName, mimeType }) => ({
+      uri: path,
+      name: fileName || 'file',
+      mimeType: mimeType || 'application/octet-stream',
+    })),
+  };
+}
+
+/** On iOS the share extension opens the app with a link that says where it left the share. */
+function askForShareAt(url: string | null): void {
+  if (url?.includes(`://dataUrl=${getShareExtensionKey()}`)) ShareIntentModule?.getShareIntent(url);
+}
+
+/** Android holds back a share that started the activity. Later ones come by themselves. */
+function askForStartingShare(): void {
+  if (Platform.OS === 'android') ShareIntentModule?.getShareIntent('');
+}
+
+export const shareSheet: ShareSheet = {
+  onShare(listener) {
+    const subscriptions = [
+      ShareIntentModule?.addListener('onChange', ({ value }) => {
+        void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+        listener(toShare(value));
+      }),
+      ShareIntentModule?.addListener('onError', () => listener({ text: '', files: [] })),
+      Linking.addEventListener('url', ({ url }) => askForShareAt(url)),
+      AppState.addEventListener('change', (state) => state === 'active' && askForStartingShare()),
+    ];
+    askForShareAt(Linking.getLinkingURL());
+    askForStartingShare();
+    return () => subscriptions.forEach((subscription) => subscription?.remove());
+  },
+};

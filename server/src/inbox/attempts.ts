@@ -2,13 +2,11 @@ import type { InboxItem } from '@pencilled/core/inbox';
 import { subMinutes } from 'date-fns';
 import { and, eq, inArray, isNull, lt, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
-import { toViewer, type Viewer, visibleInboxItems } from '../access';
-import { assistantBlockFor } from '../consent/assistant-block';
+import { type Viewer, visibleInboxItems } from '../access';
 import { type Context, inTransaction } from '../context';
 import { type InboxItemRow, inboxItems } from '../db/tables/inbox';
-import { listMemberRows, loadViewer } from '../family/members';
 import { enqueue } from '../jobs/queue';
-import { requireAssistant } from '../model/gateway';
+import { listAssistantUserIds, requireAssistant } from '../model/gateway';
 import { changeItems } from './item-changes';
 import { loadItem } from './read-items';
 
@@ -59,14 +57,7 @@ export async function requestReading(
 
 /** Returns to `new` the items being read for members who may no longer use the assistant. */
 export async function cancelReading(context: Context, householdId: string): Promise<void> {
-  const family = await listMemberRows(context, householdId);
-  if (!family[0]) return;
-  const { household } = await loadViewer(context, family[0].id);
-  const now = context.clock.now();
-  const allowedIds = family
-    .filter((member) => !assistantBlockFor(toViewer(member, household, now), family, now))
-    .map((member) => member.id);
-
+  const allowedIds = await listAssistantUserIds(context, householdId);
   const lacksReader = or(isNull(inboxItems.readerId), notInArray(inboxItems.readerId, allowedIds));
   const filter = and(eq(inboxItems.householdId, householdId), isBeingRead, lacksReader);
   await changeItems(context, filter, { status: 'new' });

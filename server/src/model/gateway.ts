@@ -1,6 +1,6 @@
 import type { AssistantBlock } from '@pencilled/core/snapshot';
 
-import type { Viewer } from '../access';
+import { toViewer, type Viewer } from '../access';
 import { assistantBlockFor } from '../consent/assistant-block';
 import type { Context } from '../context';
 import { describeFailure } from '../failures';
@@ -18,6 +18,20 @@ export async function findAssistantBlock(
 ): Promise<AssistantBlock | null> {
   const family = await listMemberRows(context, viewer.householdId);
   return assistantBlockFor(viewer, family, context.clock.now());
+}
+
+/** The members who may use the assistant now. */
+export async function listAssistantUserIds(
+  context: Context,
+  householdId: string,
+): Promise<string[]> {
+  const family = await listMemberRows(context, householdId);
+  if (!family[0]) return [];
+  const { household } = await loadViewer(context, family[0].id);
+  const now = context.clock.now();
+  return family
+    .filter((member) => !assistantBlockFor(toViewer(member, household, now), family, now))
+    .map((member) => member.id);
 }
 
 /** Refuses unless the member may use the assistant now. Call it again before saving an answer. */

@@ -1,0 +1,39 @@
+import { type InboxItem, inboxPageSchema } from '@pencilled/core/inbox';
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { api } from '@/services/api';
+import { useUploads } from '@/stores/uploads-store';
+import type { QueuedLetter } from '@/utils/queued-letter';
+
+export interface Inbox {
+  /** What is still on the phone. Like the items, newest first. */
+  readonly queued: QueuedLetter[];
+  readonly items: InboxItem[];
+  /** Whether a page is on its way, or failed to come. */
+  readonly isIncomplete: boolean;
+  readonly error: unknown;
+  readonly refetch: () => void;
+  readonly loadMore: () => void;
+}
+
+export function useInbox(): Inbox {
+  const letters = useUploads((uploads) => uploads.letters);
+  const query = useInfiniteQuery({
+    queryKey: ['inbox', 'list'],
+    queryFn: ({ pageParam: before }) => api.get('/inbox', inboxPageSchema, { before }),
+    initialPageParam: Number.MAX_SAFE_INTEGER,
+    getNextPageParam: (page) => page.next,
+  });
+  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+
+  return {
+    items,
+    queued: letters.filter(({ id }) => !items.some((item) => item.id === id)).reverse(),
+    isIncomplete: !query.data || query.isFetchingNextPage || query.isFetchNextPageError,
+    error: query.error,
+    refetch: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+    },
+  };
+}
