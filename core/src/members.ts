@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { type Day, hasReachedAge } from './days';
 import { daySchema, idSchema, instantSchema, nameSchema } from './fields';
 
 export const ROLES = ['parent', 'child', 'nanny', 'driver'] as const;
@@ -61,4 +62,23 @@ export type Member = z.infer<typeof memberSchema>;
 
 export function isChild(member: { readonly role: Role }): boolean {
   return member.role === 'child';
+}
+
+export function isParent(member: { readonly role: Role }): boolean {
+  return member.role === 'parent';
+}
+
+export function isBornBy({ birthDate }: Profile, today: Day): boolean {
+  return birthDate === null || birthDate <= today;
+}
+
+export function ageOn(today: Day, birthDate: Day): number {
+  const turnsThisYear = Number.parseInt(today) - Number.parseInt(birthDate);
+  return hasReachedAge(birthDate, turnsThisYear, today) ? turnsThisYear : turnsThisYear - 1;
+}
+
+/** The names on one typed line, such as "Maria, Маша". */
+export function splitNames(typed: string): string[] {
+  const names = typed.split(/[,;\n]/).map((name) => name.trim());
+  return [...new Set(names.filter(Boolean))];
 }

@@ -1,11 +1,12 @@
 import { type Contact, type ContactFields, contactFieldsSchema } from '@pencilled/core/contacts';
+import { MAX_CONTACTS } from '@pencilled/core/limits';
 import { and, eq } from 'drizzle-orm';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
-import { onlyRow } from '../db/rows';
 import { contacts } from '../db/tables/contacts';
 import { changeHousehold } from '../household/changes';
+import { Refusal } from '../refusal';
 
 /** In alphabetical order. */
 export async function listContacts({ db, sealer }: Context, viewer: Viewer): Promise<Contact[]> {
@@ -29,7 +30,8 @@ export function saveContact(
       .values({ id, householdId, sealed, createdAt: clock.now() })
       .onConflictDoUpdate({ target: contacts.id, set: { sealed }, setWhere: isOurs })
       .returning({ id: contacts.id });
-    onlyRow(saved);
+    if (saved.length === 0) throw new Refusal('notFound');
+    if ((await db.$count(contacts, isOurs)) > MAX_CONTACTS) throw new Refusal('tooManyContacts');
   });
 }
 

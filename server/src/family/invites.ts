@@ -8,7 +8,7 @@ import { codes } from '../db/tables/codes';
 import type { MemberRow } from '../db/tables/members';
 import { changeHousehold } from '../household/changes';
 import { Refusal } from '../refusal';
-import { changeMembership } from './manage';
+import { changeMembership } from './membership';
 import { findChild, isUnder16, requireRoomForMember } from './members';
 
 /** A child has one open code at a time, so a new one cancels the last. */

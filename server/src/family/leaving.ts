@@ -11,7 +11,7 @@ import { members } from '../db/tables/members';
 import { reminders } from '../db/tables/reminders';
 import { closeSockets } from '../live/publish';
 import { Refusal } from '../refusal';
-import { changeMembership } from './manage';
+import { changeMembership } from './membership';
 import { forgetMember } from './forget-member';
 import { findMember } from './members';
 

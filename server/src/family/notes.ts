@@ -1,11 +1,12 @@
+import { MAX_NOTES } from '@pencilled/core/limits';
 import { type Note, type NoteFields, noteFieldsSchema } from '@pencilled/core/notes';
 import { and, eq } from 'drizzle-orm';
 
 import { type Viewer, visibleNotes } from '../access';
 import type { Context } from '../context';
-import { onlyRow } from '../db/rows';
 import { notes } from '../db/tables/notes';
 import { changeHousehold } from '../household/changes';
+import { Refusal } from '../refusal';
 import { requireMembers } from './require-members';
 
 const sealedNoteSchema = noteFieldsSchema.pick({ text: true });
@@ -40,7 +41,8 @@ export async function addNote(
     .values({ ...fields, id, householdId, authorId, createdAt: clock.now() })
     .onConflictDoUpdate({ target: notes.id, set: fields, setWhere: isOurs })
     .returning({ id: notes.id });
-  onlyRow(saved);
+  if (saved.length === 0) throw new Refusal('notFound');
+  if ((await db.$count(notes, isOurs)) > MAX_NOTES) throw new Refusal('tooManyNotes');
 }
 
 export function saveNote(

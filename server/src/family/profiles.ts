@@ -1,4 +1,5 @@
 import {
+  isBornBy,
   isChild,
   MAX_NAMES_IN_A_LIST,
   type NameAndColour,
@@ -21,7 +22,7 @@ export function saveChild(
   profile: Profile,
 ): Promise<void> {
   return changeHousehold(outer, householdId, async (context) => {
-    if (profile.birthDate && profile.birthDate > today) throw new Refusal('invalidInput');
+    if (!isBornBy(profile, today)) throw new Refusal('invalidInput');
     const isNew = (await context.db.$count(members, eq(members.id, id))) === 0;
     if (isNew) return insertMember(context, { id, householdId, role: 'child', profile });
     return updateProfile(context, await findChild(context, householdId, id), profile);

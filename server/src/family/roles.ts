@@ -9,7 +9,7 @@ import { households } from '../db/tables/households';
 import { members } from '../db/tables/members';
 import { closeSockets } from '../live/publish';
 import { Refusal } from '../refusal';
-import { changeMembership } from './manage';
+import { changeMembership } from './membership';
 import { findMember } from './members';
 import { requireMembers } from './require-members';
 

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
+import { Pending } from '@/components/ui/Pending';
+import { SheetFrame } from '@/components/ui/SheetFrame';
+import { useDevices } from '@/hooks/use-account';
+import { markRecoveryCodeSaved, signOut } from '@/stores/account';
+
+import { RecoverySheet } from './RecoverySheet';
+
+export function SignOutSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const devices = useDevices();
+  const frame = { title: t('account.signOut.question'), onClose };
+
+  if (!devices.data) {
+    return (
+      <SheetFrame {...frame}>
+        <Pending query={devices} />
+      </SheetFrame>
+    );
+  }
+
+  if (devices.data.some(({ isThisOne }) => !isThisOne)) {
+    return (
+      <ConfirmWorkSheet
+        {...frame}
+        text={t('account.signOut.text')}
+        confirm={{ label: t('account.signOut.confirm') }}
+        work={signOut}
+      />
+    );
+  }
+
+  return (
+    <RecoverySheet
+      {...frame}
+      text={t('account.signOut.lastDevice')}
+      savedLabel={t('account.signOut.savedAndConfirm')}
+      onSaved={(code) => markRecoveryCodeSaved(code).then(signOut)}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { type Member, nameAndColourSchema } from '@pencilled/core/members';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/form/FormSheet';
+import { useSnapshot } from '@/hooks/use-snapshot';
+import { useZodForm } from '@/hooks/use-zod-form';
+import { saveOwnProfile, saveProfile } from '@/stores/family';
+
+import { ProfileFields } from './ProfileFields';
+
+interface Props {
+  readonly member: Member;
+  readonly onClose: () => void;
+}
+
+export function ProfileSheet({ member, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isMe = useSnapshot(({ me }) => me.id === member.id);
+  const form = useZodForm(nameAndColourSchema, member);
+
+  return (
+    <FormSheet
+      title={t('family.profile.edit')}
+      form={form}
+      onSave={(profile) => (isMe ? saveOwnProfile(profile) : saveProfile(member.id, profile))}
+      onClose={onClose}
+    >
+      <ProfileFields control={form.control} />
+    </FormSheet>
+  );
+}
