@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import { normalizeIP } from '@fastify/rate-limit';
 import { addMinutes, differenceInMinutes } from 'date-fns';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
@@ -72,7 +72,7 @@ export function tryShortCode<Result>(
   address: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  const name = `short codes from ${rateLimit.normalizeIP(address)}`;
+  const name = `short codes from ${normalizeIP(address)}`;
   return withinAllowance(context, name, FOR_ONE_ADDRESS, () =>
     withinAllowance(context, 'short codes', FOR_EVERYONE, attempt),
   );
@@ -83,7 +83,7 @@ export function tryRecoveryCode<Result>(
   address: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  const name = `recovery codes from ${rateLimit.normalizeIP(address)}`;
+  const name = `recovery codes from ${normalizeIP(address)}`;
   return withinAllowance(context, name, FOR_ONE_ADDRESS, attempt);
 }
 
