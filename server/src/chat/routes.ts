@@ -1,3 +1,43 @@
-import type { Routes } from '../http/server';
+import { messagePageQuery, messagePageSchema, newMessageSchema } from '@pencilled/core/chat';
+import { idParams, nothingSchema } from '@pencilled/core/fields';
 
-export const chatRoutes: Routes = () => {};
+import type { Caller } from '../access';
+import type { Routes } from '../http/server';
+import { type Chat, listMessages } from './read-messages';
+import { retryMessage, sendMessage } from './send-messages';
+
+const CHATS = [
+  {
+    path: '/messages',
+    config: { action: 'useFamilyChat' },
+    chatOf: (): Chat => ({ privateLoginId: null }),
+  },
+  {
+    path: '/private/messages',
+    config: { action: 'usePrivateSpace', needsUnlock: true },
+    chatOf: (caller: Caller): Chat => ({ privateLoginId: caller.loginId }),
+  },
+] as const;
+
+export const chatRoutes: Routes = (server, context) => {
+  for (const { path, config, chatOf } of CHATS) {
+    server.get(path, {
+      config,
+      schema: { querystring: messagePageQuery, response: { 200: messagePageSchema } },
+      handler: ({ member, query }) => listMessages(context, member, chatOf(member), query.before),
+    });
+
+    server.put(`${path}/:id`, {
+      config,
+      schema: { params: idParams, body: newMessageSchema, response: { 200: nothingSchema } },
+      handler: ({ member, params, body }) =>
+        sendMessage(context, member, chatOf(member), { id: params.id, text: body.text }),
+    });
+
+    server.post(`${path}/:id/retry`, {
+      config,
+      schema: { params: idParams, response: { 200: nothingSchema } },
+      handler: ({ member, params }) => retryMessage(context, member, chatOf(member), params.id),
+    });
+  }
+};

@@ -1,5 +1,5 @@
-import type { ChatModel } from '@pencilled/server/chat/chat-model';
+import { type ChatModel, replyWith } from '@pencilled/server/chat/chat-model';
 
 export function createOfflineChatModel(): ChatModel {
-  return {};
+  return { replyInChat: async () => replyWith({ kind: 'noAnswer' }) };
 }
