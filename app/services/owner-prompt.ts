@@ -8,6 +8,10 @@ const PROMPTS_BEFORE_PASSCODE = 3;
 /** The system does not report single scans, so whole prompts are counted. */
 let failedPrompts = 0;
 
+export function forgetFailedPrompts(): void {
+  failedPrompts = 0;
+}
+
 function prompt(allowPasscode: boolean): Promise<PromptOutcome> {
   return services().biometrics.prompt({
     message: i18n.t('common.lock.prompt'),
@@ -31,6 +35,6 @@ export async function askForOwner(): Promise<'passed' | 'refused' | 'noScreenLoc
   const first = screenLock === 'biometric' ? await promptForBiometrics() : 'needsPasscode';
   const outcome = first === 'needsPasscode' ? await prompt(true) : first;
   if (outcome !== 'passed') return 'refused';
-  failedPrompts = 0;
+  forgetFailedPrompts();
   return 'passed';
 }

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 
 import { api, refusals, tokens, unlockedApi } from '@/services/api';
 import { services } from '@/services/device/services';
-import { askForOwner } from '@/services/owner-prompt';
+import { askForOwner, forgetFailedPrompts } from '@/services/owner-prompt';
 import { forgetUnlockedQueries } from '@/services/queries';
 import { type Stop, stopAll } from '@/utils/emitter';
 import { Failure } from '@/utils/failure';
@@ -23,16 +23,30 @@ export const useLock = create(() => ({ isUnlocked: false, isCovered: false }));
 
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
 let renewalTimer: ReturnType<typeof setInterval> | undefined;
+let appState: AppStateStatus = 'active';
+let timesLocked = 0;
+let isGuardUp = false;
+let unlocking: Promise<UnlockOutcome> | undefined;
+
+/** The guard stays up while the app is away: the system may still picture what was last drawn. */
+function setUnlocked(isUnlocked: boolean): void {
+  useLock.setState({ isUnlocked, isCovered: isUnlocked && appState !== 'active' });
+
+  const needsGuard = isUnlocked || (isGuardUp && appState !== 'active');
+  if (needsGuard === isGuardUp) return;
+  isGuardUp = needsGuard;
+  const { screenGuard, crashReports } = services();
+  (needsGuard ? screenGuard.raise() : screenGuard.lower()).catch(crashReports.report);
+}
 
 /** Locking forgets: the token, what it loaded, and any answer still on its way. */
 export function lock(): void {
+  timesLocked += 1;
   tokens.unlock = undefined;
   clearTimeout(idleTimer);
   clearInterval(renewalTimer);
-  if (!useLock.getState().isUnlocked) return;
-  useLock.setState({ isUnlocked: false, isCovered: false });
+  setUnlocked(false);
   forgetUnlockedQueries();
-  void services().screenGuard.lower();
 }
 
 /** A touch or a keystroke starts the idle time afresh. */
@@ -42,9 +56,13 @@ export function noteActivity(): void {
   idleTimer = setTimeout(lock, IDLE_MS);
 }
 
+/** A token that comes after its owner has left the app is not for whoever holds the phone next. */
 async function fetchUnlockToken(): Promise<void> {
+  const timesLockedBefore = timesLocked;
   const vaultKey = useSession.getState().credentials?.vaultKey;
-  tokens.unlock = (await api.post('/unlock', unlockSchema, { vaultKey })).unlockToken;
+  const { unlockToken } = await api.post('/unlock', unlockSchema, { vaultKey });
+  if (timesLocked !== timesLockedBefore || appState === 'background') throw new Failure('locked');
+  tokens.unlock = unlockToken;
 }
 
 function renewUnlockToken(): void {
@@ -52,17 +70,22 @@ function renewUnlockToken(): void {
   unlockedApi.post('/unlock/renewal', nothingSchema).catch(() => undefined);
 }
 
-export async function unlock(): Promise<UnlockOutcome> {
-  if (useLock.getState().isUnlocked) return 'unlocked';
+async function promptAndUnlock(): Promise<UnlockOutcome> {
   const answer = await askForOwner();
   if (answer !== 'passed') return answer;
 
   await fetchUnlockToken();
-  useLock.setState({ isUnlocked: true });
-  void services().screenGuard.raise();
+  setUnlocked(true);
   renewalTimer = setInterval(renewUnlockToken, RENEWAL_MS);
   noteActivity();
   return 'unlocked';
+}
+
+/** All who ask at once share one prompt, since a second token would void the first. */
+export async function unlock(): Promise<UnlockOutcome> {
+  if (useLock.getState().isUnlocked) return 'unlocked';
+  unlocking ??= promptAndUnlock().finally(() => (unlocking = undefined));
+  return unlocking;
 }
 
 /**
@@ -78,11 +101,15 @@ export async function withUnlock<Result>(work: () => Promise<Result>): Promise<R
 
 /** Face ID itself makes the app inactive, so that state only covers the screen. */
 function followAppState(state: AppStateStatus): void {
-  if (state === 'background') return lock();
-  useLock.setState(({ isUnlocked }) => ({ isCovered: isUnlocked && state === 'inactive' }));
+  appState = state;
+  if (state === 'background') lock();
+  else setUnlocked(useLock.getState().isUnlocked);
 }
 
 export function startLock(): Stop {
+  appState = 'active';
+  isGuardUp = false;
+  forgetFailedPrompts();
   return stopAll([
     services().appEvents.onAppState(followAppState),
     refusals.on(({ code }) => code === 'needsUnlock' && lock()),
