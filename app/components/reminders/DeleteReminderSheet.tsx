@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 
 interface Props {
   readonly text: string;
@@ -12,18 +11,12 @@ interface Props {
 
 export function DeleteReminderSheet({ text, onDelete, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const deleting = useMutation({ mutationFn: () => onDelete() });
-
   return (
-    <ConfirmSheet
+    <ConfirmWorkSheet
       title={t('reminders.deleteTitle')}
       text={t('reminders.deleteText', { text })}
-      error={deleting.error}
-      confirm={{
-        label: t('reminders.deleteConfirm'),
-        isBusy: deleting.isPending,
-        onPress: deleting.mutate,
-      }}
+      confirm={{ label: t('reminders.deleteConfirm') }}
+      work={onDelete}
       onClose={onClose}
     />
   );
