@@ -1,23 +1,30 @@
 import { messagePageQuery, messagePageSchema, newMessageSchema } from '@pencilled/core/chat';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
+import type { FastifyContextConfig } from 'fastify';
 
 import type { Caller } from '../access';
 import type { Routes } from '../http/server';
 import { type Chat, listMessages } from './read-messages';
 import { retryMessage, sendMessage } from './send-messages';
 
-const CHATS = [
+interface ChatAddress {
+  readonly path: string;
+  readonly config: FastifyContextConfig;
+  readonly chatOf: (caller: Caller) => Chat;
+}
+
+const CHATS: ChatAddress[] = [
   {
     path: '/messages',
     config: { action: 'useFamilyChat' },
-    chatOf: (): Chat => ({ privateLoginId: null }),
+    chatOf: () => ({ privateLoginId: null }),
   },
   {
     path: '/private/messages',
     config: { action: 'usePrivateSpace', needsUnlock: true },
-    chatOf: (caller: Caller): Chat => ({ privateLoginId: caller.loginId }),
+    chatOf: (caller) => ({ privateLoginId: caller.loginId }),
   },
-] as const;
+];
 
 export const chatRoutes: Routes = (server, context) => {
   for (const { path, config, chatOf } of CHATS) {

@@ -5,12 +5,13 @@ import type { Note } from '@pencilled/core/notes';
 import type { Reminder } from '@pencilled/core/reminders';
 import type { TripFields } from '@pencilled/core/trips';
 
-import type { Viewer } from '../../access';
+import { can, type Viewer } from '../../access';
 import type { Context } from '../../context';
 import { listContacts } from '../../family/contacts';
 import { listMembers } from '../../family/members';
 import { listNotes } from '../../family/notes';
 import { listPrivateReminders, listSharedReminders } from '../../reminders/read-reminders';
+import { listTrips } from '../../trips/read-trips';
 import { listExpiries } from '../../vault/expiries';
 
 /** What a chat may draw on, beside the calendar and its own messages. */
@@ -53,7 +54,7 @@ export async function loadPrivateRecords(context: Context, owner: Viewer): Promi
   const [records, privateReminders, trips, documents] = await Promise.all([
     loadUnguardedRecords(context, owner),
     listPrivateReminders(context, owner, owner.id),
-    [],
+    can(owner, 'manageTrips') ? listTrips(context, owner) : [],
     listExpiries(context, owner),
   ]);
   return { ...records, privateReminders, trips, documents };
