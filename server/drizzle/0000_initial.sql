@@ -27,7 +27,14 @@ CREATE TABLE "chat_messages" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"position" bigserial NOT NULL,
 	"sealed" "bytea" NOT NULL,
-	"private_login_id" uuid
+	"private_login_id" uuid,
+	"author_id" uuid,
+	"inbox_item_id" uuid,
+	"status" text NOT NULL,
+	"error" text,
+	"attempt" integer DEFAULT 1 NOT NULL,
+	"asked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_messages_inbox_item_id_unique" UNIQUE("inbox_item_id")
 );
 --> statement-breakpoint
 CREATE TABLE "codes" (
@@ -256,6 +263,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_household_id_households_id_fk" F
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_private_login_id_logins_id_fk" FOREIGN KEY ("private_login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_inbox_item_id_inbox_items_id_fk" FOREIGN KEY ("inbox_item_id") REFERENCES "public"."inbox_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "codes" ADD CONSTRAINT "codes_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "codes" ADD CONSTRAINT "codes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "codes" ADD CONSTRAINT "codes_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -302,7 +311,11 @@ ALTER TABLE "travellers" ADD CONSTRAINT "travellers_member_id_members_id_fk" FOR
 ALTER TABLE "trips" ADD CONSTRAINT "trips_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_member_id_index" ON "logins" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sessions_login_id_index" ON "sessions" USING btree ("login_id");--> statement-breakpoint
-CREATE INDEX "chat_messages_household_id_private_login_id_position_index" ON "chat_messages" USING btree ("household_id","private_login_id","position");--> statement-breakpoint
+CREATE INDEX "chat_messages_household_id_position_index" ON "chat_messages" USING btree ("household_id","position") WHERE private_login_id is null;--> statement-breakpoint
+CREATE INDEX "chat_messages_private_login_id_position_index" ON "chat_messages" USING btree ("private_login_id","position");--> statement-breakpoint
+CREATE INDEX "chat_messages_household_id_status_index" ON "chat_messages" USING btree ("household_id","status");--> statement-breakpoint
+CREATE INDEX "chat_messages_author_id_index" ON "chat_messages" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_asked_at_index" ON "chat_messages" USING btree ("asked_at") WHERE status = 'waiting';--> statement-breakpoint
 CREATE INDEX "codes_household_id_index" ON "codes" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "codes_member_id_index" ON "codes" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "codes_created_by_index" ON "codes" USING btree ("created_by");--> statement-breakpoint
