@@ -2,7 +2,7 @@ import { provideServices, type Services } from '@/services/device/services';
 import type { Stop } from '@/utils/emitter';
 
 import { startClock } from './clock-store';
-import { startDeviceCalendar } from './device-calendar-store';
+import { startDeviceCalendar, updateDeviceCalendar } from './device-calendar-store';
 import { startHousehold } from './household-store';
 import { startLiveUpdates } from './live-updates';
 import { startLock } from './lock-store';
@@ -12,7 +12,8 @@ import { startPassingFiles } from './passing-files';
 import { loadPreferences } from './preferences-store';
 import { startSession } from './session-store';
 import { startSetup } from './setup-store';
-import { startSync } from './sync-store';
+import { startShares } from './shares';
+import { startSync, sync } from './sync-store';
 import { hideToast } from './toast-store';
 import { startUploads } from './uploads-store';
 
@@ -28,20 +29,35 @@ const STARTERS: (() => Stop | Promise<Stop>)[] = [
   startDeviceCalendar,
   startPassingFiles,
   startUploads,
+  startShares,
   startNotices,
   startLiveUpdates,
 ];
 
 const stops: Stop[] = [];
+let started: Promise<void> | undefined;
+
+async function start(services: Services): Promise<void> {
+  provideServices(services);
+  await loadPreferences();
+  for (const starter of STARTERS) stops.push(await starter());
+}
+
+/** The screens and a background sync share one start, whichever of them comes first. */
+export function startApp(services: Services): Promise<void> {
+  started ??= start(services);
+  return started;
+}
 
 export function stopApp(): void {
+  started = undefined;
   for (const stop of stops.splice(0).reverse()) stop();
   hideToast();
 }
 
-export async function startApp(services: Services): Promise<void> {
-  stopApp();
-  provideServices(services);
-  await loadPreferences();
-  for (const start of STARTERS) stops.push(await start());
+/** What the system runs now and then while the app is closed. */
+export async function syncInBackground(services: Services): Promise<void> {
+  await startApp(services);
+  await sync();
+  await updateDeviceCalendar();
 }

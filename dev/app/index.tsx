@@ -5,14 +5,26 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { createPhoneServices } from '@/services/device/phone-services';
+import { syncInBackground } from '@/stores/start-app';
 
 import { devApiUrl } from './api-url';
 import { createBrowserServices } from './browser/browser-services';
+import { browserOverrides } from './browser/overrides';
+import { Panel } from './panel/Panel';
 import { createBillingStandIn } from './stand-ins/billing';
 
-const services =
-  Platform.OS === 'web'
-    ? createBrowserServices(devApiUrl())
-    : { ...createPhoneServices(devApiUrl()), billing: createBillingStandIn() };
+const standIns = Platform.OS === 'web' ? createBrowserServices(devApiUrl()) : undefined;
+const services = standIns ?? {
+  ...createPhoneServices(devApiUrl()),
+  billing: createBillingStandIn(),
+};
+const hidesPanel = standIns && browserOverrides().hidesPanel;
 
-registerRootComponent(() => <App services={services} />);
+services.backgroundSync.define(() => syncInBackground(services));
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    {!hidesPanel && <Panel billing={services.billing} standIns={standIns} />}
+  </>
+));

@@ -4,10 +4,11 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import type { SheetFrameProps } from '@/components/ui/SheetFrame';
 import { Failure } from '@/utils/failure';
+
+import { DiscardSheet } from './DiscardSheet';
 
 interface Props<Values extends FieldValues> extends SheetFrameProps {
   readonly form: UseFormReturn<Values>;
@@ -45,12 +46,7 @@ export function FormSheet<Values extends FieldValues>(props: Props<Values>): Rea
     >
       {children}
       {isAskingToDiscard && (
-        <ConfirmSheet
-          title={t('common.form.discardTitle')}
-          text={t('common.form.discardText')}
-          confirm={{ label: t('common.form.discard'), onPress: onClose }}
-          onClose={() => setIsAskingToDiscard(false)}
-        />
+        <DiscardSheet onDiscard={onClose} onClose={() => setIsAskingToDiscard(false)} />
       )}
     </Sheet>
   );
