@@ -14,6 +14,10 @@ export interface Attendee {
   readonly member?: Member;
 }
 
+export function eachOnce(attendees: readonly Attendee[]): Attendee[] {
+  return [...new Map(attendees.map((attendee) => [attendee.key, attendee])).values()];
+}
+
 /** An event that is not yet for anyone, or whose children have left the household, has none. */
 export function useAudience(): (event: EventAudience) => Attendee[] {
   const { t } = useTranslation();

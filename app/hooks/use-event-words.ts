@@ -8,13 +8,19 @@ import { joinDetails } from '@/utils/names';
 
 import { useFormatDay } from './use-days';
 
+type Series = Pick<EventFields, 'date' | 'rrule'>;
+
 interface EventWords {
   /** "09:00–15:15", "09:00" or "all day". */
   hours(event: Pick<EventFields, 'startTime' | 'endTime'>): string;
   /** "Fri 14 May 2027 · 09:00–15:15". For a series, that is its first occurrence. */
   when(event: EventFields): string;
-  /** "Every Tuesday and Thursday, until 23 Mar 2027", or nothing for a single event. */
-  repeat(event: Pick<EventFields, 'date' | 'rrule'>): string;
+  /** "Every Tuesday and Thursday". */
+  rhythm(event: Series): string;
+  /** "until 23 Mar 2027", or nothing for an endless series. */
+  end(event: Series): string;
+  /** The rhythm with its end, or nothing for a single event. */
+  repeat(event: Series): string;
 }
 
 export function useEventWords(): EventWords {
@@ -43,15 +49,19 @@ export function useEventWords(): EventWords {
     return t('calendar.repeats.and', { others: names.slice(0, -1).join(', '), last: names.at(-1) });
   }
 
-  const repeat: EventWords['repeat'] = ({ date, rrule }) => {
+  const rhythm: EventWords['rhythm'] = ({ date, rrule }) => {
     if (!rrule) return '';
-    const { every, weekdays, until } = repeatOf(rrule);
-    const rule = t(`calendar.repeats.${every}`, {
+    const { every, weekdays } = repeatOf(rrule);
+    return t(`calendar.repeats.${every}`, {
       weekdays: listWeekdays(weekdays),
       day: formatDay(date, 'dayAndMonth'),
     });
-    return until ? t('calendar.repeats.until', { rule, day: formatDay(until, 'date') }) : rule;
   };
 
-  return { hours, when, repeat };
+  const end: EventWords['end'] = ({ rrule }) => {
+    const until = rrule && repeatOf(rrule).until;
+    return until ? t('calendar.repeats.until', { day: formatDay(until, 'date') }) : '';
+  };
+
+  return { hours, when, rhythm, end, repeat: (event) => joinDetails(rhythm(event), end(event)) };
 }

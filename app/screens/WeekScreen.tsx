@@ -1,5 +1,86 @@
-import type { ReactNode } from 'react';
+import { mondayOf } from '@pencilled/core/days';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AddEventButton } from '@/components/calendar/AddEventButton';
+import { CloseDetailButton } from '@/components/calendar/CloseDetailButton';
+import { RecordDetail } from '@/components/calendar/RecordDetail';
+import { TwoPages } from '@/components/pages/TwoPages';
+import { BinderTabs } from '@/components/ui/BinderTabs';
+import { IconButton } from '@/components/ui/IconButton';
+import { MonthSheet } from '@/components/week/MonthSheet';
+import { SearchSheet } from '@/components/week/SearchSheet';
+import { ThisWeekButton } from '@/components/week/ThisWeekButton';
+import { TurningWeeks } from '@/components/week/TurningWeeks';
+import { WeekActions } from '@/components/week/WeekActions';
+import { PAGE_GAP } from '@/constants/layout';
+import { useChosenDay } from '@/hooks/use-chosen-day';
+import { useToday } from '@/hooks/use-days';
+import { useRecordTitle } from '@/hooks/use-record-title';
+import { useScheduleFilter } from '@/hooks/use-schedule-filter';
+import { useTwoPages } from '@/hooks/use-two-pages';
+import { useWeekHeader } from '@/hooks/use-week-header';
 
 export function WeekScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const pages = useTwoPages('list');
+  const { selectedId } = pages;
+  const today = useToday();
+  const [day, chooseDay] = useChosenDay(selectedId);
+  const { passes, childIds, ...tabs } = useScheduleFilter();
+  const { title, hasPadlock } = useWeekHeader(day);
+  const detailTitle = useRecordTitle(selectedId);
+  const [sheet, setSheet] = useState<'month' | 'search'>();
+
+  const hasBothPages = pages.isSplit && selectedId === null;
+  const width = pages.listWidth + (hasBothPages ? PAGE_GAP + pages.detailWidth : 0);
+  const closeSheet = (): void => setSheet(undefined);
+
+  return (
+    <>
+      <TwoPages
+        pages={pages}
+        title={title}
+        actions={
+          <WeekActions
+            day={day}
+            hasPadlock={hasPadlock}
+            onChoose={chooseDay}
+            onOpenMonth={() => setSheet('month')}
+          />
+        }
+        tabs={
+          <View style={styles.tabLine}>
+            <View style={styles.tabs}>
+              <BinderTabs {...tabs} />
+            </View>
+            <IconButton
+              icon="magnify"
+              label={t('calendar.search.title')}
+              onPress={() => setSheet('search')}
+            />
+          </View>
+        }
+        list={
+          <>
+            <TurningWeeks day={day} width={width} passes={passes} onChoose={chooseDay} />
+            {mondayOf(day) !== mondayOf(today) && (
+              <ThisWeekButton onPress={() => chooseDay(today)} />
+            )}
+            <AddEventButton initial={{ date: day, childIds }} />
+          </>
+        }
+        detailTitle={detailTitle}
+        detailTabs={<CloseDetailButton pages={pages} />}
+        detail={selectedId && <RecordDetail selectedId={selectedId} onClose={pages.close} />}
+      />
+      {sheet === 'month' && (
+        <MonthSheet chosen={day} passes={passes} onChoose={chooseDay} onClose={closeSheet} />
+      )}
+      {sheet === 'search' && <SearchSheet onSelect={pages.select} onClose={closeSheet} />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ tabLine: { flexDirection: 'row' }, tabs: { flex: 1 } });

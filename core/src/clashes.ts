@@ -39,22 +39,30 @@ function sharedMembers(event: EventFields, other: EventFields): string[] {
   return [...sharedChildren(event, other), ...sharedTakers(event, other)];
 }
 
-function needsSamePeople(event: EventFields, other: EventFields): boolean {
+/** Whether they would clash if they met. An all-day event clashes with nothing. */
+function areRivals(event: EventFields, other: EventFields): boolean {
+  if (!event.startTime || !other.startTime) return false;
   return (event.wholeFamily && other.wholeFamily) || sharedMembers(event, other).length > 0;
 }
 
-/** An event's clashes within a range, in order. An all-day event clashes with nothing. */
+/** An event's clashes within a range, in order. */
 export function clashesOf(
   event: EventFields,
   others: readonly CalendarEvent[],
   range: DayRange,
 ): Clash[] {
-  if (!event.startTime) return [];
-  const rivals = others.filter((other) => other.startTime && needsSamePeople(event, other));
+  const rivals = others.filter((other) => areRivals(event, other));
 
   return startDaysIn(event, range).flatMap((date) =>
     occurrencesIn(rivals, { from: date, to: addDays(date, extraDaysOf(event)) })
       .filter((other) => overlaps(event, date, other))
       .map((other) => ({ other, memberIds: sharedMembers(event, other.event) })),
+  );
+}
+
+export function hasClash({ event, date }: Occurrence, schedule: readonly Occurrence[]): boolean {
+  return schedule.some(
+    (other) =>
+      other.event.id !== event.id && areRivals(event, other.event) && overlaps(event, date, other),
   );
 }

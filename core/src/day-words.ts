@@ -22,6 +22,7 @@ const PATTERNS = {
   date: { en: 'd MMM yyyy', ru: 'd MMM yyyy' },
   dayAndMonth: { en: 'd MMMM', ru: 'd MMMM' },
   dayAndShortMonth: { en: 'd MMM', ru: 'd MMM' },
+  figures: { en: 'd/MM', ru: 'd.MM' },
   monthAndYear: { en: 'LLLL yyyy', ru: 'LLLL yyyy' },
   month: { en: 'LLLL', ru: 'LLLL' },
   weekday: { en: 'EEEE', ru: 'EEEE' },

@@ -76,7 +76,7 @@ function fortnightPattern(repeat: Repeat, start: Day): number[] {
   return pattern;
 }
 
-function firstOfWeekdays(weekdays: readonly Weekday[], from: Day): Day {
+export function firstOfWeekdays(weekdays: readonly Weekday[], from: Day): Day {
   const place = WEEKDAYS.indexOf(weekdayOf(from));
   const waits = weekdays.map((weekday) => (WEEKDAYS.indexOf(weekday) - place + 7) % 7);
   return addDays(from, Math.min(...waits));

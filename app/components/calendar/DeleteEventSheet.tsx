@@ -1,11 +1,10 @@
 import { type Scope, scopesFor } from '@pencilled/core/event-edits';
 import type { Occurrence } from '@pencilled/core/occurrences';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Choices } from '@/components/ui/Choices';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { useFormatDay } from '@/hooks/use-days';
 import { services } from '@/services/device/services';
 import { queueWrite } from '@/stores/outbox-store';
@@ -22,23 +21,21 @@ export function DeleteEventSheet({ occurrence, onDeleted, onClose }: Props): Rea
   const formatDay = useFormatDay();
   const [scope, setScope] = useState<Scope>(event.rrule ? 'one' : 'all');
 
-  const deleting = useMutation({
-    mutationFn: () => {
-      const writeId = services().phone.randomId();
-      const body = { writeId, version: event.version, scope, occurrenceDate: date };
-      return queueWrite({ kind: 'deleteEvent', id: event.id, body });
-    },
-    onSuccess: () => onDeleted(),
-  });
+  async function remove(): Promise<void> {
+    const writeId = services().phone.randomId();
+    const body = { writeId, version: event.version, scope, occurrenceDate: date };
+    await queueWrite({ kind: 'deleteEvent', id: event.id, body });
+    onDeleted();
+  }
 
   return (
-    <ConfirmSheet
+    <ConfirmWorkSheet
       title={t('calendar.delete.title', { title: event.title })}
       text={t(`calendar.delete.${event.rrule ? scope : 'single'}`, {
         day: formatDay(date, 'dayAndMonth'),
       })}
-      error={deleting.error}
-      confirm={{ label: t('common.delete'), isBusy: deleting.isPending, onPress: deleting.mutate }}
+      confirm={{ label: t('common.delete') }}
+      work={remove}
       onClose={onClose}
     >
       {event.rrule && (
@@ -52,6 +49,6 @@ export function DeleteEventSheet({ occurrence, onDeleted, onClose }: Props): Rea
           onPress={setScope}
         />
       )}
-    </ConfirmSheet>
+    </ConfirmWorkSheet>
   );
 }

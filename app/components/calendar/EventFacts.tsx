@@ -10,6 +10,7 @@ import { useAudience } from '@/hooks/use-audience';
 import { useFormatDay } from '@/hooks/use-days';
 import { useEventWords } from '@/hooks/use-event-words';
 import { useMember, useSnapshot } from '@/hooks/use-snapshot';
+import { joinDetails } from '@/utils/names';
 
 import { AudienceAvatars } from './AudienceAvatars';
 
@@ -50,8 +51,13 @@ export function EventFacts({ occurrence }: { readonly occurrence: Occurrence }):
       {event.rrule && (
         <Row
           icon="repeat"
-          title={words.repeat(event)}
-          subtitle={skipped && t('calendar.detail.except', { days: skipped })}
+          title={words.rhythm(event)}
+          subtitle={capitalise(
+            joinDetails(
+              words.end(event),
+              skipped && t('calendar.detail.except', { days: skipped }),
+            ),
+          )}
         />
       )}
       {event.place !== '' && <Row icon="map-marker-outline" title={event.place} />}

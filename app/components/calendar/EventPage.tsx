@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DeviceCalendarNote } from '@/components/device-calendar/DeviceCalendarNote';
 import { Field } from '@/components/form/Field';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
@@ -35,6 +36,7 @@ export function EventPage({ occurrence, onEdit, onDelete }: Props): ReactNode {
     <RuledScroll>
       <PageHeading title={event.title} />
       <EventFacts occurrence={occurrence} />
+      <DeviceCalendarNote event={event} />
       <Block>
         <ClashWarning event={fieldsOfOccurrence(occurrence)} exceptId={event.id} />
         {event.note !== '' && (

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { BriefDetail } from '@/components/notices/BriefDetail';
+import { ReminderDetail } from '@/components/reminders/ReminderDetail';
 import { GoneNotice } from '@/components/ui/GoneNotice';
 import { selectedEventOf } from '@/utils/record-ids';
 
@@ -14,5 +16,9 @@ interface Props {
 export function RecordDetail({ selectedId, onClose }: Props): ReactNode {
   const event = selectedEventOf(selectedId);
   if (event) return <EventDetail key={selectedId} {...event} onClose={onClose} />;
+
+  const [kind, id] = selectedId.split(':');
+  if (kind === 'reminder' && id) return <ReminderDetail key={id} id={id} />;
+  if (kind === 'brief' && (id === 'morning' || id === 'week')) return <BriefDetail kind={id} />;
   return <GoneNotice />;
 }

@@ -11,6 +11,7 @@ import { startsOn } from '@pencilled/core/occurrences';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
+import { announceEventChange } from '../notices/event-changes';
 import { Refusal } from '../refusal';
 import { findEvent } from './read-events';
 import { insertEvent, replaceEvent, requireValidEvent } from './store-events';
@@ -23,7 +24,9 @@ export async function addEvent(
   origin: EventOrigin,
 ): Promise<void> {
   await requireValidEvent(context, viewer, fields);
-  await insertEvent(context, viewer, newEvent(fields, origin));
+  const event = newEvent(fields, origin);
+  await insertEvent(context, viewer, event);
+  await announceEventChange(context, viewer, undefined, [event]);
 }
 
 export async function moveOccurrence(

@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import { onlyRow } from '../db/rows';
 import { type EventRow, events } from '../db/tables/events';
 import { requireMembers } from '../family/require-members';
+import { announceEventChange } from '../notices/event-changes';
 import { Refusal } from '../refusal';
 import { sealedEventSchema } from './read-events';
 
@@ -58,9 +59,10 @@ export async function insertEvent(
 export async function replaceEvent(
   context: Context,
   viewer: Viewer,
-  { id }: CalendarEvent,
+  former: CalendarEvent,
   successors: readonly CalendarEvent[],
 ): Promise<void> {
+  const { id } = former;
   const kept = successors.find((event) => event.id === id);
   if (kept) await context.db.update(events).set(toColumns(context, kept)).where(eq(events.id, id));
   else await context.db.delete(events).where(eq(events.id, id));
@@ -68,4 +70,5 @@ export async function replaceEvent(
   for (const event of successors) {
     if (event !== kept) await insertEvent(context, viewer, event);
   }
+  await announceEventChange(context, viewer, former, successors);
 }

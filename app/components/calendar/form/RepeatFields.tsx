@@ -1,5 +1,4 @@
-import { capitalise } from '@pencilled/core/day-words';
-import { addDays, addMonths, mondayOf, weekdayOf, WEEKDAYS } from '@pencilled/core/days';
+import { addMonths, weekdayOf } from '@pencilled/core/days';
 import { type Repeat, repeatOf, toRrule } from '@pencilled/core/series';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,18 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
 import { Choices } from '@/components/ui/Choices';
-import { useFormatDay } from '@/hooks/use-days';
-import { toggled } from '@/utils/toggled';
 
 import { SeriesPreview } from '../SeriesPreview';
 import type { EventPartProps } from './event-part';
+import { WeekdayChoices } from './WeekdayChoices';
 
 const FREQUENCIES = ['never', 'week', 'otherWeek', 'year'] as const;
 const TERM_MONTHS = 3;
 
 export function RepeatFields({ event, errors, onChange }: EventPartProps): ReactNode {
   const { t } = useTranslation();
-  const formatDay = useFormatDay();
   const repeat = event.rrule ? repeatOf(event.rrule) : undefined;
   const setRepeat = (chosen: Repeat): void => onChange({ ...event, rrule: toRrule(chosen) });
 
@@ -43,14 +40,9 @@ export function RepeatFields({ event, errors, onChange }: EventPartProps): React
       </Field>
       {repeat && repeat.every !== 'year' && (
         <Field label={t('calendar.form.weekdays')}>
-          <Choices
-            role="checkbox"
-            choices={WEEKDAYS.map((value, index) => ({
-              value,
-              label: capitalise(formatDay(addDays(mondayOf(event.date), index), 'shortWeekday')),
-            }))}
-            chosen={repeat.weekdays}
-            onPress={(day) => setRepeat({ ...repeat, weekdays: toggled(repeat.weekdays, day) })}
+          <WeekdayChoices
+            value={repeat.weekdays}
+            onChange={(weekdays) => setRepeat({ ...repeat, weekdays })}
           />
         </Field>
       )}

@@ -1,0 +1,88 @@
+import { type Day } from '@pencilled/core/days';
+import type { Occurrence } from '@pencilled/core/occurrences';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useToday } from '@/hooks/use-days';
+import { themedStyles } from '@/hooks/use-theme';
+import { hourScaleFor, isWithinADay, layOutDay } from '@/utils/day-layout';
+import { daysOfWeek } from '@/utils/weeks';
+
+import { DayColumn } from './DayColumn';
+import type { Geometry } from './geometry';
+import { HourLines } from './HourLines';
+import { NowLine } from './NowLine';
+import { SpanLanes } from './SpanLanes';
+import { useTiles } from './use-tiles';
+
+interface Props {
+  readonly monday: Day;
+  readonly occurrences: readonly Occurrence[];
+  readonly geometry: Geometry;
+  readonly onChoose: (day: Day) => void;
+}
+
+/** The seven columns. */
+export function WeekGrid({ monday, occurrences, geometry, onChoose }: Props): ReactNode {
+  const { isRoomy, margins, columnWidth, hourHeight, maxLanes } = geometry;
+  const styles = useStyles();
+  const tiles = useTiles();
+  const today = useToday();
+
+  const timed = occurrences.filter(isWithinADay);
+  const scale = hourScaleFor(timed, hourHeight);
+  const columns = daysOfWeek(monday).map((day) => {
+    const ofDay = timed.filter(({ date }) => date === day);
+    return { day, blocks: layOutDay(ofDay, scale, maxLanes) };
+  });
+  const bottoms = columns.flatMap(({ blocks }) => blocks.map(({ bottom }) => bottom));
+  const height = Math.max((scale.lastHour - scale.firstHour) * hourHeight, ...bottoms);
+
+  return (
+    <View style={[styles.grid, margins]}>
+      <View style={styles.paper}>
+        {columns.map(({ day }) => (
+          <View
+            key={day}
+            style={[
+              styles.column,
+              (isRoomy || day !== monday) && styles.ruled,
+              day === today && styles.today,
+            ]}
+          />
+        ))}
+      </View>
+      <SpanLanes
+        tiles={tiles}
+        monday={monday}
+        occurrences={occurrences.filter((occurrence) => !isWithinADay(occurrence))}
+        columnWidth={columnWidth}
+        onChoose={onChoose}
+      />
+      <View style={[styles.hours, isRoomy && styles.scaled, { height }]}>
+        {isRoomy && <HourLines scale={scale} />}
+        {columns.map((column) => (
+          <DayColumn
+            key={column.day}
+            {...column}
+            tiles={tiles}
+            width={columnWidth}
+            onChoose={onChoose}
+          >
+            {isRoomy && column.day === today && <NowLine scale={scale} />}
+          </DayColumn>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  grid: { paddingTop: 2, paddingBottom: 4, borderBottomWidth: 1, borderBottomColor: colours.line },
+  paper: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
+  column: { flex: 1 },
+  ruled: { borderLeftWidth: 1, borderLeftColor: colours.line },
+  today: { backgroundColor: colours.todayWash },
+  hours: { flexDirection: 'row' },
+  scaled: { marginTop: 12 },
+}));

@@ -1,0 +1,57 @@
+import { addDays, type Day, mondayOf } from '@pencilled/core/days';
+import type { EventFields } from '@pencilled/core/events';
+import type { ReactNode } from 'react';
+
+import { DayList } from '@/components/calendar/DayList';
+import { Pending } from '@/components/ui/Pending';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useFormatDay } from '@/hooks/use-days';
+import { useSchedule } from '@/hooks/use-schedule';
+import { daysOfWeek } from '@/utils/weeks';
+
+import { DayStrip } from './DayStrip';
+import { geometryFor } from './geometry';
+import { WeekGrid } from './WeekGrid';
+
+export interface WeekPageProps {
+  /** The chosen day, whose week is shown. */
+  readonly day: Day;
+  readonly width: number;
+  readonly passes: (event: EventFields) => boolean;
+  readonly onChoose: (day: Day) => void;
+}
+
+/** One week: its seven columns, and the chosen day's rows beneath them. */
+export function WeekPage({ day, width, passes, onChoose }: WeekPageProps): ReactNode {
+  const formatDay = useFormatDay();
+  const monday = mondayOf(day);
+  const sunday = addDays(monday, 6);
+  const schedule = useSchedule({ from: monday, to: sunday }, passes);
+  const geometry = geometryFor(width);
+
+  return (
+    <>
+      <DayStrip days={daysOfWeek(monday)} chosen={day} geometry={geometry} onChoose={onChoose} />
+      {schedule.query.events ? (
+        <DayList
+          schedule={schedule}
+          day={day}
+          rowsInView={4}
+          header={
+            <>
+              <WeekGrid
+                monday={monday}
+                occurrences={schedule.occurrences}
+                geometry={geometry}
+                onChoose={onChoose}
+              />
+              <SectionLabel label={formatDay(day, 'long')} />
+            </>
+          }
+        />
+      ) : (
+        <Pending query={schedule.query} />
+      )}
+    </>
+  );
+}
