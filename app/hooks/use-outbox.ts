@@ -1,10 +1,12 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import type { OutboxEntry } from '@/services/outbox-entries';
 import { isWaiting } from '@/services/outbox-rules';
 import { useOutbox } from '@/stores/outbox-queue';
 import { useSync } from '@/stores/sync-store';
 
 export function useOutboxEntries(state: OutboxEntry['state']): OutboxEntry[] {
-  return useOutbox(({ entries }) => entries).filter((entry) => entry.state === state);
+  return useOutbox(useShallow(({ entries }) => entries.filter((entry) => entry.state === state)));
 }
 
 /** How many changes a sign-out would lose. */

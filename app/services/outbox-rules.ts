@@ -1,9 +1,11 @@
 import { ERROR_STATUS, errorBodySchema } from '@pencilled/core/errors';
+import type { CalendarEvent } from '@pencilled/core/events';
+import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 
 import type { Failure } from '@/utils/failure';
 
 import type { OutboxEntry } from './outbox-entries';
-import { isEventEdit, type Write } from './writes';
+import { isEventEdit, type Write, writeSchema } from './writes';
 
 const SERVER_FAULTS_BEFORE_SETTING_ASIDE = 3;
 
@@ -31,10 +33,15 @@ export function afterFailure(entry: OutboxEntry, { code, details }: Failure): Ou
   return { ...entry, serverFaults, state: 'setAside', reason };
 }
 
-function eventIdsWrittenBy(write: Write): string[] {
-  if (isEventEdit(write)) return [write.id, write.body.writeId];
-  if (write.kind === 'approve' && 'eventId' in write.body) return [write.id, write.body.eventId];
-  return [write.id];
+/** The saved event that a write edits, deletes, moves or cancels. */
+export function alteredEventIdOf(write: Write): string | undefined {
+  if (isEventEdit(write)) return write.id;
+  return write.kind === 'approve' && 'eventId' in write.body ? write.body.eventId : undefined;
+}
+
+/** The id of the event that a write adds, or splits off a series. */
+function newEventIdOf(write: Write): string {
+  return isEventEdit(write) ? write.body.writeId : write.id;
 }
 
 /**
@@ -42,13 +49,24 @@ function eventIdsWrittenBy(write: Write): string[] {
  * version that never came to be, and the other parent's edit may have taken that very number.
  */
 export function heldBackBy(failed: OutboxEntry, entries: readonly OutboxEntry[]): OutboxEntry[] {
-  const eventIds = eventIdsWrittenBy(failed.write);
+  const eventIds = [alteredEventIdOf(failed.write), newEventIdOf(failed.write)];
   const heldBack: OutboxEntry[] = [];
   for (const entry of entries) {
     const isLater = entry.position > failed.position && isWaiting(entry);
     if (!isLater || !isEventEdit(entry.write) || !eventIds.includes(entry.write.id)) continue;
-    eventIds.push(entry.write.body.writeId);
+    eventIds.push(newEventIdOf(entry.write));
     heldBack.push({ ...entry, state: 'setAside', reason: failed.reason });
   }
   return heldBack;
+}
+
+/** The write made anew against an event that has changed since, or nothing if it still fits. */
+export function madeAgainst(event: CalendarEvent, write: Write): Write | undefined {
+  const { version } = event;
+  if (write.kind === 'approve' && write.body.kind === 'moveEvent') {
+    const body = { ...write.body, ...refreshMove(write.body, event) };
+    return undoesAnEdit(write.body, event) ? { ...write, body } : undefined;
+  }
+  if (!isEventEdit(write) || write.body.version === version) return undefined;
+  return writeSchema.parse({ ...write, body: { ...write.body, version } });
 }

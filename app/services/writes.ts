@@ -4,9 +4,8 @@ import { eventFieldsSchema } from '@pencilled/core/events';
 import { idSchema as id } from '@pencilled/core/fields';
 import { changeSchema, memberChangeSchema } from '@pencilled/core/proposals';
 import { reminderSchema } from '@pencilled/core/reminders';
+import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
-
-import { api } from './api';
 
 /** A change that may be made with no connection. `id` is that of the record that it changes. */
 export const writeSchema = z.discriminatedUnion('kind', [
@@ -23,7 +22,12 @@ export const writeSchema = z.discriminatedUnion('kind', [
 ]);
 export type Write = z.infer<typeof writeSchema>;
 
+export type Decision = Extract<Write, { kind: 'approve' | 'reject' }>;
 type EventEditWrite = Extract<Write, { kind: 'editEvent' | 'deleteEvent' }>;
+
+export function isDecision(write: Write): write is Decision {
+  return write.kind === 'approve' || write.kind === 'reject';
+}
 
 /** Whether a write holds the version of the event that it changes. */
 export function isEventEdit(write: Write): write is EventEditWrite {
@@ -43,8 +47,7 @@ const ROUTES: Record<Write['kind'], { method: string; path: string }> = {
   deleteContact: { method: 'DELETE', path: '/contacts/:id' },
 };
 
-export async function sendWrite(write: Write): Promise<void> {
+export function requestFor(write: Write): AxiosRequestConfig {
   const { method, path } = ROUTES[write.kind];
-  const data = 'body' in write ? write.body : {};
-  await api.send({ method, url: path.replace(':id', write.id), data });
+  return { method, url: path.replace(':id', write.id), data: 'body' in write ? write.body : {} };
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { api } from '@/services/api';
 import {
   loadEntries,
   type OutboxEntry,
@@ -8,14 +9,14 @@ import {
   saveEntries,
 } from '@/services/outbox-entries';
 import { afterFailure, heldBackBy, isUnderWay, isWaiting } from '@/services/outbox-rules';
-import { sendWrite } from '@/services/writes';
+import { requestFor } from '@/services/writes';
 import type { Stop } from '@/utils/emitter';
 import { type Failure, toFailure } from '@/utils/failure';
 
 import { showQueued } from './household-store';
 import { signOuts, useSession } from './session-store';
 
-interface OutboxState {
+export interface OutboxState {
   /** The signed-in login's entries, oldest first. */
   readonly entries: readonly OutboxEntry[];
   /** What has left the outbox since the app started. A page that loads on demand may lag behind. */
@@ -78,7 +79,7 @@ export async function forgetSentEntries(): Promise<void> {
 
 /** Gives the failure if the entry has to wait, since all behind it then wait too. */
 async function sendEntry(entry: OutboxEntry): Promise<Failure | undefined> {
-  const failure = await sendWrite(entry.write).then(() => undefined, toFailure);
+  const failure = await api.send(requestFor(entry.write)).then(() => undefined, toFailure);
   const next: OutboxEntry = failure ? afterFailure(entry, failure) : { ...entry, state: 'sent' };
   if (isUnderWay(next)) {
     if (next !== entry) await updateEntries([next]);

@@ -17,6 +17,11 @@ export const memberChangeSchema = z.discriminatedUnion('kind', [
 ]);
 export type MemberChange = z.infer<typeof memberChangeSchema>;
 
+export const cancelledDatesSchema = z.object({
+  /** The first day of each occurrence that is off. */
+  dates: z.array(daySchema).min(1).max(MAX_SKIPPED_DATES),
+});
+
 /** What approving a card would do. */
 export const changeSchema = z.discriminatedUnion('kind', [
   ...memberChangeSchema.options,
@@ -27,12 +32,10 @@ export const changeSchema = z.discriminatedUnion('kind', [
     before: eventFieldsSchema,
     event: eventFieldsSchema,
   }),
-  z.object({
+  cancelledDatesSchema.extend({
     kind: z.literal('cancelEvent'),
     eventId: idSchema,
     before: eventFieldsSchema,
-    /** The first day of each occurrence that is off. */
-    dates: z.array(daySchema).min(1).max(MAX_SKIPPED_DATES),
   }),
   z.object({ kind: z.literal('addDocument'), document: documentDraftSchema }),
   z.object({ kind: z.literal('addTrip'), trip: tripFieldsSchema }),

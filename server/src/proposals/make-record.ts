@@ -9,6 +9,8 @@ import type { Context } from '../context';
 import { addNote } from '../family/notes';
 import { Refusal } from '../refusal';
 import { addReminder } from '../reminders/write-reminders';
+import { addTrip } from '../trips/write-trips';
+import { addDocumentFromItem } from '../vault/write-documents';
 
 async function requireFreshMove(
   context: Context,
@@ -39,5 +41,9 @@ export async function makeRecord(
       return addReminder(context, caller, { ...change.reminder, id, isPrivate });
     case 'addNote':
       return addNote(context, caller, { ...change.note, id, authorId });
+    case 'addDocument':
+      return addDocumentFromItem(context, caller, change.document, proposal);
+    case 'addTrip':
+      return addTrip(context, caller, change.trip, proposal);
   }
 }

@@ -1,0 +1,58 @@
+import type { Change } from '@pencilled/core/proposals';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { hasFlag, isComplete, lacksAudience, type Review } from '@/utils/card-review';
+
+interface Props {
+  readonly review: Review;
+  readonly isBusy: boolean;
+  readonly onApprove: (change: Change) => void;
+  readonly onEdit: (change: Change) => void;
+  readonly onReject: () => void;
+}
+
+/** Approve opens the editor when a field is missing that the card cannot ask for itself. */
+export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Props): ReactNode {
+  const { change } = review;
+  const { t } = useTranslation();
+  const canApply = !hasFlag(review, 'eventGone');
+  const hasFields = change.kind !== 'cancelEvent' || change.dates.length > 1;
+  const isDouble = hasFlag(review, 'alreadyInCalendar');
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        kind="quiet"
+        label={t('cards.reject')}
+        disabled={isBusy}
+        onPress={onReject}
+        style={styles.reject}
+      />
+      {canApply && hasFields && (
+        <Button
+          kind="plain"
+          label={t('common.edit')}
+          disabled={isBusy}
+          onPress={() => onEdit(change)}
+        />
+      )}
+      {canApply && (
+        <Button
+          kind={isDouble ? 'outline' : 'primary'}
+          icon={isDouble ? undefined : 'check'}
+          label={t(isDouble ? 'cards.addAnyway' : 'cards.approve')}
+          disabled={isBusy || lacksAudience(change)}
+          onPress={() => (isComplete(change) ? onApprove(change) : onEdit(change))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 4 },
+  reject: { marginLeft: -8, marginRight: 'auto' },
+});
