@@ -31,7 +31,9 @@ export function useCardWords(): CardWords {
   }
 
   function title(change: Change): string {
-    if (change.kind === 'addDocument') return t(`vault.types.${change.document.type}`);
+    if (change.kind === 'addDocument') {
+      return change.document.title || t(`vault.types.${change.document.type}`);
+    }
     if ('eventId' in change || change.kind === 'addTrip') {
       return t(`cards.titles.${change.kind}`, { subject: subjectOf(change) });
     }

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { useUndecided } from '@/hooks/use-cards';
 import { useCan } from '@/hooks/use-snapshot';
 import { queueDecisions } from '@/stores/cards-store';
-import { showFailure } from '@/stores/toast-store';
 
 /** Rejects every card of a letter that is still waiting, the folded ones too. */
 export function DismissRestButton({
@@ -23,11 +22,6 @@ export function DismissRestButton({
   const count = undecided.length;
   if (!mayDecide || count === 0) return null;
 
-  function dismiss(): void {
-    setIsAsking(false);
-    queueDecisions(undecided.map(({ id }) => ({ kind: 'reject', id }))).catch(showFailure);
-  }
-
   return (
     <Block>
       <Button
@@ -37,10 +31,11 @@ export function DismissRestButton({
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
-        <ConfirmSheet
+        <ConfirmWorkSheet
           title={t('cards.dismiss.title', { count })}
           text={t('cards.dismiss.text')}
-          confirm={{ label: t('cards.dismiss.confirm'), onPress: dismiss }}
+          confirm={{ label: t('cards.dismiss.confirm') }}
+          work={() => queueDecisions(undecided.map(({ id }) => ({ kind: 'reject', id })))}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Block } from '@/components/ui/Block';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import {
@@ -21,10 +21,6 @@ export function DeviceCalendarTopic(): ReactNode {
   const isLinked = useDeviceCalendar(({ choice }) => choice === 'linked');
   const [isAsking, setIsAsking] = useState(false);
   const linking = useMutation({ mutationFn: linkDeviceCalendar, onError: showFailure });
-  const unlinking = useMutation({
-    mutationFn: unlinkDeviceCalendar,
-    onSuccess: () => setIsAsking(false),
-  });
 
   return (
     <>
@@ -41,15 +37,11 @@ export function DeviceCalendarTopic(): ReactNode {
         </Text>
       </Block>
       {isAsking && (
-        <ConfirmSheet
+        <ConfirmWorkSheet
           title={t('sync.deviceCalendar.unlinkTitle')}
           text={t('sync.deviceCalendar.unlinkText')}
-          error={unlinking.error}
-          confirm={{
-            label: t('sync.deviceCalendar.unlink'),
-            isBusy: unlinking.isPending,
-            onPress: unlinking.mutate,
-          }}
+          confirm={{ label: t('sync.deviceCalendar.unlink') }}
+          work={unlinkDeviceCalendar}
           onClose={() => setIsAsking(false)}
         />
       )}
