@@ -1,12 +1,14 @@
 import type { InboxItem } from '@pencilled/core/inbox';
 import { and, eq, inArray } from 'drizzle-orm';
 
-import { requireAction, type Viewer } from '../access';
+import type { Viewer } from '../access';
+import { postLetterMessage } from '../chat/send-messages';
 import { type Context, inTransaction } from '../context';
 import { inboxItems } from '../db/tables/inbox';
 import { saveFiles } from '../files/stored-files';
 import type { Upload } from '../files/upload';
 import { findAssistantBlock } from '../model/gateway';
+import { hasMachineReadableZone } from '../vault/machine-zone';
 import { startReading } from './attempts';
 import { announceItem } from './item-changes';
 import { loadItem } from './read-items';
@@ -15,6 +17,12 @@ import { sealItem } from './sealed-item';
 interface NewItem {
   readonly id: string;
   readonly inChat: boolean;
+}
+
+/** A document that came with its own text is known at once, with no model. */
+function subjectOf({ text, pages }: Upload): InboxItem['subject'] {
+  const texts = [text, ...pages.map((page) => page.text)];
+  return texts.some(hasMachineReadableZone) ? 'identityDocument' : 'letter';
 }
 
 async function findEarlierCopy(
@@ -47,7 +55,6 @@ export async function addItem(
   { id, inChat }: NewItem,
   upload: Upload,
 ): Promise<InboxItem> {
-  if (inChat) requireAction(sender, 'useFamilyChat');
   const { householdId } = sender;
   const [earlierCopyId, block] = await Promise.all([
     findEarlierCopy(outer, householdId, upload),
@@ -64,6 +71,7 @@ export async function addItem(
         earlierCopyId,
         submittedBy: sender.id,
         kind: upload.kind,
+        subject: subjectOf(upload),
         contentHash: context.sealer.hash(householdId + upload.fingerprint),
         createdAt: context.clock.now(),
       })
@@ -72,6 +80,7 @@ export async function addItem(
     if (!added) return;
 
     await saveFiles(context, householdId, { inboxItemId: id }, upload);
+    if (inChat) await postLetterMessage(context, sender, id);
     if (block || earlierCopyId) await announceItem(context, added);
     else await startReading(context, sender, id);
   });

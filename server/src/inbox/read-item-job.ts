@@ -11,11 +11,14 @@ import { loadOriginal, loadPages } from '../files/stored-files';
 import type { Material } from '../files/upload';
 import { changeHousehold } from '../household/changes';
 import { askModel, requireAssistant } from '../model/gateway';
+import { announceCards } from '../notices/announcements';
 import { createProposals } from '../proposals/create-proposals';
 import { flagDuplicates } from '../reading/duplicates';
 import { loadLetter } from '../reading/letter';
 import { type Reading, readLetter } from '../reading/read-letter';
 import { Refusal } from '../refusal';
+import { hasMachineReadableZone } from '../vault/machine-zone';
+import { readDocumentCard } from '../vault/read-document';
 import { cancelReading, isBeingRead } from './attempts';
 import { changeItems } from './item-changes';
 import { openItemText, sealItem } from './sealed-item';
@@ -43,10 +46,35 @@ async function loadMaterial(context: Context, item: InboxItemRow): Promise<Mater
   return { ...empty, pages: await loadPages(context, owner) };
 }
 
-async function findCards(context: Context, reader: Viewer, text: string): Promise<Reading> {
-  return readLetter(await loadLetter(context, reader, text), (input) =>
+async function readAsDocument(
+  context: Context,
+  reader: Viewer,
+  item: InboxItemRow,
+  text: string,
+): Promise<Reading> {
+  const kind = 'identityDocument';
+  // It needs unlock from now on, whatever becomes of this attempt.
+  await changeItems(context, eq(inboxItems.id, item.id), { subject: kind });
+  const cards = [await readDocumentCard(context, reader, text)];
+  const { language } = reader.household;
+  return { kind, cards, language, title: '', writtenOn: null, mentions: [] };
+}
+
+async function findCards(
+  context: Context,
+  reader: Viewer,
+  item: InboxItemRow,
+  text: string,
+): Promise<Reading> {
+  if (item.subject === 'identityDocument' || hasMachineReadableZone(text)) {
+    return readAsDocument(context, reader, item, text);
+  }
+  const reading = await readLetter(await loadLetter(context, reader, text), (input) =>
     askModel(context, reader.id, (model, signal) => model.findInLetter(input, signal)),
   );
+  return reading.kind === 'identityDocument'
+    ? readAsDocument(context, reader, item, text)
+    : reading;
 }
 
 function saveReading(
@@ -73,6 +101,7 @@ function saveReading(
       sourceTitle: reading.title,
     } as const;
     await createProposals(context, origin, await flagDuplicates(context, reader, reading.cards));
+    await announceCards(context, reader, saved, reading.cards.length);
   });
 }
 
@@ -81,7 +110,8 @@ async function readItem(context: Context, item: InboxItemRow): Promise<void> {
   const reader = await loadViewer(context, item.readerId);
   const material = await loadMaterial(context, item);
   const text = await readText(context, reader.id, material, () => noteProgress(context, item));
-  await saveReading(context, reader, item, { ...(await findCards(context, reader, text)), text });
+  const reading = await findCards(context, reader, item, text);
+  await saveReading(context, reader, item, { ...reading, text });
 }
 
 /** One attempt at an item. It saves nothing, not even a failure, once the item has moved on. */

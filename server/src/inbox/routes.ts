@@ -7,6 +7,7 @@ import {
 } from '@pencilled/core/inbox';
 import { z } from 'zod';
 
+import { sendRange } from '../files/send-range';
 import { loadOriginal, loadPage, pageParams, sendFile } from '../files/stored-files';
 import { textUpload } from '../files/upload';
 import { readUpload } from '../files/uploads';
@@ -71,7 +72,7 @@ export const inboxRoutes: Routes = (server, context) => {
     schema: { params: idParams },
     handler: async ({ member, params }, reply) => {
       const owner = await requireOpenItem(context, member, params.id);
-      return sendFile(reply, await loadOriginal(context, owner));
+      return sendRange(reply, await loadOriginal(context, owner));
     },
   });
 };

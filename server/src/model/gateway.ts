@@ -9,7 +9,7 @@ import { Refusal } from '../refusal';
 import type { Model } from './model';
 import { countModelCall } from './rate';
 
-const CALL_DEADLINE_MS = 120_000;
+export const CALL_DEADLINE_MS = 120_000;
 const CONSENT_CHECK_MS = 1_000;
 
 export async function findAssistantBlock(

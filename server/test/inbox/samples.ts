@@ -47,3 +47,8 @@ export function recording(brand = 'M4A ') {
   const content = Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0isommp42`);
   return { name: 'note.m4a', mimeType: 'audio/mp4', content };
 }
+
+/** The specimen of ICAO Doc 9303, as a model would transcribe it. */
+export const PASSPORT_TEXT = `PASSPORT
+P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<<
+L898902C36UTO7408122F1204159ZE184226B<<<<<10`;

@@ -50,3 +50,9 @@ export async function sendFiles(controls, person, files) {
   if (status !== 200) throw new Error(`The upload was refused: ${body.code}`);
   return finishReading(controls, person, body.id);
 }
+
+/** Approves an event's card for the whole family. */
+export function approveCard(parent, { id, change }) {
+  const event = { ...change.event, childIds: [], wholeFamily: true };
+  return parent.post(`/proposals/${id}/approval`, { ...change, event });
+}
