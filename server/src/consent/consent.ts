@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Viewer } from '../access';
+import { cancelAnswers } from '../chat/fail-messages';
 import type { Context } from '../context';
 import { members } from '../db/tables/members';
 import { requireMembers } from '../family/require-members';
@@ -8,8 +9,12 @@ import { changeHousehold } from '../household/changes';
 import { cancelReading } from '../inbox/attempts';
 
 /** The last consenting parent's withdrawal stops everyone, so the whole household is gone through. */
-async function cancelWhatIsNoLongerAllowed(context: Context, householdId: string): Promise<void> {
+export async function cancelWhatIsNoLongerAllowed(
+  context: Context,
+  householdId: string,
+): Promise<void> {
   await cancelReading(context, householdId);
+  await cancelAnswers(context, householdId);
 }
 
 export function setConsent(outer: Context, viewer: Viewer, agreed: boolean): Promise<void> {
