@@ -18,6 +18,8 @@ export interface Demo {
   readonly language: Language;
   readonly today: Day;
   person(part: DemoPart): DemoPerson;
+  /** What is sent next seems sent this many hours ago. Zero is the present. */
+  turnClockBack(hours: number): void;
   /** Lets the offline reader finish what was sent to it. */
   runQueuedJobs(): Promise<void>;
 }

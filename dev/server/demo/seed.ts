@@ -5,6 +5,7 @@ import type { Context, Dependencies } from '@pencilled/server/context';
 import { logins } from '@pencilled/server/db/tables/accounts';
 import { loadViewer } from '@pencilled/server/family/members';
 import { hashSecret } from '@pencilled/server/secrets';
+import { subHours } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
 import { DEMO_LOGINS, DEMO_PARTS, type DemoPart } from '../../demo-logins';
@@ -30,13 +31,18 @@ export async function hasDemoFamily({ db }: Context, language: Language): Promis
 
 /** Always reads with the offline reader, so seeding sends nothing to a hosted model. */
 export async function seedDemoFamily(given: Dependencies, language: Language): Promise<Family> {
-  const dependencies = { ...given, model: createOfflineModel() };
+  let hoursBack = 0;
+  const clock = { now: () => subHours(given.clock.now(), hoursBack) };
+  const dependencies = { ...given, clock, model: createOfflineModel() };
   const server = await buildServer(dependencies);
   const family = await createFamily(dependencies, { cast: language });
   const demo: Demo = {
     language,
     today: (await loadViewer(dependencies, family.logins.parent.credentials.memberId)).today,
     person: (part) => toDemoPerson(server, family.logins[part].credentials),
+    turnClockBack(hours) {
+      hoursBack = hours;
+    },
     runQueuedJobs: () => runQueuedJobs(dependencies),
   };
   try {
