@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { RecoveryReminder } from '@/components/account/RecoveryReminder';
 import { DayList } from '@/components/calendar/DayList';
+import { WaitingCardsTeaser } from '@/components/cards/WaitingCardsTeaser';
 import { DeviceCalendarBanner } from '@/components/device-calendar/DeviceCalendarBanner';
 import { SubscriptionBanner } from '@/components/gate/SubscriptionBanner';
 import { BriefRows } from '@/components/notices/BriefRows';
@@ -39,7 +40,8 @@ export function TodayPage({
       }
       footer={
         <>
-          <FirstLetterHint />
+          <WaitingCardsTeaser />
+<FirstLetterHint />
           <SharedReminders />
           <BriefRows />
           <RecoveryReminder />
