@@ -1,13 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { Pending } from '@/components/ui/Pending';
 import { SheetFrame } from '@/components/ui/SheetFrame';
 import { useDevices } from '@/hooks/use-account';
+import { useUnsentCount } from '@/hooks/use-outbox';
 import { markRecoveryCodeSaved, signOut } from '@/stores/account';
+import { useUploads } from '@/stores/uploads-store';
 
 import { RecoverySheet } from './RecoverySheet';
+
+function UnsentWarning(): ReactNode {
+  const { t } = useTranslation();
+  const count = useUnsentCount() + useUploads(({ letters }) => letters.length);
+
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="cloud-alert-outline"
+      text={t('account.signOut.unsent', { count })}
+    />
+  );
+}
 
 export function SignOutSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +46,9 @@ export function SignOutSheet({ onClose }: { readonly onClose: () => void }): Rea
         text={t('account.signOut.text')}
         confirm={{ label: t('account.signOut.confirm') }}
         work={signOut}
-      />
+      >
+        <UnsentWarning />
+      </ConfirmWorkSheet>
     );
   }
 
@@ -39,6 +58,8 @@ export function SignOutSheet({ onClose }: { readonly onClose: () => void }): Rea
       text={t('account.signOut.lastDevice')}
       savedLabel={t('account.signOut.savedAndConfirm')}
       onSaved={(code) => markRecoveryCodeSaved(code).then(signOut)}
-    />
+    >
+      <UnsentWarning />
+    </RecoverySheet>
   );
 }

@@ -8,6 +8,7 @@ import { type Context, inTransaction } from '../context';
 import { logins, sessions } from '../db/tables/accounts';
 import { findChild } from '../family/members';
 import { closeSockets } from '../live/publish';
+import { announceSignIn } from '../notices/announcements';
 import { hashSecret, randomToken } from '../secrets';
 
 const sealedSessionSchema = deviceSchema.pick({ deviceName: true });
@@ -19,10 +20,11 @@ export interface Login {
 }
 
 export async function startSession(
-  { db, sealer, clock }: Context,
+  context: Context,
   login: Login,
   deviceName: string,
 ): Promise<Credentials> {
+  const { db, sealer, clock } = context;
   const credentials = {
     token: randomToken(),
     vaultKey: randomToken(),
@@ -39,6 +41,7 @@ export async function startSession(
     vaultKeyHash: hashSecret(credentials.vaultKey),
     createdAt: clock.now(),
   });
+  await announceSignIn(context, login.memberId, credentials.deviceId);
   return credentials;
 }
 
