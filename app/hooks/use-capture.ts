@@ -23,6 +23,7 @@ export interface Capture {
   readonly roll: CameraRoll | null;
   readonly isBusy: boolean;
   readonly error: unknown;
+  readonly forgetError: () => void;
 }
 
 /**
@@ -63,5 +64,6 @@ export function useCapture(onFiles: (files: LocalFile[]) => unknown): Capture {
     pickFile: () => handing.mutate(() => services().pickers.pickFile().then(prepareFiles)),
     isBusy: handing.isPending,
     error: handing.error,
+    forgetError: handing.reset,
   };
 }

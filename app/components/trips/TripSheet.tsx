@@ -12,6 +12,7 @@ import { Choices } from '@/components/ui/Choices';
 import type { SheetFrameProps } from '@/components/ui/SheetFrame';
 import { useMembers } from '@/hooks/use-snapshot';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { toggled } from '@/utils/toggled';
 
 interface Props extends SheetFrameProps {
   readonly initial: TripFields;
@@ -33,12 +34,6 @@ export function TripSheet({ initial, children, ...sheet }: Props): ReactNode {
     const length = Math.max(0, daysBetween(start.value, end.field.value));
     if (day > end.field.value) end.field.onChange(addDays(day, length));
     start.onChange(day);
-  }
-
-  function toggleTraveller(pressedId: string): void {
-    const isGoing = (id: string): boolean => travellers.field.value.includes(id);
-    const ids = members.map(({ id }) => id);
-    travellers.field.onChange(ids.filter((id) => (id === pressedId ? !isGoing(id) : isGoing(id))));
   }
 
   return (
@@ -75,7 +70,7 @@ export function TripSheet({ initial, children, ...sheet }: Props): ReactNode {
             colour,
           }))}
           chosen={travellers.field.value}
-          onPress={toggleTraveller}
+          onPress={(id) => travellers.field.onChange(toggled(travellers.field.value, id))}
         />
       </Field>
     </FormSheet>

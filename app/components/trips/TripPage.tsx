@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Block } from '@/components/ui/Block';
+import { PageHeading } from '@/components/ui/PageHeading';
+import { Pending } from '@/components/ui/Pending';
+import { RuledList } from '@/components/ui/RuledList';
+import { useMembers } from '@/hooks/use-snapshot';
+import { useTripWords } from '@/hooks/use-trip-words';
+import { tripQuery } from '@/services/trips';
+
+import { Checklist } from './Checklist';
+import { Countdown } from './Countdown';
+
+export function TripPage({ id }: { readonly id: string }): ReactNode {
+  const { t } = useTranslation();
+  const words = useTripWords();
+  const members = useMembers();
+  const query = useQuery(tripQuery(id));
+  const trip = query.data;
+  if (!trip) return <Pending query={query} />;
+
+  const travellers = members.filter((member) => trip.travellerIds.includes(member.id));
+  const header = (
+    <>
+      <PageHeading title={trip.destination} subtitle={words.dates(trip)}>
+        <Countdown trip={trip} />
+      </PageHeading>
+      <Block>
+        <Banner icon="information-outline" text={t('trips.consulate')} />
+        {travellers.length === 0 && (
+          <Banner tone="warning" icon="account-question-outline" text={t('trips.noTravellers')} />
+        )}
+      </Block>
+    </>
+  );
+
+  return (
+    <RuledList
+      data={travellers}
+      extraData={trip}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => <Checklist trip={trip} traveller={item} />}
+    />
+  );
+}
