@@ -11,14 +11,14 @@ import type { Demo } from './demo';
 
 const CASTS = {
   en: {
-    parent: { surname: 'Volkova', givenName: 'PARENT_EN', birthDate: '1987-05-19' },
-    otherParent: { surname: 'Volkov', givenName: 'OTHER_EN', birthDate: '1985-11-23' },
+    parent: { surname: 'Volkova', givenName: 'Elena', birthDate: '1987-05-19' },
+    otherParent: { surname: 'Volkov', givenName: 'Tom', birthDate: '1985-11-23' },
     child: { surname: 'Volkova', givenName: 'Maria', birthDate: '2019-03-10' },
     sibling: { surname: 'Volkov', givenName: 'Leo', birthDate: '2016-06-02' },
   },
   ru: {
-    parent: { surname: 'Sokolova', givenName: 'PARENT_RU', birthDate: '1988-02-17' },
-    otherParent: { surname: 'Sokolov', givenName: 'OTHER_RU', birthDate: '1986-07-29' },
+    parent: { surname: 'Sokolova', givenName: 'Olga', birthDate: '1988-02-17' },
+    otherParent: { surname: 'Sokolov', givenName: 'Dmitrii', birthDate: '1986-07-29' },
     child: { surname: 'Sokolova', givenName: 'Sofiia', birthDate: '2018-09-21' },
     sibling: { surname: 'Sokolov', givenName: 'Artem', birthDate: '2015-04-14' },
   },
