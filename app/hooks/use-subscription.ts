@@ -1,16 +1,17 @@
-import { type Day, daysBetween, wallClockAt } from '@pencilled/core/days';
+import { daysBetween, wallClockAt } from '@pencilled/core/days';
 import { useMutation } from '@tanstack/react-query';
 
 import type { PurchaseOutcome } from '@/services/device/billing';
 import { services } from '@/services/device/services';
 import { sync } from '@/stores/sync-store';
 
-import { useToday } from './use-days';
+import { useFormatDay, useToday } from './use-days';
 import { useSnapshot } from './use-snapshot';
 
 interface SubscriptionTerm {
   readonly isActive: boolean;
-  readonly lastDay: Day;
+  /** In words. */
+  readonly lastDay: string;
   readonly daysLeft: number;
 }
 
@@ -24,8 +25,13 @@ interface Purchase {
 export function useSubscription(): SubscriptionTerm {
   const household = useSnapshot((snapshot) => snapshot.household);
   const today = useToday();
-  const lastDay = wallClockAt(new Date(household.subscriptionExpiresAt), household.timeZone).day;
-  return { isActive: household.subscriptionActive, lastDay, daysLeft: daysBetween(today, lastDay) };
+  const formatDay = useFormatDay();
+  const { day } = wallClockAt(new Date(household.subscriptionExpiresAt), household.timeZone);
+  return {
+    isActive: household.subscriptionActive,
+    lastDay: formatDay(day, 'date'),
+    daysLeft: daysBetween(today, day),
+  };
 }
 
 export function usePurchase(onPurchased: () => void): Purchase {

@@ -15,14 +15,14 @@ import { signOuts, useSession } from './session-store';
 import { sync, syncs } from './sync-store';
 
 interface NoticesState {
-  readonly permission?: NoticePermission;
+  readonly permission: NoticePermission;
   /** Those just sent, and the coming ones, as of the last sync. */
   readonly notices: readonly Notice[];
   /** The banners that were put away on this phone. */
   readonly dismissed: readonly string[];
 }
 
-const NOTHING: NoticesState = { notices: [], dismissed: [] };
+const NOTHING: NoticesState = { permission: 'unasked', notices: [], dismissed: [] };
 const storedDismissals = storedValue('dismissedBanners', z.array(z.string()));
 
 export const useNotices = create<NoticesState>(() => NOTHING);
@@ -66,7 +66,7 @@ export function dismissBanner(name: string): Promise<void> {
 }
 
 async function forgetNotices(): Promise<void> {
-  useNotices.setState(NOTHING);
+  useNotices.setState({ notices: [], dismissed: [] });
   await Promise.all([updateSystem(), storedDismissals.remove()]);
 }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { AssistantGate } from '@/hooks/use-assistant-gate';
-import { useFormatDay } from '@/hooks/use-days';
 import { usePurchase, useSubscription } from '@/hooks/use-subscription';
 
 import { NoStoreBanner } from './NoStoreBanner';
@@ -12,7 +11,6 @@ import { SubscriptionOffer } from './SubscriptionOffer';
 
 export function PaywallSheet({ gate }: { readonly gate: AssistantGate }): ReactNode {
   const { t } = useTranslation();
-  const formatDay = useFormatDay();
   const { lastDay } = useSubscription();
   const purchase = usePurchase(gate.carryOn);
   const renew = {
@@ -28,7 +26,7 @@ export function PaywallSheet({ gate }: { readonly gate: AssistantGate }): ReactN
       actions={[{ kind: 'quiet', label: t('common.notNow'), onPress: gate.giveUp }, renew]}
       onClose={gate.giveUp}
     >
-      <Text>{t('settings.paywall.text', { day: formatDay(lastDay, 'dayAndMonth') })}</Text>
+      <Text>{t('settings.paywall.text', { day: lastDay })}</Text>
       {purchase.isUnavailable ? <NoStoreBanner /> : <SubscriptionOffer />}
     </Sheet>
   );

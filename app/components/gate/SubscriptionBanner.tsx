@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Block } from '@/components/ui/Block';
-import { useFormatDay } from '@/hooks/use-days';
 import { useCan } from '@/hooks/use-snapshot';
 import { useSubscription } from '@/hooks/use-subscription';
 import { goTo } from '@/stores/navigation-store';
@@ -12,12 +11,10 @@ import { goTo } from '@/stores/navigation-store';
 /** Tells a parent that briefs are stopping, so that silence is not taken for a quiet day. */
 export function SubscriptionBanner(): ReactNode {
   const { t } = useTranslation();
-  const formatDay = useFormatDay();
   const maySubscribe = useCan('manageSubscription');
   const { isActive, lastDay, daysLeft } = useSubscription();
   if (!maySubscribe || (isActive && daysLeft > SUBSCRIPTION_WARNING_DAYS)) return null;
 
-  const day = formatDay(lastDay, 'dayAndMonth');
   const open = {
     label: t('settings.subscription.open'),
     onPress: () => goTo('settings', 'subscription'),
@@ -27,7 +24,7 @@ export function SubscriptionBanner(): ReactNode {
       <Banner
         tone="warning"
         icon="clock-alert-outline"
-        text={t(`settings.subscription.${isActive ? 'endsSoon' : 'hasEnded'}`, { day })}
+        text={t(`settings.subscription.${isActive ? 'endsSoon' : 'hasEnded'}`, { day: lastDay })}
         actions={[open]}
       />
     </Block>

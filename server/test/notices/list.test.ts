@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+
+import { addEvent, SWIMMING } from '../calendar/steps';
+import { controls, createFamily } from '../support/server';
+import { BRIEF_TIME, ofKind, runJobAt, savePassport } from './steps';
+
+const timesOf = (notices) =>
+  notices.map(({ key, at }) => `${key.split(':')[0]} ${at.slice(0, 16)}`);
+
+test("a phone is given the next 14 days' notices in order", async () => {
+  const { parent } = await createFamily();
+  await addEvent(parent, SWIMMING);
+
+  expect(timesOf(await parent.get('/notices'))).toEqual([
+    'review 2027-01-10T19:00',
+    'brief 2027-01-12T07:30',
+    'review 2027-01-17T19:00',
+    'brief 2027-01-19T07:30',
+  ]);
+});
+
+test('a notice is the same once sent as it was when planned', async () => {
+  const { parent } = await createFamily();
+  await addEvent(parent, { date: '2027-01-08' });
+  const [planned] = await parent.get('/notices');
+
+  await runJobAt(controls, BRIEF_TIME);
+
+  expect(await parent.get('/notices')).toEqual([planned]);
+});
+
+test('a sent brief leaves the list when the morning is over', async () => {
+  const { parent } = await createFamily();
+  await addEvent(parent, { date: '2027-01-08' });
+  await runJobAt(controls, BRIEF_TIME);
+
+  controls.setClock('2027-01-08T10:00:00Z');
+
+  expect(await parent.get('/notices')).toEqual([]);
+});
+
+test('each expiry warning is listed on its first day only', async () => {
+  const { parent, child } = await createFamily();
+  await savePassport(parent, child, '2027-02-10');
+
+  expect(timesOf(await parent.get('/notices'))).toEqual([
+    'expiry 2027-01-07T09:00',
+    'expiry 2027-01-11T09:00',
+  ]);
+});
+
+test('an expiry warning that was sent is not planned again', async () => {
+  const { parent, child } = await createFamily();
+  await savePassport(parent, child, '2027-04-07');
+  await controls.runJob('send-briefs');
+
+  controls.setClock('2027-01-12T09:00:00Z');
+
+  expect(await parent.get('/notices')).toEqual([]);
+});
+
+test('no brief is planned past the end of the subscription', async () => {
+  const { parent } = await createFamily();
+  await addEvent(parent, { date: '2027-02-06', endDate: '2027-02-08' });
+
+  controls.setClock('2027-02-01T12:00:00Z');
+
+  expect(timesOf(ofKind('brief', await parent.get('/notices')))).toEqual([
+    'brief 2027-02-06T07:30',
+  ]);
+});
