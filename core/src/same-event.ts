@@ -1,5 +1,6 @@
 import type { EventFields } from './events';
-import { startDaysIn } from './occurrences';
+import { startsOn } from './occurrences';
+import type { Change } from './proposals';
 import { repeatOf } from './series';
 
 const STEM_LENGTH = 5;
@@ -37,13 +38,12 @@ function haveLikeTitles(first: EventFields, second: EventFields): boolean {
   const secondWords = keyWordsOf(second.title);
   const shared = firstWords.filter((word) => secondWords.includes(word)).length;
   if (shared === 0) return false;
-  const startTogether = first.startTime !== null && first.startTime === second.startTime;
-  return startTogether || shared === Math.min(firstWords.length, secondWords.length);
+  const shareTime = first.startTime !== null && first.startTime === second.startTime;
+  return shareTime || shared === Math.min(firstWords.length, secondWords.length);
 }
 
 function coversDays(known: EventFields, proposed: EventFields): boolean {
-  const day = proposed.date;
-  if (!startDaysIn(known, { from: day, to: day }).includes(day)) return false;
+  if (!startsOn(known, proposed.date)) return false;
   if (!proposed.rrule) return true;
   if (!known.rrule) return false;
   const { weekdays } = repeatOf(known.rrule);
@@ -63,4 +63,27 @@ export function isSameEvent(known: EventFields, proposed: EventFields): boolean 
     coversDays(known, proposed) &&
     haveLikeTitles(known, proposed)
   );
+}
+
+function startTogether(first: EventFields, second: EventFields): boolean {
+  return first.date === second.date && first.startTime === second.startTime;
+}
+
+/** Whether approving `change` would do again what `pending` does. */
+export function isSameChange(pending: Change, change: Change): boolean {
+  if (pending.kind === 'addEvent' && change.kind === 'addEvent') {
+    return isSameEvent(pending.event, change.event);
+  }
+  if (pending.kind === 'moveEvent' && change.kind === 'moveEvent') {
+    return pending.eventId === change.eventId && startTogether(pending.event, change.event);
+  }
+  if (pending.kind === 'cancelEvent' && change.kind === 'cancelEvent') {
+    const isCovered = change.dates.every((day) => pending.dates.includes(day));
+    return pending.eventId === change.eventId && isCovered;
+  }
+  if (pending.kind === 'addTrip' && change.kind === 'addTrip') {
+    const { startDate, endDate } = change.trip;
+    return pending.trip.startDate === startDate && pending.trip.endDate === endDate;
+  }
+  return false;
 }

@@ -1,34 +1,12 @@
-import type { CalendarEvent, EventFields } from '@pencilled/core/events';
+import type { CalendarEvent } from '@pencilled/core/events';
 import type { Card, Change } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
-import { isSameEvent } from '@pencilled/core/same-event';
+import { isSameChange, isSameEvent } from '@pencilled/core/same-event';
 
 import type { Viewer } from '../access';
 import { listEvents } from '../calendar/read-events';
 import type { Context } from '../context';
 import { listPendingProposals } from '../proposals/read-proposals';
-
-function startTogether(first: EventFields, second: EventFields): boolean {
-  return first.date === second.date && first.startTime === second.startTime;
-}
-
-function isSameChange(pending: Change, change: Change): boolean {
-  if (pending.kind === 'addEvent' && change.kind === 'addEvent') {
-    return isSameEvent(pending.event, change.event);
-  }
-  if (pending.kind === 'moveEvent' && change.kind === 'moveEvent') {
-    return pending.eventId === change.eventId && startTogether(pending.event, change.event);
-  }
-  if (pending.kind === 'cancelEvent' && change.kind === 'cancelEvent') {
-    const isCovered = change.dates.every((day) => pending.dates.includes(day));
-    return pending.eventId === change.eventId && isCovered;
-  }
-  if (pending.kind === 'addTrip' && change.kind === 'addTrip') {
-    const { startDate, endDate } = change.trip;
-    return pending.trip.startDate === startDate && pending.trip.endDate === endDate;
-  }
-  return false;
-}
 
 function duplicateFlagOf(
   change: Change,

@@ -22,7 +22,8 @@ occurrence, today included. "Tomorrow" counts from the date of the letter or mes
 a heading that names a child or a class covers what is under it. Never guess a child.
 - isForEveryone: true only if it is for the whole school or the whole family, as a holiday is.
 - repeat: for a weekly activity. Weekdays that share an activity and a time are one finding, whose \
-date is the stated start, or else tomorrow. until is the stated last day, or else null.
+date is the stated start, or else tomorrow. until is the stated last day, or else null. A break \
+in a series that this same text announces is a "cancel" finding with no eventId.
 Use null for whatever the text does not say.`;
 
 const INSTRUCTIONS = `You read what a parent forwards to a family calendar: a school letter, a chat \

@@ -7,6 +7,7 @@ import type { Viewer } from '../access';
 import { listEvents } from '../calendar/read-events';
 import type { Context } from '../context';
 import { listMembers } from '../family/members';
+import { type Scan, scanText } from './dates/find-dates';
 import type { LetterInput } from './letter-model';
 
 const MONTHS_AHEAD = 13;
@@ -18,6 +19,8 @@ export type LetterMember = Pick<Member, 'id' | 'role' | 'displayName' | 'otherNa
 export interface Letter {
   readonly text: string;
   readonly today: Day;
+  /** When it was written, where that is known without reading it, as of a chat message. */
+  readonly writtenOn?: Day;
   readonly timeZone: string;
   readonly language: Language;
   readonly members: readonly LetterMember[];
@@ -43,6 +46,10 @@ export async function loadLetter(context: Context, viewer: Viewer, text: string)
 
 export function isMonthFirstIn(timeZone: string): boolean {
   return MONTH_FIRST_ZONES.test(timeZone);
+}
+
+export function scanLetter({ text, today, timeZone }: Letter): Scan {
+  return scanText(text, { today, isMonthFirst: isMonthFirstIn(timeZone) });
 }
 
 export function toLetterInput(letter: Letter): LetterInput {

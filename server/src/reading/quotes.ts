@@ -1,7 +1,7 @@
 import { fold } from './text/patterns';
 import type { Span } from './text/spans';
 
-const INVISIBLE = /[\s\p{Cf}]/gu;
+const LAYOUT = /[\s\p{Cf}*>]/gu;
 const QUOTATION_MARKS = /[«»“”„]/g;
 
 /** Our own slice of a text, and where it starts. */
@@ -25,7 +25,7 @@ function skeletonOf(text: string): Skeleton {
   for (const character of text) {
     const plain =
       plainForms.get(character) ??
-      fold(character.normalize('NFKD')).replace(INVISIBLE, '').replace(QUOTATION_MARKS, '"');
+      fold(character.normalize('NFKD')).replace(LAYOUT, '').replace(QUOTATION_MARKS, '"');
     plainForms.set(character, plain);
     const end = start + character.length;
     letters += plain;

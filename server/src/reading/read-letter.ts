@@ -3,9 +3,13 @@ import type { Language } from '@pencilled/core/fields';
 import type { Card } from '@pencilled/core/proposals';
 import type { Mention } from '@pencilled/core/remarks';
 
+import { Refusal } from '../refusal';
 import { toCards } from './cards';
-import { type Letter, toLetterInput } from './letter';
-import type { LetterAnswer, LetterInput } from './letter-model';
+import { toLine } from './checks/new-records';
+import { type Letter, scanLetter, toLetterInput } from './letter';
+import { type LetterAnswer, letterAnswerSchema, type LetterInput } from './letter-model';
+import { findMentions } from './mentions';
+import { languageOf } from './text/language';
 
 export interface Reading {
   readonly title: string;
@@ -17,11 +21,29 @@ export interface Reading {
   readonly mentions: Mention[];
 }
 
+/** Has a model read the letter, and trusts none of its answer that the letter does not bear out. */
 export async function readLetter(
   letter: Letter,
   find: (input: LetterInput) => Promise<LetterAnswer>,
 ): Promise<Reading> {
-  const { title, kind, findings } = await find(toLetterInput(letter));
-  const language = /[а-я]/i.test(letter.text) ? 'ru' : 'en';
-  return { title, kind, language, writtenOn: null, cards: toCards(letter, findings), mentions: [] };
+  const answer = letterAnswerSchema.safeParse(await find(toLetterInput(letter))).data;
+  if (!answer) throw new Refusal('modelFailed');
+
+  const about = {
+    title: toLine(answer.title),
+    kind: answer.kind,
+    language: languageOf(letter.text),
+  };
+  // A passport's dates and numbers must not reach the family's cards, which need no unlock.
+  if (answer.kind === 'identityDocument')
+    return { ...about, writtenOn: null, cards: [], mentions: [] };
+
+  const scan = scanLetter(letter);
+  const cards = toCards(letter, answer.findings, scan);
+  return {
+    ...about,
+    writtenOn: scan.writtenOn,
+    cards,
+    mentions: findMentions(letter, cards, scan),
+  };
 }

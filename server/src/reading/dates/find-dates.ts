@@ -1,36 +1,95 @@
-import type { Day, Time } from '@pencilled/core/days';
-import { en, type ParsedComponents, ru } from 'chrono-node';
-import { format } from 'date-fns';
+import type { Day } from '@pencilled/core/days';
 
-import { overlap, type Span } from '../text/spans';
+import { fold } from '../text/patterns';
+import { findSentences } from '../text/sentences';
+import { blankOut, spansIn } from '../text/spans';
+import { tidy, type TidyText, toOriginal } from '../text/tidy';
+import { attachOwnTimes, borrowTimes } from './attach-times';
+import { splitIntoClauses } from './clauses';
+import { applyCorrections, dropEchoes } from './corrections';
+import { type Dateline, findDatelines } from './datelines';
+import { joinEnds, joinRanges } from './day-spans';
+import type { FoundDate, Page } from './found-date';
+import type { WrittenDay } from './parsers';
+import { resolveDay } from './resolve-day';
+import { assignRoles } from './roles';
+import { boundSeries } from './series-bounds';
+import { findTimes } from './times';
+import { isTimetable, joinWeekly } from './weekly';
+import { findWrittenDays } from './written-days';
+
+type Refiner = (dates: readonly FoundDate[], page: Page) => FoundDate[];
+
+const SENTENCE_REFINERS = [joinRanges, joinWeekly, splitIntoClauses, assignRoles, attachOwnTimes];
+const PAGE_REFINERS = [dropEchoes, boundSeries, borrowTimes, joinEnds, applyCorrections];
 
 export interface DateSettings {
   readonly today: Day;
   readonly isMonthFirst: boolean;
 }
 
-export interface FoundDate extends Span {
-  readonly date: Day;
-  readonly endDate: Day | null;
-  readonly startTime: Time | null;
-  readonly endTime: Time | null;
+/** A text as the date finder read it. Every position in it is one in the tidy text. */
+export interface Scan extends Page, TidyText {
+  /** The letter's own date, or that of a chat's last message. */
+  readonly writtenOn: Day | null;
+  /** Every phrase that names a day. */
+  readonly days: readonly WrittenDay[];
+  readonly dates: readonly FoundDate[];
 }
 
-function timeOf(parts: ParsedComponents | null | undefined): Time | null {
-  return parts?.isCertain('hour') ? format(parts.date(), 'HH:mm') : null;
+/** A dateline dates the text up to the next one. The first also dates what is above it. */
+function reachOf(datelines: readonly Dateline[]): Dateline[] {
+  return datelines.map((dateline, index) => ({
+    ...dateline,
+    start: index === 0 ? 0 : dateline.start,
+    end: datelines[index + 1]?.start ?? Infinity,
+  }));
 }
 
-export function findDates(text: string, { today, isMonthFirst }: DateSettings): FoundDate[] {
-  const now = new Date(`${today}T00:00`);
-  return [isMonthFirst ? en.casual : en.GB, ru.casual]
-    .flatMap((chrono) => chrono.parse(text, now, { forwardDate: true }))
-    .map((result) => ({
-      start: result.index,
-      end: result.index + result.text.length,
-      date: format(result.start.date(), 'yyyy-MM-dd'),
-      endDate: result.end ? format(result.end.date(), 'yyyy-MM-dd') : null,
-      startTime: timeOf(result.start),
-      endTime: timeOf(result.end),
-    }))
-    .filter((found, index, all) => all.findIndex((other) => overlap(found, other)) === index);
+function refine(dates: FoundDate[], refiners: readonly Refiner[], page: Page): FoundDate[] {
+  if (dates.length === 0) return dates;
+  return refiners.reduce((refined, refiner) => refiner(refined, page), dates);
+}
+
+export function scanText(original: string, { today, isMonthFirst }: DateSettings): Scan {
+  const tidied = tidy(original);
+  const allFolded = fold(tidied.text);
+  const allDays = findWrittenDays(allFolded, isMonthFirst);
+  const datelines = findDatelines(allFolded, allDays, today);
+  const datedParts = reachOf(datelines);
+
+  const folded = blankOut(allFolded, datelines, '\n');
+  const days = allDays.filter((day) => spansIn(datelines, day).length === 0);
+  const sentences = findSentences(folded);
+  const page: Page = {
+    folded,
+    sentences,
+    today,
+    times: findTimes(folded, days),
+    isChat: datelines.some((dateline) => dateline.isMessage),
+    isTimetable: isTimetable(sentences),
+  };
+
+  const dates = sentences.flatMap((sentence) => {
+    const writtenOn = spansIn(datedParts, sentence)[0]?.day ?? null;
+    const resolved = spansIn(days, sentence)
+      .filter((day) => day.start >= sentence.start)
+      .flatMap((day) => resolveDay(day, sentence, writtenOn, page) ?? []);
+    return refine(resolved, SENTENCE_REFINERS, page);
+  });
+
+  const writtenOn = (page.isChat ? datelines.at(-1) : datelines[0])?.day ?? null;
+  return { ...tidied, ...page, writtenOn, days, dates: refine(dates, PAGE_REFINERS, page) };
+}
+
+/** The dates of a text. `start` and `end` are those of the day's words in the text as given. */
+export function findDates(
+  text: string,
+  settings: DateSettings,
+): Omit<FoundDate, 'sentence' | 'clause' | 'passage' | 'replaces'>[] {
+  const scan = scanText(text, settings);
+  return scan.dates.map(({ sentence, clause, passage, replaces, ...found }) => ({
+    ...found,
+    ...toOriginal(scan, found),
+  }));
 }

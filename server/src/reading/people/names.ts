@@ -1,10 +1,8 @@
 import type { KnownChild } from '../letter-model';
 import { fold, matchesOf, pattern } from '../text/patterns';
-import { spanOf, textOf } from '../text/spans';
+import { spanOf, surroundingsOf, textOf } from '../text/spans';
 
 type Named = Pick<KnownChild, 'displayName' | 'otherNames'>;
-
-const NEARBY_CHARACTERS = 24;
 
 /** A vowel that drops out when the name takes an ending. */
 const SHORTENED_STEMS = new Map([
@@ -46,8 +44,7 @@ function namePatternOf({ displayName, otherNames }: Named): RegExp | undefined {
 /** Tells April from 3 April, Will from "will be", and Мария from the teacher Мария Ивановна. */
 function isThePerson(text: string, match: RegExpExecArray): boolean {
   const span = spanOf(match);
-  const before = match.input.slice(Math.max(0, span.start - NEARBY_CHARACTERS), span.start);
-  const after = match.input.slice(span.end, span.end + NEARBY_CHARACTERS);
+  const { before, after } = surroundingsOf(match.input, span);
   if (ADULT_TITLE_BEFORE.test(before) || PATRONYMIC_AFTER.test(after)) return false;
 
   const isInDate = DATE_WORDS_BEFORE.test(before) || DAY_NUMBER_AFTER.test(after);
@@ -57,12 +54,22 @@ function isThePerson(text: string, match: RegExpExecArray): boolean {
   return !(EVERYDAY_WORD.test(match[0]) && (isLowerCase || VERB_AFTER.test(after)));
 }
 
+/** Prepares the people's names once, for the search of many passages. */
+export function nameFinderFor<Person extends Named>(
+  people: readonly Person[],
+): (text: string) => Person[] {
+  const patterns = people.map(namePatternOf);
+  return (text) => {
+    const composed = text.normalize();
+    const folded = fold(composed);
+    return people.filter((_, index) => {
+      const names = patterns[index];
+      return names && matchesOf(names, folded).some((match) => isThePerson(composed, match));
+    });
+  };
+}
+
 /** Those whom the text names, by first name or another name, in any Russian case. */
 export function findNamed<Person extends Named>(text: string, people: readonly Person[]): Person[] {
-  const composed = text.normalize();
-  const folded = fold(composed);
-  return people.filter((person) => {
-    const names = namePatternOf(person);
-    return names && matchesOf(names, folded).some((match) => isThePerson(composed, match));
-  });
+  return nameFinderFor(people)(text);
 }

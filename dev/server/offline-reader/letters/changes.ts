@@ -1,0 +1,139 @@
+import { addDays, type Day, mondayOf } from '@pencilled/core/days';
+import { nextStartDay, startDaysIn } from '@pencilled/core/occurrences';
+import { keyWordsOf } from '@pencilled/core/same-event';
+import type { Scan } from '@pencilled/server/reading/dates/find-dates';
+import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
+import { CALLED_OFF, MOVED } from '@pencilled/server/reading/dates/wording';
+import { type Finding, findingWith, type KnownEvent } from '@pencilled/server/reading/letter-model';
+import { anyOf } from '@pencilled/server/reading/text/patterns';
+import type { Sentence } from '@pencilled/server/reading/text/sentences';
+import { spansIn, textOf } from '@pencilled/server/reading/text/spans';
+
+import { eventNameIn } from './event-names';
+import { sentencesAbove, sentencesBelow, wordsOf } from './passages';
+
+const SUPPOSING = anyOf`if, unless, in case, should it, may be, might, если, в случае`;
+const PUT_OFF = anyOf`postponed, откладыва…, отложен…, перен[ео]с…`;
+const CLOSED = anyOf`closed, закрыт…, не работает`;
+/** These are events of their own, though they are worded like cancellations. */
+const DAY_OFF = anyOf`
+  no (?:school|pupils|students|uniform|children), inset, training days?, (?:уроков|занятий) (?:нет|не будет),
+  не учимся, выходн…`;
+const ANY_LESSON = anyOf`
+  lessons?, class(?:es)?, sessions?, training, practice, match, game, заняти…, урок…, трениров…, игр[аыу]`;
+
+function occursOn(event: KnownEvent, { date, endDate }: FoundDate): boolean {
+  return (
+    startDaysIn({ ...event, skippedDates: [] }, { from: date, to: endDate ?? date }).length > 0
+  );
+}
+
+/** Those of the events whose titles have the most words in the text, if any has one. */
+function namedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] {
+  const words = new Set(keyWordsOf(text));
+  const scores = events.map(({ title }) => keyWordsOf(title).filter((it) => words.has(it)).length);
+  const best = scores.reduce((most, score) => Math.max(most, score), 1);
+  return events.filter((_, index) => scores[index] === best);
+}
+
+/** The events on a date that its clause, its sentence or the words above it name. */
+function eventsOn(found: FoundDate, scan: Scan, events: readonly KnownEvent[]): KnownEvent[] {
+  const onDay = events.filter((event) => occursOn(event, found));
+  if (onDay.length === 0) return [];
+  const ownName = eventNameIn(wordsOf(scan, found.sentence));
+  const isVague = !ownName || ANY_LESSON.test(found.sentence.text);
+  const areas = [found.clause, found.sentence, ...(isVague ? sentencesAbove(scan, found) : [])];
+  const named = areas
+    .map((area) => namedIn(wordsOf(scan, area), onDay))
+    .find((it) => it.length > 0);
+  return named ?? (onDay.length === 1 && ANY_LESSON.test(found.sentence.text) ? onDay : []);
+}
+
+function isCalledOff(found: FoundDate, scan: Scan): boolean {
+  const [next] = sentencesBelow(scan, found);
+  const goesOn =
+    next?.line === found.sentence.line &&
+    /\bit\b|она?о? /.test(next.text) &&
+    !/\bno /.test(next.text);
+  const wording = textOf(scan.folded, found.clause) + (goesOn ? next.text : '');
+  return CALLED_OFF.test(wording) && !SUPPOSING.test(found.sentence.text + wording);
+}
+
+function asMove(
+  finding: Finding,
+  found: FoundDate,
+  scan: Scan,
+  events: readonly KnownEvent[],
+): Finding {
+  const old = found.replaces;
+  const above = sentencesAbove(scan, old ?? found).map((sentence) => sentence.text);
+  const subject = eventNameIn(wordsOf(scan, found.sentence))
+    ? finding.title
+    : [finding.title, ...above].join(' ');
+  const [onDay] = eventsOn(old ?? found, scan, events);
+  const event = onDay ?? (old && old.basis !== 'weekday' ? undefined : namedIn(subject, events)[0]);
+  if (!event) return finding;
+
+  const hasNoNewDay = onDay && !old && !found.startTime && PUT_OFF.test(found.sentence.text);
+  if (hasNoNewDay) return { ...finding, action: 'cancel', eventId: event.id };
+  return { ...finding, action: 'move', eventId: event.id, previousDate: old?.date ?? null };
+}
+
+/** Turns an addition into a move or into cancellations, where its wording says so. */
+export function asChanges(
+  finding: Finding,
+  found: FoundDate,
+  scan: Scan,
+  events: readonly KnownEvent[],
+): Finding[] {
+  if (found.repeat || (found.role === 'deadline' && !found.replaces)) return [finding];
+  const wording = textOf(scan.folded, found.clause);
+  if (found.replaces || (MOVED.test(wording) && !CALLED_OFF.test(wording))) {
+    return [asMove(finding, found, scan, events)];
+  }
+  const isOff = isCalledOff(found, scan);
+  if (!isOff && !CLOSED.test(wording)) return [finding];
+
+  const cancelled = eventsOn(found, scan, events);
+  if (cancelled.length > 0)
+    return cancelled.map(({ id }) => ({ ...finding, action: 'cancel', eventId: id }));
+  const namesWhatIsOff =
+    !/^(?:no|нет|кроме|except)$/.test(CALLED_OFF.exec(wording)?.[0] ?? '') ||
+    scan.dates.some((it) => it.repeat);
+  return isOff && namesWhatIsOff && !DAY_OFF.test(wording)
+    ? [{ ...finding, action: 'cancel' }]
+    : [finding];
+}
+
+function nextDayOf(event: KnownEvent, sentence: Sentence, today: Day): Day | undefined {
+  const from = /next week|следующей неделе/.test(sentence.text)
+    ? addDays(mondayOf(today), 7)
+    : today;
+  return nextStartDay({ ...event, skippedDates: [] }, from);
+}
+
+/** "The disco is off" and "Sports day will now start at 10" name no day: they mean the next one. */
+export function undatedChangeIn(
+  sentence: Sentence,
+  scan: Scan,
+  events: readonly KnownEvent[],
+): Finding | [] {
+  const isOff = CALLED_OFF.test(sentence.text) || PUT_OFF.test(sentence.text);
+  const time = spansIn(scan.times, sentence).find(({ role }) => role === 'start');
+  const isRetimed = time && MOVED.test(sentence.text);
+  if ((!isOff && !isRetimed) || SUPPOSING.test(sentence.text)) return [];
+
+  const [event] = namedIn(eventNameIn(wordsOf(scan, sentence)) ?? '', events);
+  const date = event && nextDayOf(event, sentence, scan.writtenOn ?? scan.today);
+  if (!date) return [];
+  const known = { quote: textOf(scan.text, sentence), title: event.title, date, eventId: event.id };
+  return isRetimed
+    ? findingWith({
+        ...known,
+        action: 'move',
+        previousDate: date,
+        startTime: time.time,
+        endTime: time.endTime,
+      })
+    : findingWith({ ...known, action: 'cancel' });
+}

@@ -1,0 +1,83 @@
+import { anyOf, fold, matchesOf, pattern } from '@pencilled/server/reading/text/patterns';
+import { spanOf } from '@pencilled/server/reading/text/spans';
+
+import { CUT, wordsEnding, wordsStarting } from './passages';
+import { placeIn } from './places';
+import { ENGLISH_EVENT, ENGLISH_VENUE, RUSSIAN_EVENTS } from './vocabulary';
+
+const OUTING = anyOf`going to(?! be| have| hold), go to, visiting, will visit, off to, travelling to`;
+const RUSSIAN_OUTING = anyOf`(?:по)?ед(?:ем|ет|ут), (?:пой|и)д(?:ем|ет|ут), отправ(?:ится|ляется)`;
+const VERB = /\b(?:we|you|they|will|please|(?:not|have|had|going|like|need|want) to) \S+/gi;
+const OWNER = /(?<!children|mother|father|valentine)['’]s$|^grade$|[а-я]/i;
+const ADJECTIVE = /(?:[ыио]й|[ая]я|[оеыи]е)$/i;
+const QUOTED_NAME = /^ [«"][^»"]{1,40}[»"]/;
+const COMPLEMENT = /^ (?:по|в|на|к|у|с)(?= )/i;
+const TAKES_DESTINATION = /экскурсия|поездка|поход/;
+
+const RUSSIAN_FORMS = RUSSIAN_EVENTS.map((name) => {
+  const stems = fold(name)
+    .replace('день', 'д(?:ень|н)')
+    .replace(/ок$/, 'о?к')
+    .replace(/(?:[ыио]й|ая|[аяеыиь])(?= |$)/g, '');
+  const ending = '(?:[аяеыиуюь]|[оеыи][йемх]|[ая][ямх]|ую|ов|[ое]го)?';
+  return { name, forms: pattern`\<${stems.replaceAll(' ', `${ending} `) + ending}\>` };
+});
+
+/** "Teddy bear picnic": a word for an event, with the words that describe it. */
+function englishName(words: string): string | undefined {
+  const nouns = matchesOf(ENGLISH_EVENT, fold(words)).map(spanOf);
+  const head = nouns.find(({ end }, index) => nouns[index + 1]?.start !== end + 1);
+  if (!head) return undefined;
+  const before = words.slice(0, head.start).replace(VERB, CUT);
+  const describing = wordsEnding(before, 3);
+  const owner = describing.findLastIndex((word) => OWNER.test(word));
+  return [...describing.slice(owner + 1), words.slice(head.start, head.end)].join(' ');
+}
+
+function russianName(words: string): string | undefined {
+  const folded = fold(words);
+  const [first] = RUSSIAN_FORMS.flatMap(({ name, forms }) => {
+    const match = forms.exec(folded);
+    return match ? { name, ...spanOf(match) } : [];
+  }).sort((one, other) => one.start - other.start);
+  if (!first) return undefined;
+
+  const written = words.slice(first.start, first.end);
+  const isNominative = fold(written) === fold(first.name);
+  const adjectives = wordsEnding(words.slice(0, first.start), 2).filter((word) =>
+    ADJECTIVE.test(word),
+  );
+  const head = isNominative ? [...adjectives, written].join(' ') : first.name;
+  return head + complementOf(first.name, words.slice(first.end));
+}
+
+/** «По математике», «в Казань», or a name in quotation marks. */
+function complementOf(name: string, after: string): string {
+  const quoted = QUOTED_NAME.exec(after)?.[0];
+  if (quoted) return quoted;
+  const [preposition = ''] = COMPLEMENT.exec(after) ?? [];
+  const fits = !preposition || / по/i.test(preposition) || TAKES_DESTINATION.test(name);
+  const words = wordsStarting(after.slice(preposition.length), 2);
+  const count = /(?:[ыио]й|ую|[ое]му|[ыи]х|ого)$/i.test(words[0] ?? '') ? 2 : 1;
+  const isGenitive = preposition || /(?:ов|ей|[иыая]|ых|их)$/i.test(words[0] ?? '');
+  return fits && isGenitive && words.length >= count
+    ? [preposition, ...words.slice(0, count)].join(' ')
+    : '';
+}
+
+/** "Going to Harwick Castle Museum" is a museum trip. */
+function outingName(words: string): string | undefined {
+  const folded = fold(words);
+  const place = (OUTING.test(folded) || RUSSIAN_OUTING.test(folded)) && placeIn(words);
+  if (!place) return undefined;
+  if (/[а-я]/i.test(place))
+    return `${/ед(?:ем|ет|ут)/.test(folded) ? 'поездка' : 'поход'} ${place}`;
+  const venue = matchesOf(ENGLISH_VENUE, fold(place)).at(-1)?.[0];
+  return venue ? `${venue} trip` : `trip to ${place}`;
+}
+
+/** What the words call the event that they speak of, if they have a word for it. */
+export function eventNameIn(words: string): string | undefined {
+  const own = /[а-я]/i.test(words) ? russianName(words) : undefined;
+  return own ?? englishName(words) ?? outingName(words);
+}

@@ -1,0 +1,89 @@
+import type { Scan } from '@pencilled/server/reading/dates/find-dates';
+import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
+import { anyOf, fold, matchesOf, pattern } from '@pencilled/server/reading/text/patterns';
+import { spanOf } from '@pencilled/server/reading/text/spans';
+
+import { sentencesAbove, sentencesBelow, wordsEnding, wordsOf, wordsStarting } from './passages';
+import { ENGLISH_EVENT, ENGLISH_VENUE, RUSSIAN_VENUE } from './vocabulary';
+
+const MOST_WORDS = 4;
+
+const LABEL = pattern`${anyOf`
+  where, venue, location, place, address, где, адрес…, (?:место|пункт)(?: проведения| сбора| встречи)?`}(?::| -|\t)\s?`;
+const LEADS_TO_PLACE = pattern`(?:^|[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|visit…|в|на) )(?:the |our |a |their )?$`;
+const NAMES_EVENT = pattern`^ ${ENGLISH_EVENT}`;
+const NUMBER_OR_NAME = /^\.? ?(?:№ ?)?\d+[a-zа-я]?(?![\d\p{L}-])|^ [«"][^»"]{1,40}[»"]/iu;
+const ADJECTIVE = /(?:[ыио]й|[ая]я|[ое]е|[ое]м|ей|ую)$/i;
+const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на) $/i;
+const AT = pattern`(?:\<at|@|\<(?:trip|visit|outing|travel…) to) (?:the )?(?!least|home|end|start|same|latest|moment|time|school)`;
+const RUSSIAN_DESTINATION = pattern`${anyOf`
+  поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет, идем`} (?=(?:во?|на) )`;
+const DEPARTURE = pattern`${anyOf`departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?`;
+
+function labelledPlace(words: string): string | undefined {
+  const label = LABEL.exec(fold(words));
+  return label
+    ? /^[^|\t;]{2,80}/.exec(words.slice(spanOf(label).end))?.[0].replace(/[.\s]+$/, '')
+    : undefined;
+}
+
+/** "In the school hall", "Room 3". The last such word is the head of "Castle Museum". */
+function englishVenue(words: string): string | undefined {
+  const venues = matchesOf(ENGLISH_VENUE, fold(words)).map(spanOf);
+  for (const [index, { start, end }] of venues.entries()) {
+    if (venues[index + 1]?.start === end + 1 || NAMES_EVENT.test(fold(words.slice(end)))) continue;
+    const name = [...wordsEnding(words.slice(0, start), MOST_WORDS), words.slice(start, end)].join(
+      ' ',
+    );
+    if (!LEADS_TO_PLACE.test(fold(words.slice(0, end - name.length)))) continue;
+    return name + (NUMBER_OR_NAME.exec(words.slice(end))?.[0] ?? '');
+  }
+  return undefined;
+}
+
+/** «В актовом зале» keeps its preposition, which spares putting the words into the nominative. */
+function russianVenue(words: string): string | undefined {
+  for (const { start, end } of matchesOf(RUSSIAN_VENUE, fold(words)).map(spanOf)) {
+    const adjectives = wordsEnding(words.slice(0, start), 2).filter((word) => ADJECTIVE.test(word));
+    const name = [...adjectives, words.slice(start, end)].join(' ');
+    const before = words.slice(0, end - name.length);
+    const preposition = RUSSIAN_PREPOSITION.exec(before)?.[0] ?? '';
+    if (!preposition && !LEADS_TO_PLACE.test(fold(before))) continue;
+    const after = words.slice(end);
+    const rest = NUMBER_OR_NAME.exec(after)?.[0] ?? ['', ...wordsStarting(after, 2)].join(' ');
+    return preposition.toLowerCase() + name + rest;
+  }
+  return undefined;
+}
+
+/** A name with no telling word in it: "at Bounce World", «поездка в Казань». */
+function namedPlace(words: string): string | undefined {
+  const folded = fold(words);
+  const leads = [DEPARTURE, AT, RUSSIAN_DESTINATION].flatMap((lead) => matchesOf(lead, folded));
+  const names = leads.map((lead) => {
+    const rest = words.slice(spanOf(lead).end);
+    const [preposition = ''] = /^(?:во?|на) /i.exec(rest) ?? [];
+    const name = wordsStarting(` ${rest.slice(preposition.length)}`, MOST_WORDS).join(' ');
+    return name && preposition + name;
+  });
+  return names.find(Boolean);
+}
+
+export function placeIn(words: string): string | undefined {
+  return labelledPlace(words) ?? englishVenue(words) ?? russianVenue(words) ?? namedPlace(words);
+}
+
+/** Looks in the date's own clause, then in the sentences round it that have no date of their own. */
+export function placeOf(found: FoundDate, scan: Scan): string | null {
+  if (found.role === 'deadline') return null;
+  const isOnlyEvent = scan.dates.every(
+    (it) => it.role !== 'event' || it.sentence === found.sentence,
+  );
+  const near = [...sentencesBelow(scan, found), ...sentencesAbove(scan, found)].filter(
+    ({ paragraph }) => isOnlyEvent || paragraph === found.sentence.paragraph,
+  );
+  const shared = found.repeat || found.replaces ? [found.sentence] : [];
+  const corrected = found.replaces && scan.isChat ? [found.replaces.sentence] : [];
+  const areas = [found.clause, ...shared, ...near, ...corrected];
+  return areas.map((area) => placeIn(wordsOf(scan, area))).find(Boolean) ?? null;
+}

@@ -1,0 +1,95 @@
+import { addDays, type Day } from '@pencilled/core/days';
+import type { CalendarEvent, EventFields } from '@pencilled/core/events';
+import {
+  extraDaysOf,
+  fieldsOfOccurrence,
+  occurrenceNear,
+  occurrenceOn,
+  startDaysIn,
+} from '@pencilled/core/occurrences';
+
+import type { Scan } from '../dates/find-dates';
+import type { Letter } from '../letter';
+import type { Finding } from '../letter-model';
+import { checkDays } from './days';
+import type { Evidence } from './evidence';
+import { type Checked, toLine, withValidEnd } from './new-records';
+import { checkTimes } from './times';
+
+/** Where the letter names no old day, the lesson that moves is the one in the same few days. */
+const HALF_A_WEEK = 3;
+
+/** An event keeps its times unless new ones are given, and its length unless a new end is. */
+function movedTimes(
+  before: EventFields,
+  finding: Finding,
+): Pick<EventFields, 'startTime' | 'endTime'> {
+  const { startTime, endTime } = finding;
+  if (!startTime) return { startTime: before.startTime, endTime: before.endTime };
+  if (endTime || !before.startTime || !before.endTime) return { startTime, endTime };
+
+  const at = (time: string): number => Date.parse(`${before.date}T${time}Z`);
+  const end = new Date(at(startTime) + at(before.endTime) - at(before.startTime));
+  return { startTime, endTime: end.toISOString().slice(11, 16) };
+}
+
+export function checkMove(
+  evidence: Evidence,
+  known: CalendarEvent,
+  letter: Letter,
+  scan: Scan,
+): Checked {
+  const { finding, found } = evidence;
+  const keepsDay = !found && finding.date === finding.previousDate;
+  const { date, endDate, flags } = checkDays(evidence, letter);
+  const oldDay = found?.replaces?.date ?? finding.previousDate ?? addDays(date, -HALF_A_WEEK);
+  const before = fieldsOfOccurrence(occurrenceNear(known, oldDay));
+  const event = withValidEnd({
+    ...before,
+    ...movedTimes(before, finding),
+    date,
+    endDate: endDate ?? (before.endDate && addDays(date, extraDaysOf(before))),
+    place: toLine(finding.place) || before.place,
+  });
+
+  const isAlreadyMoved =
+    event.date === before.date &&
+    event.startTime === before.startTime &&
+    event.endDate === before.endDate &&
+    event.endTime === before.endTime &&
+    event.place === before.place;
+  return {
+    // As an addition it is recognised as a duplicate, which tells the parent that nothing is to do.
+    change: isAlreadyMoved
+      ? { kind: 'addEvent', event }
+      : { kind: 'moveEvent', eventId: known.id, before, event },
+    flags: [...(keepsDay ? [] : flags), ...checkTimes(evidence, scan)],
+  };
+}
+
+/** Undefined when a series has no lesson on the days that are off. */
+export function checkCancellation(
+  evidence: Evidence,
+  known: CalendarEvent,
+  letter: Letter,
+): Checked | undefined {
+  const { date, endDate, flags } = checkDays(evidence, letter);
+  const cancel = (first: Day, dates: Day[]): Checked['change'] => ({
+    kind: 'cancelEvent',
+    eventId: known.id,
+    before: fieldsOfOccurrence(occurrenceOn(known, first)),
+    dates,
+  });
+
+  // "The disco is off" needs no date, since there is only one disco.
+  if (!known.rrule && !evidence.found)
+    return { change: cancel(known.date, [known.date]), flags: [] };
+
+  const dates = startDaysIn(known, { from: date, to: endDate ?? date });
+  if (dates[0]) return { change: cancel(dates[0], dates), flags };
+  if (known.rrule) return undefined;
+  return {
+    change: cancel(known.date, [known.date]),
+    flags: [{ kind: 'dateDisagrees', foundDate: date }],
+  };
+}

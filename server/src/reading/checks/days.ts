@@ -1,0 +1,59 @@
+import { addDays, type Day, daysBetween } from '@pencilled/core/days';
+import type { Flag } from '@pencilled/core/remarks';
+
+import { nextOccurrence, partsOf } from '../dates/calendar-days';
+import { type FoundDate, isCounted } from '../dates/found-date';
+import { passedWithin } from '../dates/resolve-day';
+import type { Letter } from '../letter';
+import { type Evidence, isSameDayOfYear } from './evidence';
+
+/** A day that passed longer ago than this is taken to be next year's without remark. */
+export const DAYS_JUST_PAST = 90;
+
+export interface CheckedDays {
+  readonly date: Day;
+  readonly endDate: Day | null;
+  readonly flags: Flag[];
+}
+
+/** The date finder's day, where it reads the words as the model did or the words are "tomorrow". */
+function confirmedDay({ finding, found }: Evidence): Day | undefined {
+  if (!found) return undefined;
+  if (found.basis === 'relative' || isSameDayOfYear(finding.date, found.date)) return found.date;
+  return found.endDate && isSameDayOfYear(finding.date, found.endDate) ? found.endDate : undefined;
+}
+
+function doubtsAbout(found: FoundDate, letter: Letter): Flag[] {
+  const passedDate = passedWithin(DAYS_JUST_PAST, found, letter.today);
+  if (passedDate) return [{ kind: 'rolledToNextYear', passedDate }];
+
+  const flags: Flag[] = [];
+  if (found.wrongWeekday) flags.push({ kind: 'wrongWeekday', writtenWeekday: found.wrongWeekday });
+  if (isCounted(found) && !found.repeat && !found.writtenOn && !letter.writtenOn) {
+    flags.push({ kind: 'assumedWrittenOn', date: letter.today });
+  }
+  return flags;
+}
+
+/** Code, not the model, settles the year and counts "tomorrow". Any other difference is flagged. */
+export function checkDays(evidence: Evidence, letter: Letter): CheckedDays {
+  const { finding, found } = evidence;
+  const confirmed = confirmedDay(evidence);
+  const date = confirmed ?? nextOccurrence(partsOf(finding.date), letter.today) ?? finding.date;
+
+  const extraDays = finding.endDate ? daysBetween(finding.date, finding.endDate) : 0;
+  const lastDay = isSameDayOfYear(date, finding.date)
+    ? nextOccurrence(partsOf(finding.endDate ?? date), date)
+    : addDays(date, extraDays);
+  const endDate = lastDay && lastDay > date ? lastDay : null;
+
+  const flags: Flag[] =
+    found && confirmed
+      ? doubtsAbout(found, letter)
+      : [{ kind: 'dateDisagrees', foundDate: found?.date ?? null }];
+  const endsElsewhere =
+    found?.date === date && found.endDate !== endDate && finding.action !== 'trip';
+  if (endsElsewhere) flags.push({ kind: 'dateDisagrees', foundDate: found.endDate ?? date });
+  if ((endDate ?? date) < letter.today) flags.push({ kind: 'inThePast' });
+  return { date, endDate, flags };
+}

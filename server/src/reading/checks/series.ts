@@ -1,0 +1,50 @@
+import { addDays, type Day, weekdayOf } from '@pencilled/core/days';
+import type { EventDates } from '@pencilled/core/occurrences';
+import type { Flag } from '@pencilled/core/remarks';
+import { firstOfWeekdays, type Repeat, toRrule } from '@pencilled/core/series';
+
+import { nextOccurrence, partsOf } from '../dates/calendar-days';
+import type { Scan } from '../dates/find-dates';
+import { DAYS_UNDER_WAY, lastDayAfterWeeks } from '../dates/series-bounds';
+import { type Evidence, isSameDayOfYear } from './evidence';
+
+const GUESSED_WEEKS = 12;
+
+interface CheckedSeries extends Pick<EventDates, 'date' | 'rrule'> {
+  readonly flags: Flag[];
+}
+
+/** The model's day in the right year, provided that the letter has it somewhere. */
+function ifWritten(claimed: Day | null, from: Day, scan: Scan): Day | undefined {
+  if (!claimed) return undefined;
+  const { month, day } = partsOf(claimed);
+  const isWritten = scan.days.some((written) => written.month === month && written.day === day);
+  return isWritten ? nextOccurrence({ month, day }, from) : undefined;
+}
+
+function startOf({ finding, found }: Evidence, scan: Scan): Day {
+  const foundStart = found?.repeat ? found.date : undefined;
+  if (foundStart && isSameDayOfYear(finding.date, foundStart)) return foundStart;
+  const stated = ifWritten(finding.date, addDays(scan.today, -DAYS_UNDER_WAY), scan);
+  return stated ?? foundStart ?? addDays(scan.today, 1);
+}
+
+/** A series starts on one of its own weekdays, and runs to a day in the letter or for 12 weeks. */
+export function checkSeries(evidence: Evidence, claimed: Repeat, scan: Scan): CheckedSeries {
+  const { finding, found } = evidence;
+  const weekdays = claimed.weekdays.length > 0 ? claimed.weekdays : [weekdayOf(finding.date)];
+  const date = firstOfWeekdays(weekdays, startOf(evidence, scan));
+  const ends = [ifWritten(claimed.until, date, scan), found?.repeat?.until];
+  const statedEnd = ends.find((day) => day && day >= date);
+  const repeat = { ...claimed, weekdays };
+  const until = statedEnd ?? lastDayAfterWeeks(GUESSED_WEEKS, date, repeat);
+
+  const flags: Flag[] = [];
+  const written = found?.repeat?.weekdays ?? (found ? [weekdayOf(found.date)] : []);
+  if (!weekdays.every((weekday) => written.includes(weekday))) {
+    flags.push({ kind: 'dateDisagrees', foundDate: found?.date ?? null });
+  }
+  if (!statedEnd) flags.push({ kind: 'guessedSeriesEnd' });
+  if (until < scan.today) flags.push({ kind: 'inThePast' });
+  return { date, rrule: toRrule({ ...repeat, until }), flags };
+}

@@ -1,0 +1,75 @@
+import { addDays, type Day } from '@pencilled/core/days';
+
+import { anyOf, matchesOf, pattern } from '../text/patterns';
+import { type Span, spanOf, spansIn } from '../text/spans';
+import { dayFrom, nextOccurrence } from './calendar-days';
+import type { WrittenDay } from './parsers';
+
+const LINES_OF_A_HEAD = 8;
+const LINES_OF_A_SIGNATURE = 2;
+const LONGEST_LEAD = 120;
+/** A day with no year is the letter's own only if it is this recent. */
+const DAYS_IN_THE_POST = 31;
+
+const LINE = /[^\n]+/;
+const CLOCK = /\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?/;
+const AUTHOR = /[^:\n]{1,40}:(?: |$)/;
+const BEFORE_STAMP = pattern`^(?:[^[]{0,40}\[(?:${CLOCK}, )?)?$`;
+const AFTER_STAMP = pattern`^(?:(?:,? ${CLOCK})?\] ?${AUTHOR}?|,? ${CLOCK}(?: -|:) ${AUTHOR})`;
+
+const MAIL_HEADER = /^(?:sent|отправлено): $/;
+const WROTE = anyOf`wrote:?, пишет, написал…`;
+const OWN_DATE_LEAD = pattern`
+  ^$|\t$|^(?:date|dated|дата):? $|^г\. [а-я-]+, $|(?:№|исх).* от $|
+  ${anyOf`newsletter, bulletin, news, issue, week ending, ref, выпуск, новости, вестник`}.{0,30}$`;
+const OWN_DATE_TAIL = pattern`^(?:\.?,? (?:at |в )?${CLOCK}(?: [+-]\d{4})?)?[.)]?(?:$|\s(?:[-|] )?(?:№|issue))`;
+const EVENT_DETAIL = /^(?:time|where|venue|время|начало|место):/m;
+
+/** Says when the text after it was written: a letter's own date, or a chat message's timestamp. */
+export interface Dateline extends Span {
+  readonly day: Day;
+  readonly isMessage: boolean;
+}
+
+function dayOfWriting({ year, month, day }: WrittenDay, today: Day): Day | undefined {
+  if (!month || !day) return undefined;
+  const date = year
+    ? dayFrom(year, month, day)
+    : nextOccurrence({ month, day }, addDays(today, -DAYS_IN_THE_POST));
+  return date && date <= today ? date : undefined;
+}
+
+/** A phone may write its stamps in another order than the household's, and none is in the future. */
+function dayOfStamp(written: WrittenDay, today: Day): Day | undefined {
+  const swapped = { ...written, month: written.day, day: written.month };
+  return dayOfWriting(written, today) ?? dayOfWriting(swapped, today);
+}
+
+export function findDatelines(folded: string, days: readonly WrittenDay[], today: Day): Dateline[] {
+  const lines = matchesOf(LINE, folded).map(spanOf);
+  const isSoleEventDate = (written: WrittenDay): boolean =>
+    days.length === 1 && (!written.year || lines.length <= 2 || EVENT_DETAIL.test(folded));
+
+  return lines.flatMap((line, index): Dateline | [] => {
+    const [written] = spansIn(days, line);
+    if (!written || written.start - line.start > LONGEST_LEAD) return [];
+    const before = folded.slice(line.start, written.start);
+    const after = folded.slice(written.end, line.end);
+
+    const stamp = BEFORE_STAMP.test(before) && AFTER_STAMP.exec(after);
+    if (stamp && (written.year || before.includes('['))) {
+      const day = before ? dayOfStamp(written, today) : dayOfWriting(written, today);
+      const end = written.end + stamp[0].length;
+      return day ? { start: line.start, end, day, isMessage: true } : [];
+    }
+
+    const isAtEdge = index < LINES_OF_A_HEAD || index >= lines.length - LINES_OF_A_SIGNATURE;
+    const standsAlone = OWN_DATE_LEAD.test(before) && OWN_DATE_TAIL.test(after);
+    const isOwnDate =
+      MAIL_HEADER.test(before) ||
+      (after.endsWith(':') && WROTE.test(after)) ||
+      (isAtEdge && standsAlone && !isSoleEventDate(written));
+    const day = isOwnDate && dayOfWriting(written, today);
+    return day ? { start: written.start, end: line.end, day, isMessage: false } : [];
+  });
+}

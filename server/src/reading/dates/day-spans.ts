@@ -1,0 +1,98 @@
+import { addDays, daysBetween, eachDay, weekdayOf } from '@pencilled/core/days';
+import { firstOfWeekdays } from '@pencilled/core/series';
+
+import { anyOf, pattern } from '../text/patterns';
+import { cover, joinNeighbours, surroundingsOf, textBetween } from '../text/spans';
+import { nextOccurrence, partsOf } from './calendar-days';
+import { RANGE_WORD } from './calendar-words';
+import { type FoundDate, isCounted, type Page } from './found-date';
+import { MOVED } from './wording';
+
+const DAYS_IN_A_YEAR = 365;
+const LONGEST_STAY = 92;
+
+const TIME_OF_FIRST_DAY = /,? (?:at |в )?\(?\d\d?(?:[:.]\d\d ?(?:[ap]m)?| ?[ap]m)\)?/;
+const RANGE = pattern`^\.?${TIME_OF_FIRST_DAY}?${RANGE_WORD}(?:[\d:.]+ ?[ap]m (?:on )?)?$`;
+const MOVED_TO = pattern`${MOVED} (?:to|until) $`;
+
+/** The words before the two ends of a stay or a journey. */
+const ENDS = [
+  [
+    anyOf`check[ -]?in, arrival, arrive, заезд…, заселение`,
+    anyOf`check[ -]?out, departure, depart, выезд…`,
+  ],
+  [
+    anyOf`depart…, dep, leaves?, отправлени…, отпр, вылет…`,
+    anyOf`arriv…, arr, lands?, прибыти…, приб, прилет…`,
+  ],
+  [
+    anyOf`leaves?, leaving, set off, drop[ -]off, fly(?: out)?, выез[дж]…, уезжа…, отъезд, летим`,
+    anyOf`(?:and|,) (?:we |will |they )*(?:return|(?:come|coming|be|get|fly) (?:back|home))…, returning, (?<=, )back, возвраща…, возвращение, вернемся`,
+  ],
+] as const;
+
+/** The year is worked out from the last day, so a span that is under way stays in this year. */
+function toSpan(first: FoundDate, last: FoundDate): FoundDate | undefined {
+  const followsFirst = first.basis === 'fullDate' || isCounted(first);
+  const date =
+    followsFirst || isCounted(last)
+      ? first.date
+      : nextOccurrence(partsOf(first.date), addDays(last.date, 1 - DAYS_IN_A_YEAR));
+  if (!date) return undefined;
+
+  let endDate: string | undefined = last.date;
+  if (last.basis === 'weekday') endDate = firstOfWeekdays([weekdayOf(last.date)], date);
+  if (last.basis === 'dayAndMonth') endDate = nextOccurrence(partsOf(last.date), date);
+  if (!endDate || endDate <= date || daysBetween(date, endDate) > DAYS_IN_A_YEAR) return undefined;
+
+  const writtenWeekday = first.wrongWeekday;
+  const wrongWeekday = writtenWeekday === weekdayOf(date) ? null : writtenWeekday;
+  const basis = last.basis === 'fullDate' ? last.basis : first.basis;
+  return { ...first, ...cover(first, last), date, endDate, basis, wrongWeekday };
+}
+
+function areRange(first: FoundDate, second: FoundDate, { folded }: Page): boolean {
+  const gap = textBetween(folded, first, second);
+  const { before } = surroundingsOf(folded, first);
+  if (/^ and (?:the )?$/.test(gap)) return /between (?:the )?$/.test(before);
+  const isMove =
+    / to | until /.test(gap) &&
+    MOVED.test(first.sentence.text) &&
+    !MOVED_TO.test(before) &&
+    !/ now /.test(before);
+  return RANGE.test(gap) && !isMove;
+}
+
+/** "25–29 October" and «с 30 декабря по 9 января» are one span; "Mondays to Fridays" is a series. */
+export function joinRanges(dates: readonly FoundDate[], page: Page): FoundDate[] {
+  return joinNeighbours(dates, (first, second) => {
+    if (first.endDate || !areRange(first, second, page)) return undefined;
+    if (first.basis === 'weekday' && second.basis !== 'weekday') return undefined;
+    const span = toSpan(first, second);
+    if (!span?.repeat || !span.endDate) return span;
+    const weekdays = eachDay(span.date, span.endDate).map(weekdayOf);
+    return { ...span, endDate: null, repeat: { ...span.repeat, weekdays } };
+  });
+}
+
+/** Check-in and check-out are one stay, and a departure and its arrival are one leg. */
+export function joinEnds(dates: readonly FoundDate[], { folded }: Page): FoundDate[] {
+  const wordsBefore = ({ clause, start }: FoundDate): string =>
+    folded.slice(Math.max(0, clause.start - ', and '.length), start);
+
+  return joinNeighbours(dates, (first, second) => {
+    if (first.endDate || first.endTime || first.repeat || first.role !== 'event') return undefined;
+    const nights = daysBetween(first.date, second.date);
+    if (nights < 0 || nights > LONGEST_STAY) return undefined;
+    const areEnds = ENDS.some(
+      ([opens, closes]) => opens.test(wordsBefore(first)) && closes.test(wordsBefore(second)),
+    );
+    if (!areEnds) return undefined;
+    return {
+      ...first,
+      endDate: nights > 0 ? second.date : null,
+      endTime: first.startTime && second.startTime,
+      passage: cover(first.passage, second.passage),
+    };
+  });
+}

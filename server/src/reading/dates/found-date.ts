@@ -1,0 +1,50 @@
+import type { Day, Time, Weekday } from '@pencilled/core/days';
+
+import type { Finding } from '../letter-model';
+import type { Sentence } from '../text/sentences';
+import type { Span } from '../text/spans';
+import type { FoundTime } from './times';
+
+/** A day, a span of days or a weekly phrase, with the times that go with it. */
+export interface FoundDate extends Span {
+  readonly date: Day;
+  readonly endDate: Day | null;
+  readonly startTime: Time | null;
+  readonly endTime: Time | null;
+  readonly repeat: Finding['repeat'];
+  /** How much of the day is written. The rest was worked out. */
+  readonly basis: 'fullDate' | 'dayAndMonth' | 'weekday' | 'relative';
+  /** The weekday written beside the date, where that is not the date's weekday. */
+  readonly wrongWeekday: Weekday | null;
+  /** The date of the letter or message that holds it, where the text gives one. */
+  readonly writtenOn: Day | null;
+  /** A `former` day is one that the text moves or corrects. */
+  readonly role: 'event' | 'deadline' | 'past' | 'former';
+  readonly replaces?: FoundDate;
+  readonly sentence: Sentence;
+  /** The part of the sentence that is about this date and no other. */
+  readonly clause: Span;
+  /** The clause, stretched over the times that were taken from outside it. */
+  readonly passage: Span;
+}
+
+/** What the refiners know of the whole text. */
+export interface Page {
+  /** Tidy and folded, with datelines blanked out. */
+  readonly folded: string;
+  readonly sentences: readonly Sentence[];
+  readonly times: readonly FoundTime[];
+  readonly today: Day;
+  readonly isChat: boolean;
+  /** Whether a heading says that its weekdays come round every week. */
+  readonly isTimetable: boolean;
+}
+
+/** Whether the day was counted from the day of writing. */
+export function isCounted(found: FoundDate): boolean {
+  return found.basis === 'relative' || found.basis === 'weekday';
+}
+
+export function isLive(found: FoundDate): boolean {
+  return found.role === 'event' || found.role === 'deadline';
+}

@@ -1,0 +1,77 @@
+import { addDays } from '@pencilled/core/days';
+
+import { anyOf, pattern } from '../text/patterns';
+import { textOf } from '../text/spans';
+import { type FoundDate, isCounted, type Page } from './found-date';
+import { passedWithin } from './resolve-day';
+import { DEADLINE_BEFORE, FORMER_BEFORE, MOVED, PAST_TENSE, STILL_TO_COME } from './wording';
+
+/** A letter may look back this far, in the past tense, at a day that it gives no year. */
+const DAYS_OF_LOOKING_BACK = 200;
+/** A day this shortly before the letter's own date is past, whatever the tense. */
+const DAYS_BEFORE_WRITING = 45;
+/** An undated letter may be this old, so what it announces can have passed. */
+const DAYS_OF_DELAY = 14;
+
+const DATED_DOCUMENT = pattern`\<от $`;
+const DEADLINE_AFTER = pattern`^[^.]{0,30}${anyOf`deadline, last day to, due, крайний срок, последний день (?:сдачи|оплаты|записи|приема)`}`;
+const NEW_DAY_BEFORE = pattern`${anyOf`to, until, now, new date, на, теперь`}[^,;]{0,24}$`;
+
+function isPast(found: FoundDate, { folded, today }: Page): boolean {
+  const lastDay = found.endDate ?? found.date;
+  if (found.repeat) return false;
+  if (found.basis === 'fullDate' && lastDay < (found.writtenOn ?? addDays(today, -DAYS_OF_DELAY)))
+    return true;
+  if (isCounted(found) && lastDay < (found.writtenOn ?? today)) return true;
+
+  const passed = passedWithin(DAYS_BEFORE_WRITING, found, today);
+  if (passed && found.writtenOn && passed < found.writtenOn) return true;
+
+  const mayBePast =
+    found.basis === 'weekday' ||
+    lastDay <= today ||
+    passedWithin(DAYS_OF_LOOKING_BACK, found, today);
+  if (!mayBePast) return false;
+  const clause = textOf(folded, found.clause);
+  if (DATED_DOCUMENT.test(folded.slice(found.clause.start, found.start))) return true;
+  return PAST_TENSE.test(clause) && !STILL_TO_COME.test(clause);
+}
+
+function roleOf(found: FoundDate, page: Page): FoundDate['role'] {
+  const before = page.folded.slice(Math.max(found.sentence.start, found.start - 60), found.start);
+  if (FORMER_BEFORE.test(before)) return 'former';
+  if (isPast(found, page)) return 'past';
+  if (found.repeat || found.endDate) return 'event';
+  const after = page.folded.slice(found.end, found.clause.end);
+  return DEADLINE_BEFORE.test(before) || DEADLINE_AFTER.test(after.replace('due to', ''))
+    ? 'deadline'
+    : 'event';
+}
+
+/** In "moved from 23 June to 1 July" and "on Friday instead of Thursday", which day is the old one. */
+function formerOf(dates: readonly FoundDate[], { folded }: Page): FoundDate | undefined {
+  const marked = dates.find((found) => found.role === 'former');
+  const [first, second] = dates;
+  if (marked || !first || !second || !MOVED.test(first.sentence.text)) return marked;
+  const between = folded.slice(first.end, second.start);
+  const isSecondNew =
+    NEW_DAY_BEFORE.test(between) || MOVED.test(folded.slice(first.end, second.clause.end));
+  const isFirstNew =
+    MOVED.test(textOf(folded, first.clause)) &&
+    /(?:to|until|now \D*|на) $/.test(folded.slice(first.clause.start, first.start));
+  return isSecondNew && !isFirstNew ? first : undefined;
+}
+
+/** Says of each date in one sentence whether it is an event, a deadline, past, or replaced. */
+export function assignRoles(dates: readonly FoundDate[], page: Page): FoundDate[] {
+  const withRoles = dates.map((found) => ({ ...found, role: roleOf(found, page) }));
+  const former = formerOf(withRoles, page);
+  if (!former) return withRoles;
+
+  const successor = withRoles.find((found) => found !== former && found.role !== 'former');
+  return withRoles.map((found) => {
+    if (found === former) return { ...found, role: 'former' };
+    if (found !== successor) return found;
+    return { ...found, role: found.role === 'past' ? 'event' : found.role, replaces: former };
+  });
+}

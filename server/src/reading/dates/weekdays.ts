@@ -1,0 +1,39 @@
+import { anyOf, pattern } from '../text/patterns';
+import { MONTH, WEEKDAY, weekdayNamed } from './calendar-words';
+import type { DayParts, Parser, Phrase } from './parsers';
+
+const EVERY_OTHER = anyOf`every (?:other|second), alternate, кажд… втор(?:ой|ую|ое)`;
+const EVERY = anyOf`every, each, кажд…`;
+const NEXT = anyOf`next, следующ…`;
+const LAST = anyOf`last, прошл…, прошедш…, минувш…`;
+const THIS = anyOf`this, эт(?:от|у|о|ой|ого), ближайш…`;
+const PLURAL = /(?:days|[ая]м)$/;
+
+/** These are also everyday words, so they are weekdays only beside a date or another weekday. */
+const EVERYDAY_WORD = /^(?:sat|sun|wed|mon)$/;
+const DATE_AFTER = pattern`^\W{0,3}(?:(?:at|and|to) )?(?:\d|${MONTH}|${WEEKDAY})`;
+const DATE_BEFORE = pattern`(?:${WEEKDAY}(?:\W{1,3}| and | to )|\(|\<(?:on|by) )$`;
+
+function everyOf({ parts: { lead = '', name = '' }, before }: Phrase): DayParts['every'] {
+  if (EVERY_OTHER.test(lead)) return 'otherWeek';
+  const isShortPlural = name.length === 2 && /(?:^|\s)по $/.test(before);
+  return EVERY.test(lead) || PLURAL.test(name) || isShortPlural ? 'week' : undefined;
+}
+
+function weekOf(lead: string): DayParts['week'] {
+  if (NEXT.test(lead)) return 'next';
+  if (LAST.test(lead)) return 'last';
+  return THIS.test(lead) ? 'this' : undefined;
+}
+
+/** Friday, next Fri, Fridays, every other Friday, «в эту пятницу», «по пятницам». */
+export const namedWeekday: Parser<DayParts> = {
+  pattern: pattern`
+    (?:(?<lead>${EVERY_OTHER}|${EVERY}|${NEXT}|${LAST}|${THIS}) )?(?<name>${WEEKDAY})`,
+  read(phrase) {
+    const { lead = '', name = '' } = phrase.parts;
+    const isInDate = lead || DATE_AFTER.test(phrase.after) || DATE_BEFORE.test(phrase.before);
+    if (EVERYDAY_WORD.test(name) && !isInDate) return undefined;
+    return { weekday: weekdayNamed(name), week: weekOf(lead), every: everyOf(phrase) };
+  },
+};

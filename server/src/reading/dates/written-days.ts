@@ -1,0 +1,90 @@
+import { pattern } from '../text/patterns';
+import { cover, joinNeighbours, textBetween } from '../text/spans';
+import { LIST_WORD, RANGE_WORD } from './calendar-words';
+import { MONTH_DATE_PARSERS } from './month-dates';
+import { numericDate, yearFirstDate } from './numeric-dates';
+import { runParsers, type WrittenDay } from './parsers';
+import { namedWeekday } from './weekdays';
+import { WORDED_DAY_PARSERS } from './worded-days';
+
+const BEFORE_DATE = /^\.?[,:]?\s?(?:[-|] |\(|the |on |во? )?$/;
+const AFTER_DATE = /^\.?(?: ?\(|,? (?:во? )?|\t| [-|] )$/;
+const LINK = pattern`^\)?(?:${RANGE_WORD}|${LIST_WORD})$`;
+
+function isWeekdayAlone(written: WrittenDay): boolean {
+  return written.weekday !== undefined && !written.day && !written.countFrom;
+}
+
+/** "Friday 14 May", "tomorrow, Friday", «завтра, 14 мая». */
+function joinLeadingWords(days: readonly WrittenDay[], folded: string): WrittenDay[] {
+  return joinNeighbours(days, (first, second) => {
+    if (first.day || first.month || first.every) return undefined;
+    if (!BEFORE_DATE.test(textBetween(folded, first, second))) return undefined;
+    if (second.day) return { ...second, ...cover(first, second), weekday: first.weekday };
+    if (!first.countFrom || !isWeekdayAlone(second)) return undefined;
+    return { ...first, ...cover(first, second), weekday: second.weekday };
+  });
+}
+
+/** «19 дек (вс)», «14 мая, в пятницу». */
+function joinTrailingWeekdays(days: readonly WrittenDay[], folded: string): WrittenDay[] {
+  return joinNeighbours(days, (first, second) => {
+    if (!first.day || first.weekday || !isWeekdayAlone(second) || second.every) return undefined;
+    if (!AFTER_DATE.test(textBetween(folded, first, second))) return undefined;
+    const end = folded[second.end] === ')' ? second.end + 1 : second.end;
+    return { ...first, end, weekday: second.weekday };
+  });
+}
+
+/** In "28–3 May" the 28th is in April. */
+function withMonthOf(written: WrittenDay, neighbour: WrittenDay): WrittenDay {
+  const { day = 0 } = written;
+  const { year, month = 0, day: neighbourDay = 0 } = neighbour;
+  const isInMonthBefore = written.start < neighbour.start && day > neighbourDay;
+  if (!isInMonthBefore) return { ...written, month, year: written.year ?? year };
+  return month === 1
+    ? { ...written, month: 12, year: year && year - 1 }
+    : { ...written, month: month - 1, year };
+}
+
+/** Each day of "5, 12 and 19 March" takes the month from the next, or else from the one before. */
+function shareMonths(days: readonly WrittenDay[], folded: string): WrittenDay[] {
+  function passAlong(ordered: readonly WrittenDay[]): WrittenDay[] {
+    let neighbour: WrittenDay | undefined;
+    return ordered.map((written) => {
+      const gap =
+        neighbour &&
+        textBetween(folded, neighbour, written) + textBetween(folded, written, neighbour);
+      const needsMonth = written.day && !written.month && LINK.test(gap ?? '');
+      neighbour = needsMonth && neighbour?.month ? withMonthOf(written, neighbour) : written;
+      return neighbour;
+    });
+  }
+  return passAlong(passAlong(days).toReversed()).toReversed();
+}
+
+function applyMonthHeadings(days: readonly WrittenDay[]): WrittenDay[] {
+  let heading: WrittenDay | undefined;
+  return days.flatMap((written) => {
+    if (written.month && !written.day) {
+      heading = written;
+      return [];
+    }
+    if (!heading || !written.day || written.month) return written;
+    return { ...written, month: heading.month, year: heading.year };
+  });
+}
+
+/** Every day that tidy, folded text names, with as much of it as is written. */
+export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenDay[] {
+  const parsers = [
+    yearFirstDate,
+    numericDate(isMonthFirst),
+    ...MONTH_DATE_PARSERS,
+    ...WORDED_DAY_PARSERS,
+    namedWeekday,
+  ];
+  const phrases = runParsers(parsers, folded);
+  const days = joinTrailingWeekdays(joinLeadingWords(phrases, folded), folded);
+  return applyMonthHeadings(shareMonths(days, folded));
+}

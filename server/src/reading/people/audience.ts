@@ -1,0 +1,58 @@
+import type { Reason, Remarks } from '@pencilled/core/remarks';
+
+import type { LetterMember } from '../letter';
+import { fold } from '../text/patterns';
+import { findClasses, holdsClass, readClassName } from './classes';
+import { nameFinderFor } from './names';
+
+/** Whom a passage is for, among a family's children. */
+export type Audience = Pick<Remarks, 'concerns' | 'reasons'>;
+
+export const EVERYONE: Audience = { concerns: 'everyone', reasons: [] };
+
+const GENERAL_WORD = /(?:^| )(?:class|group|класс|группа)(?= |$)/g;
+
+function wordsOf(folded: string): string {
+  return folded.replace(/[^\p{L}\d]+/gu, ' ').trim();
+}
+
+/** For a class with a name of its own, such as "Owls" or «Солнышко». */
+function namesClass(folded: string, className: string): boolean {
+  const name = wordsOf(fold(className).replace(GENERAL_WORD, ''));
+  return /\p{L}/u.test(name) && ` ${wordsOf(folded)} `.includes(` ${name} `);
+}
+
+/** Gives a reader of passages, which answers undefined for one that names no child and no class. */
+export function audienceReaderFor(
+  children: readonly LetterMember[],
+): (passage: string) => Audience | undefined {
+  const findNamed = nameFinderFor(children);
+  const classes = children.flatMap(({ id, classes: names }) =>
+    names.map((className) => ({ childId: id, className, own: readClassName(className) })),
+  );
+  // While any child's year is unknown, another class's date may be theirs, so it is not folded away.
+  const knowsEveryYear =
+    children.length > 0 &&
+    children.every((child) => child.classes.length > 0) &&
+    classes.some(({ own }) => own);
+
+  return (passage) => {
+    const folded = fold(passage);
+    const named = findNamed(passage);
+    const written = findClasses(folded);
+    const matching = classes.filter(
+      ({ className, own }) =>
+        (own && written.some((each) => holdsClass(each, own))) ||
+        ((!own || /[a-z]$/i.test(own.form ? className : '')) && namesClass(folded, className)),
+    );
+
+    const reasons = children.flatMap((child): Reason | [] => {
+      if (named.includes(child)) return { kind: 'named', childId: child.id };
+      const className = matching.find(({ childId }) => childId === child.id)?.className;
+      return className ? { kind: 'inClass', childId: child.id, className } : [];
+    });
+    if (reasons.length > 0) return { concerns: 'ourChildren', reasons };
+    if (written.length === 0) return undefined;
+    return knowsEveryYear ? { concerns: 'otherClasses', reasons } : EVERYONE;
+  };
+}
