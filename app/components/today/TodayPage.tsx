@@ -10,6 +10,7 @@ import { BriefRows } from '@/components/notices/BriefRows';
 import { NoticeBanners } from '@/components/notices/NoticeBanners';
 import { SharedReminders } from '@/components/reminders/SharedReminders';
 import { Pending } from '@/components/ui/Pending';
+import { ExpiringSoon } from '@/components/vault/ExpiringSoon';
 import { useToday } from '@/hooks/use-days';
 import { useSchedule } from '@/hooks/use-schedule';
 
@@ -41,8 +42,9 @@ export function TodayPage({
       footer={
         <>
           <WaitingCardsTeaser />
-<FirstLetterHint />
+          <FirstLetterHint />
           <SharedReminders />
+          <ExpiringSoon />
           <BriefRows />
           <RecoveryReminder />
           <SubscriptionBanner />
