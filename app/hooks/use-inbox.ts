@@ -5,10 +5,14 @@ import { api } from '@/services/api';
 import { useUploads } from '@/stores/uploads-store';
 import type { QueuedLetter } from '@/utils/queued-letter';
 
+import { useCan } from './use-snapshot';
+
 export interface Inbox {
   /** What is still on the phone. Like the items, newest first. */
   readonly queued: QueuedLetter[];
   readonly items: InboxItem[];
+  /** The items that wait for this member. */
+  readonly waiting: InboxItem[];
   /** Whether a page is on its way, or failed to come. */
   readonly isIncomplete: boolean;
   readonly error: unknown;
@@ -16,7 +20,12 @@ export interface Inbox {
   readonly loadMore: () => void;
 }
 
+function isWaiting({ status, isAlreadySent }: InboxItem): boolean {
+  return status === 'proposed' || (status === 'new' && !isAlreadySent);
+}
+
 export function useInbox(): Inbox {
+  const mayDecide = useCan('decideProposals');
   const letters = useUploads((uploads) => uploads.letters);
   const query = useInfiniteQuery({
     queryKey: ['inbox', 'list'],
@@ -28,6 +37,7 @@ export function useInbox(): Inbox {
 
   return {
     items,
+    waiting: mayDecide ? items.filter(isWaiting) : [],
     queued: letters.filter(({ id }) => !items.some((item) => item.id === id)).reverse(),
     isIncomplete: !query.data || query.isFetchingNextPage || query.isFetchNextPageError,
     error: query.error,

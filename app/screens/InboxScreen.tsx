@@ -1,5 +1,88 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddLetterSheet } from '@/components/inbox/AddLetterSheet';
+import { InboxList } from '@/components/inbox/InboxList';
+import { InboxWelcome } from '@/components/inbox/InboxWelcome';
+import { ItemMenu } from '@/components/inbox/ItemMenu';
+import { ItemPage } from '@/components/inbox/ItemPage';
+import { QueuedPage } from '@/components/inbox/QueuedPage';
+import { PrivateSpaceButton } from '@/components/pages/PrivateSpaceButton';
+import { TwoPages } from '@/components/pages/TwoPages';
+import { AddButton } from '@/components/ui/AddButton';
+import { BinderTabs } from '@/components/ui/BinderTabs';
+import { Button } from '@/components/ui/Button';
+import { Pending } from '@/components/ui/Pending';
+import { useUndecided } from '@/hooks/use-cards';
+import { useInbox } from '@/hooks/use-inbox';
+import { useInboxItem } from '@/hooks/use-inbox-item';
+import { useItemView } from '@/hooks/use-item-view';
+import { useItemWords } from '@/hooks/use-item-words';
+import { useTwoPages } from '@/hooks/use-two-pages';
+import { joinDetails } from '@/utils/names';
+
+/** A page this wide holds a letter beside its cards. */
+const SIDE_BY_SIDE_WIDTH = 680;
 
 export function InboxScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const pages = useTwoPages();
+  const inbox = useInbox();
+  const { queued, item, ...lookup } = useInboxItem(pages.selectedId);
+  const cards = item?.content?.proposals ?? [];
+  const cardsLeft = useUndecided(cards).length;
+  const view = useItemView(pages.selectedId);
+  const words = useItemWords();
+  const [isAdding, setIsAdding] = useState(false);
+
+  const isSideBySide = pages.detailWidth >= SIDE_BY_SIDE_WIDTH;
+  const waiting = inbox.waiting.find(({ id }) => id !== pages.selectedId);
+  const add = { label: t('inbox.add'), onPress: () => setIsAdding(true) };
+  const tabs = [
+    { value: 'cards', label: joinDetails(t('inbox.tabs.cards'), cardsLeft > 0 && `${cardsLeft}`) },
+    { value: 'letter', label: t('inbox.tabs.letter') },
+  ] as const;
+
+  function detail(): ReactNode {
+    if (!pages.selectedId) return <InboxWelcome waiting={waiting} />;
+    if (queued) return <QueuedPage key={queued.id} letter={queued} onRemoved={pages.close} />;
+    if (!item) return <Pending query={lookup} />;
+    const isAllDecided = cards.length > 0 && cardsLeft === 0;
+    return (
+      <ItemPage
+        key={item.id}
+        item={item}
+        view={view}
+        hasHeading={pages.isSplit}
+        isSideBySide={isSideBySide}
+        next={isAllDecided ? waiting : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <TwoPages
+        pages={pages}
+        title={t('common.tabs.inbox')}
+        actions={pages.isSplit ? <Button icon="plus" {...add} /> : <PrivateSpaceButton />}
+        list={
+          <>
+            <InboxList inbox={inbox} pages={pages} />
+            {!pages.isSplit && <AddButton {...add} />}
+          </>
+        }
+        detailTitle={item ? words.title(item) : t('inbox.tabs.letter')}
+        detailActions={
+          item?.content && <ItemMenu key={item.id} item={item} onDeleted={pages.close} />
+        }
+        detailTabs={
+          item?.content &&
+          !isSideBySide && <BinderTabs tabs={tabs} value={view.tab} onChange={view.showTab} />
+        }
+        detail={detail()}
+      />
+      {isAdding && <AddLetterSheet onQueued={pages.select} onClose={() => setIsAdding(false)} />}
+    </>
+  );
 }

@@ -10,6 +10,7 @@ import { storedValue } from '@/services/storage';
 import { type Stop, stopAll } from '@/utils/emitter';
 import { Failure, toFailure } from '@/utils/failure';
 import type { LocalFile } from '@/utils/local-file';
+import { oneAtATime } from '@/utils/one-at-a-time';
 import { type QueuedLetter, storedLetterSchema } from '@/utils/queued-letter';
 
 import { signOuts, useSession } from './session-store';
@@ -38,8 +39,6 @@ const stored = storedValue('uploads', storedSchema);
 
 export const useUploads = create<UploadsState>(() => ({ letters: [] }));
 
-let sending = Promise.resolve();
-
 function queued(): readonly QueuedLetter[] {
   return useUploads.getState().letters;
 }
@@ -64,8 +63,8 @@ async function send(letter: QueuedLetter): Promise<void> {
   if (!queued().some((each) => each.id === id)) return;
   mark(id, { progress: 0, failure: undefined });
   try {
-    await sendLetter(letter, (progress) => mark(id, { progress }));
-    useUploads.setState({ justSentId: id });
+    const item = await sendLetter(letter, (progress) => mark(id, { progress }));
+    useUploads.setState({ justSentId: item.status === 'new' ? id : undefined });
     // The list has the item before the queue lets it go, so that its row never blinks.
     await refetchTopic('inbox');
     await removeQueuedLetter(letter);
@@ -78,18 +77,21 @@ async function send(letter: QueuedLetter): Promise<void> {
 }
 
 /** Sends, one at a time, all but what the server refused. Set-up comes first: it asks for consent. */
-function sendQueued(): void {
-  sending = sending.then(async () => {
-    if (!useSession.getState().credentials || useSetup.getState().isSettingUp) return;
-    for (const letter of queued()) {
-      if (!letter.failure || letter.failure.code === 'offline') await send(letter);
-    }
-  });
+const sendQueued = oneAtATime(async () => {
+  if (!useSession.getState().credentials || useSetup.getState().isSettingUp) return;
+  for (const letter of queued()) {
+    if (!letter.failure || letter.failure.code === 'offline') await send(letter);
+  }
+});
+
+/** Nothing waits for an upload, least of all a sync. */
+function startSending(): void {
+  void sendQueued();
 }
 
 export function retryQueuedLetter({ id }: QueuedLetter): void {
   mark(id, { failure: undefined });
-  sendQueued();
+  startSending();
 }
 
 function requireRoomFor(text: string): void {
@@ -116,11 +118,11 @@ export async function queueLetter({
     files: await Promise.all(files.map((file) => disk.keep(file))),
   };
   await setQueue([...queued(), letter]);
-  sendQueued();
+  startSending();
   return letter.id;
 }
 
-/** True once, for the item that this phone sent last. */
+/** True once, for the item that this phone sent last, if it arrived unread. */
 export function takeJustSent(id: string): boolean {
   const isJustSent = useUploads.getState().justSentId === id;
   if (isJustSent) useUploads.setState({ justSentId: undefined });
@@ -134,11 +136,14 @@ async function forgetQueue(): Promise<void> {
 }
 
 export async function startUploads(): Promise<Stop> {
-  sending = Promise.resolve();
   useUploads.setState({ letters: (await stored.load()) ?? [] }, true);
   const ourLoginId = useSession.getState().credentials?.loginId;
   for (const letter of queued()) {
     if (letter.loginId && letter.loginId !== ourLoginId) await removeQueuedLetter(letter);
   }
-  return stopAll([syncs.on(sendQueued), useSetup.subscribe(sendQueued), signOuts.on(forgetQueue)]);
+  return stopAll([
+    syncs.on(startSending),
+    useSetup.subscribe(startSending),
+    signOuts.on(forgetQueue),
+  ]);
 }

@@ -46,9 +46,7 @@ export function AddLetterSheet({ inChat, onQueued, onClose }: Props): ReactNode 
   return (
     <CaptureMenu title={t('inbox.add')} capture={capture} otherItems={otherItems} onClose={onClose}>
       {way === 'paste' && <PasteSheet onSend={send} onClose={backToMenu} />}
-      {way === 'voice' && (
-        <VoiceSheet onSend={(file) => send({ files: [file] })} onClose={backToMenu} />
-      )}
+      {way === 'voice' && <VoiceSheet onSend={send} onClose={backToMenu} />}
     </CaptureMenu>
   );
 }

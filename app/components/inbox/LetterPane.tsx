@@ -36,8 +36,8 @@ export function LetterPane({ item, content, view }: Props): ReactNode {
     return item.subject === 'identityDocument' ? (
       <Notice
         icon="folder-lock-outline"
-        title={t('inbox.letter.filedTitle')}
-        text={t('inbox.letter.filedText')}
+        title={t('inbox.notice.filed.title')}
+        text={t('inbox.notice.filed.text')}
       />
     ) : (
       <Notice

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useVoiceNote } from '@/hooks/use-voice-note';
 import { services } from '@/services/device/services';
+import { prepareFiles } from '@/services/prepare-files';
 import { formatDuration } from '@/utils/duration';
 import { toFailure } from '@/utils/failure';
 import type { LocalFile } from '@/utils/local-file';
@@ -17,7 +18,7 @@ import { RoundButton } from './RoundButton';
 import { VoicePlayer } from './VoicePlayer';
 
 interface Props {
-  readonly onSend: (file: LocalFile) => Promise<void>;
+  readonly onSend: (letter: { files: LocalFile[] }) => Promise<void>;
   readonly onClose: () => void;
 }
 
@@ -25,7 +26,9 @@ export function VoiceSheet({ onSend, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { file, seconds, ...note } = useVoiceNote();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const sending = useMutation({ mutationFn: (recorded: LocalFile) => onSend(recorded) });
+  const sending = useMutation({
+    mutationFn: async (recorded: LocalFile) => onSend({ files: await prepareFiles([recorded]) }),
+  });
   const isRecording = seconds !== undefined;
 
   function actions(): ButtonProps[] {

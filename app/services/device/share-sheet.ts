@@ -16,6 +16,8 @@ export interface ShareSheet {
   onShare(listener: (share: Share) => unknown): Stop;
 }
 
+const EXTENSION_LINK = /^[\w+.-]+:\/\/dataUrl=\w+[^#]*#(media|file|text|weburl)$/;
+
 function toShare(value: string): Share {
   const { text, files } = parseShareIntent(value, {});
   return {
@@ -28,9 +30,12 @@ function toShare(value: string): Share {
   };
 }
 
-/** On iOS the share extension opens the app with a link that says where it left the share. */
+/**
+ * On iOS the share extension opens the app with a link that says where it left the share. Given
+ * any other link, the module would hand back the link itself as shared text.
+ */
 function askForShareAt(url: string | null): void {
-  if (url?.includes(`://dataUrl=${getShareExtensionKey()}`)) ShareIntentModule?.getShareIntent(url);
+  if (url && EXTENSION_LINK.test(url)) ShareIntentModule?.getShareIntent(url);
 }
 
 /** Android holds back a share that started the activity. Later ones come by themselves. */
