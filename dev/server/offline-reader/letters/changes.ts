@@ -1,26 +1,31 @@
 import { addDays, type Day, mondayOf } from '@pencilled/core/days';
+import { MAX_LETTER_CARDS } from '@pencilled/core/limits';
 import { nextStartDay, startDaysIn } from '@pencilled/core/occurrences';
 import { keyWordsOf } from '@pencilled/core/same-event';
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
-import { CALLED_OFF, MOVED } from '@pencilled/server/reading/dates/wording';
+import { CALLED_OFF, CANCELLED, MOVED } from '@pencilled/server/reading/dates/wording';
 import { type Finding, findingWith, type KnownEvent } from '@pencilled/server/reading/letter-model';
-import { anyOf } from '@pencilled/server/reading/text/patterns';
+import { anyOf, pattern } from '@pencilled/server/reading/text/patterns';
 import type { Sentence } from '@pencilled/server/reading/text/sentences';
 import { spansIn, textOf } from '@pencilled/server/reading/text/spans';
 
 import { eventNameIn } from './event-names';
 import { sentencesAbove, sentencesBelow, wordsOf } from './passages';
+import { ENGLISH_EVENT } from './vocabulary';
 
 const SUPPOSING = anyOf`if, unless, in case, should it, may be, might, если, в случае`;
 const PUT_OFF = anyOf`postponed, откладыва…, отложен…, перен[ео]с…`;
+const NONE_THIS_WEEK = /\bno .* week|недел.* нет/;
 const CLOSED = anyOf`closed, закрыт…, не работает`;
 /** These are events of their own, though they are worded like cancellations. */
 const DAY_OFF = anyOf`
   no (?:school|pupils|students|uniform|children), inset, training days?, (?:уроков|занятий) (?:нет|не будет),
   не учимся, выходн…`;
 const ANY_LESSON = anyOf`
-  lessons?, class(?:es)?, sessions?, training, practice, match, game, заняти…, урок…, трениров…, игр[аыу]`;
+  lessons?, class(?:es)?, sessions?, training, practice, match, game, appointment,
+  прием, заняти…, урок…, трениров…, игр[аыу]`;
+const NONE_OF_IT = pattern`\<no (?:\S+ )?(?:${ENGLISH_EVENT}|${ANY_LESSON})|${ANY_LESSON} нет|except|кроме`;
 
 function occursOn(event: KnownEvent, { date, endDate }: FoundDate): boolean {
   return (
@@ -46,7 +51,10 @@ function eventsOn(found: FoundDate, scan: Scan, events: readonly KnownEvent[]): 
   const named = areas
     .map((area) => namedIn(wordsOf(scan, area), onDay))
     .find((it) => it.length > 0);
-  return named ?? (onDay.length === 1 && ANY_LESSON.test(found.sentence.text) ? onDay : []);
+  if (named) return named;
+  const atTime = onDay.filter(({ startTime }) => startTime && startTime === found.startTime);
+  if (atTime.length > 0) return atTime;
+  return onDay.length === 1 && ANY_LESSON.test(found.sentence.text) ? onDay : [];
 }
 
 function isCalledOff(found: FoundDate, scan: Scan): boolean {
@@ -97,10 +105,10 @@ export function asChanges(
   const cancelled = eventsOn(found, scan, events);
   if (cancelled.length > 0)
     return cancelled.map(({ id }) => ({ ...finding, action: 'cancel', eventId: id }));
-  const namesWhatIsOff =
-    !/^(?:no|нет|кроме|except)$/.test(CALLED_OFF.exec(wording)?.[0] ?? '') ||
-    scan.dates.some((it) => it.repeat);
-  return isOff && namesWhatIsOff && !DAY_OFF.test(wording)
+  // A mere "no" may be that of "no parking", so it must stand before what is off.
+  const isSurelyOff =
+    CANCELLED.test(wording) || NONE_OF_IT.test(wording) || !CALLED_OFF.test(wording);
+  return isOff && isSurelyOff && !DAY_OFF.test(wording)
     ? [{ ...finding, action: 'cancel' }]
     : [finding];
 }
@@ -112,28 +120,33 @@ function nextDayOf(event: KnownEvent, sentence: Sentence, today: Day): Day | und
   return nextStartDay({ ...event, skippedDates: [] }, from);
 }
 
-/** "The disco is off" and "Sports day will now start at 10" name no day: they mean the next one. */
-export function undatedChangeIn(
+function undatedChangeIn(
   sentence: Sentence,
   scan: Scan,
   events: readonly KnownEvent[],
 ): Finding | [] {
-  const isOff = CALLED_OFF.test(sentence.text) || PUT_OFF.test(sentence.text);
-  const time = spansIn(scan.times, sentence).find(({ role }) => role === 'start');
-  const isRetimed = time && MOVED.test(sentence.text);
-  if ((!isOff && !isRetimed) || SUPPOSING.test(sentence.text)) return [];
-
   const [event] = namedIn(eventNameIn(wordsOf(scan, sentence)) ?? '', events);
   const date = event && nextDayOf(event, sentence, scan.writtenOn ?? scan.today);
   if (!date) return [];
+
   const known = { quote: textOf(scan.text, sentence), title: event.title, date, eventId: event.id };
-  return isRetimed
-    ? findingWith({
-        ...known,
-        action: 'move',
-        previousDate: date,
-        startTime: time.time,
-        endTime: time.endTime,
-      })
-    : findingWith({ ...known, action: 'cancel' });
+  const time = spansIn(scan.times, sentence).find(({ role }) => role === 'start');
+  if (time && MOVED.test(sentence.text)) {
+    const times = { startTime: time.time, endTime: time.endTime };
+    return findingWith({ ...known, ...times, action: 'move', previousDate: date });
+  }
+  const isOff =
+    CANCELLED.test(sentence.text) ||
+    PUT_OFF.test(sentence.text) ||
+    NONE_THIS_WEEK.test(sentence.text);
+  return isOff ? findingWith({ ...known, action: 'cancel' }) : [];
+}
+
+/** "The disco is off" and "Sports day will now start at 10" name no day: they mean the next one. */
+export function findUndatedChanges(scan: Scan, events: readonly KnownEvent[]): Finding[] {
+  return scan.sentences
+    .filter((sentence) => !scan.datedSentences.has(sentence))
+    .filter(({ text }) => (CALLED_OFF.test(text) || MOVED.test(text)) && !SUPPOSING.test(text))
+    .slice(0, MAX_LETTER_CARDS)
+    .flatMap((sentence) => undatedChangeIn(sentence, scan, events));
 }

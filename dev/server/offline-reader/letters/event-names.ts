@@ -5,7 +5,7 @@ import { CUT, wordsEnding, wordsStarting } from './passages';
 import { placeIn } from './places';
 import { ENGLISH_EVENT, ENGLISH_VENUE, RUSSIAN_EVENTS } from './vocabulary';
 
-const OUTING = anyOf`going to(?! be| have| hold), go to, visiting, will visit, off to, travelling to`;
+const OUTING = anyOf`going to(?! be| have| hold), go to, (?<!field |ski )(?:trip|visit) to, visiting, will visit, off to, travelling to`;
 const RUSSIAN_OUTING = anyOf`(?:по)?ед(?:ем|ет|ут), (?:пой|и)д(?:ем|ет|ут), отправ(?:ится|ляется)`;
 const VERB = /\b(?:we|you|they|will|please|(?:not|have|had|going|like|need|want) to) \S+/gi;
 const OWNER = /(?<!children|mother|father|valentine)['’]s$|^grade$|[а-я]/i;
@@ -79,5 +79,6 @@ function outingName(words: string): string | undefined {
 /** What the words call the event that they speak of, if they have a word for it. */
 export function eventNameIn(words: string): string | undefined {
   const own = /[а-я]/i.test(words) ? russianName(words) : undefined;
-  return own ?? englishName(words) ?? outingName(words);
+  const name = own ?? englishName(words);
+  return !name || /^(?:trip|visit)$/i.test(name) ? (outingName(words) ?? name) : name;
 }

@@ -1,18 +1,20 @@
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
+import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
 import { type Finding, findingWith } from '@pencilled/server/reading/letter-model';
 import { languageOf } from '@pencilled/server/reading/text/language';
 import { anyOf, fold, matchesOf, pattern } from '@pencilled/server/reading/text/patterns';
-import { spanOf } from '@pencilled/server/reading/text/spans';
+import { spanOf, spansIn } from '@pencilled/server/reading/text/spans';
 
-import { wordsOf, wordsStarting } from './passages';
+import { sentencesBelow, wordsOf, wordsStarting } from './passages';
 
 /** What a journey is and where it goes is said near the top. */
 const HEAD_CHARACTERS = 2_000;
+const SENTENCES_OF_A_NOTE = 3;
 
 const BOOKED = anyOf`
   booking, reservation, itinerary, e-?tickets?, boarding pass, passengers?, confirmation,
   брон[ьи]…, билет…, маршрутная квитанция, пассажир…`;
-const BY_AIR = anyOf`flights?, fly, flying, air, airlines?, airways, рейс…, авиа…, вылет…, летим`;
+const BY_AIR = anyOf`flights?, fly, flying, air, airlines?, airways, рейс…, авиа…, вылет…, летим, багаж, маршрутная квитанция`;
 const BY_RAIL = anyOf`trains?, rail…, поезда?`;
 const STAY = anyOf`check[ -]?out, nights, заезд`;
 const TRAVEL = pattern`${BY_AIR}|${BY_RAIL}|${STAY}|${anyOf`outbound, outward, ferry`}`;
@@ -30,6 +32,9 @@ const DESTINATION_LEADS = [
   pattern`${anyOf`arrives?, arrival, arriving, прибытие, прилет`}[\s:|,]*(?: (?:at|in|в))?(?= )`,
   pattern`(?<=[a-zа-я)]) (?:to|-)(?= [a-zа-я])`,
 ];
+/** "Denver (DEN) | - Orlando", "| London Paddington → Penzance". */
+const ORIGIN =
+  /(?<!\p{L})(?!from |flight |train )\p{L}{3,}(?:[ -]\p{L}+){0,2}(?: \([^)]{1,20}\))?(?=[\s|]+(?:→|->|[-–—]|to) )/iu;
 const LODGING = anyOf`hotel, lodge, resort, inn, cottage, villa, apartments?, отель, гостиница, гостевой дом`;
 
 const WORDS = {
@@ -43,6 +48,12 @@ const WORDS = {
     trip: 'Поездка',
   },
 };
+
+/** A finding with the date that it was made from. */
+export interface Reading {
+  readonly found: FoundDate;
+  readonly finding: Finding;
+}
 
 export function isBooking({ folded }: Scan): boolean {
   const head = folded.slice(0, HEAD_CHARACTERS);
@@ -66,51 +77,66 @@ function lodgingIn(scan: Scan): string | undefined {
   return (
     line &&
     wordsOf(scan, line)
-      .replace(/^.*(?::| at) /i, '')
+      .replace(/^.*(?::| at| [-–—]) /i, '')
       .replace(/ is confirmed.*|[.!]$/i, '')
   );
 }
 
-/** Names the legs of a booking or of "We fly to Portugal…", and adds the trip that they make. */
-export function asJourney(
-  findings: readonly Finding[],
-  legs: readonly Finding[],
-  scan: Scan,
-): Finding[] {
-  const head = wordsOf(scan, { start: 0, end: HEAD_CHARACTERS });
-  const [first] = legs;
-  const last = legs.at(-1);
-  if (
-    !first ||
-    !last ||
-    !(isBooking(scan) || (OUR_JOURNEY.test(fold(head)) && scan.sentences.length <= 3))
-  )
-    return [...findings];
+function meansOf(folded: string): 'air' | 'rail' | 'other' {
+  if (BY_AIR.test(folded)) return 'air';
+  return BY_RAIL.test(folded) ? 'rail' : 'other';
+}
 
+/** On a ticket, the place beside the first time is where it leaves and the next time is the arrival. */
+function withRoute({ found, finding }: Reading, scan: Scan): Finding {
+  const lines = [found.sentence, ...sentencesBelow(scan, found)].filter(
+    ({ paragraph }) => paragraph === found.sentence.paragraph,
+  );
+  const times = lines.flatMap((line) => spansIn(scan.times, line)).map(({ time }) => time);
+  const arrival = found.startTime && times[times.indexOf(found.startTime) + 1];
+  const origin = lines.map((line) => ORIGIN.exec(wordsOf(scan, line))?.[0]).find(Boolean);
+  return {
+    ...finding,
+    endTime: finding.endTime ?? arrival ?? null,
+    place: origin ?? finding.place,
+  };
+}
+
+function isJourney(scan: Scan): boolean {
+  return (
+    isBooking(scan) ||
+    (scan.sentences.length <= SENTENCES_OF_A_NOTE && OUR_JOURNEY.test(scan.folded))
+  );
+}
+
+/** Names the legs of a booking or of "We fly to Portugal…", and adds the trip that they make. */
+export function asJourney(readings: readonly Reading[], scan: Scan): Finding[] {
+  const legs = readings.filter(
+    ({ found, finding }) => found.role === 'event' && finding.action === 'add',
+  );
+  const first = legs[0]?.finding;
+  const last = legs.at(-1)?.finding;
+  if (!first || !last || !isJourney(scan)) return readings.map(({ finding }) => finding);
+
+  const head = wordsOf(scan, { start: 0, end: HEAD_CHARACTERS });
   const words = WORDS[languageOf(head)];
+  const means = words[meansOf(fold(head))];
   const lodging = STAY.test(fold(head)) ? lodgingIn(scan) : undefined;
   const destination = lodging ?? destinationIn(head);
-  const [, means = words.other] =
-    (
-      [
-        [BY_AIR, words.air],
-        [BY_RAIL, words.rail],
-      ] as const
-    ).find(([kind]) => kind.test(fold(head))) ?? [];
 
-  function named(leg: Finding): Finding {
-    if (lodging && leg.endDate) return { ...leg, title: lodging, place: lodging };
-    if (leg !== first) return { ...leg, title: leg === last ? means + words.back : means };
-    const name = leg.endDate && !leg.startTime ? words.trip : means;
-    return { ...leg, title: destination ? name + words.to + destination : name };
-  }
-
-  const trip = findingWith({
-    action: 'trip',
-    quote: first.quote,
-    title: destination ?? words.trip,
-    date: first.date,
-    endDate: last.endDate ?? last.date,
+  const findings = readings.map((reading) => {
+    const { finding } = reading;
+    if (!legs.includes(reading)) return finding;
+    if (lodging && finding.endDate) return { ...finding, title: lodging, place: lodging };
+    const name = finding.endDate && !finding.startTime ? words.trip : means;
+    const there = finding === first && destination ? words.to + destination : '';
+    const back = finding === last && last !== first ? words.back : '';
+    return {
+      ...(finding.startTime ? withRoute(reading, scan) : finding),
+      title: name + there + back,
+    };
   });
-  return [...findings.map((finding) => (legs.includes(finding) ? named(finding) : finding)), trip];
+  const days = { date: first.date, endDate: last.endDate ?? last.date };
+  const title = destination ?? words.trip;
+  return [...findings, findingWith({ ...days, action: 'trip', quote: first.quote, title })];
 }

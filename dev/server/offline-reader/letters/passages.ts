@@ -1,5 +1,5 @@
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
-import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
+import { type FoundDate, untilDated } from '@pencilled/server/reading/dates/found-date';
 import { fold } from '@pencilled/server/reading/text/patterns';
 import type { Sentence } from '@pencilled/server/reading/text/sentences';
 import { type Span, spansIn, textOf } from '@pencilled/server/reading/text/spans';
@@ -24,19 +24,14 @@ export function wordsOf(scan: Scan, area: Span): string {
   return words + textOf(scan.text, { start: position, end: area.end });
 }
 
-function untilDated(scan: Scan, sentences: readonly Sentence[]): Sentence[] {
-  const end = sentences.findIndex((each) => scan.dates.some((found) => found.sentence === each));
-  return sentences.slice(0, end === -1 ? undefined : end);
-}
-
 /** The sentences before a date's own, nearest first, back to the date before it. */
 export function sentencesAbove(scan: Scan, { sentence }: FoundDate): Sentence[] {
   const above = scan.sentences.slice(Math.max(0, sentence.index - REACH), sentence.index);
-  return untilDated(scan, above.toReversed());
+  return untilDated(above.toReversed(), scan);
 }
 
 export function sentencesBelow(scan: Scan, { sentence }: FoundDate): Sentence[] {
-  return untilDated(scan, scan.sentences.slice(sentence.index + 1, sentence.index + 1 + REACH));
+  return untilDated(scan.sentences.slice(sentence.index + 1, sentence.index + 1 + REACH), scan);
 }
 
 export function isSmallWord(word: string): boolean {

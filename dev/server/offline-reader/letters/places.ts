@@ -10,12 +10,13 @@ const MOST_WORDS = 4;
 
 const LABEL = pattern`${anyOf`
   where, venue, location, place, address, где, адрес…, (?:место|пункт)(?: проведения| сбора| встречи)?`}(?::| -|\t)\s?`;
-const LEADS_TO_PLACE = pattern`(?:^|[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|visit…|в|на) )(?:the |our |a |their )?$`;
-const NAMES_EVENT = pattern`^ ${ENGLISH_EVENT}`;
+const LEADS_TO_PLACE = pattern`
+  ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|visit…|в|на) )(?:the |our |a |their )?$`;
+const NAMES_EVENT = pattern`^ (?:${ENGLISH_EVENT}|(?:day|week|notice|books?|is|will)\>)`;
 const NUMBER_OR_NAME = /^\.? ?(?:№ ?)?\d+[a-zа-я]?(?![\d\p{L}-])|^ [«"][^»"]{1,40}[»"]/iu;
 const ADJECTIVE = /(?:[ыио]й|[ая]я|[ое]е|[ое]м|ей|ую)$/i;
-const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на) $/i;
-const AT = pattern`(?:\<at|@|\<(?:trip|visit|outing|travel…) to) (?:the )?(?!least|home|end|start|same|latest|moment|time|school)`;
+const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на) (?:наш[а-я]+ )?$/i;
+const AT = pattern`(?:\<at|@|\<(?:trip|visit|outing|travel…) to|will visit|\<visiting) (?:the )?(?!approx|around|least|home|end|start|same|latest|moment|time|school)`;
 const RUSSIAN_DESTINATION = pattern`${anyOf`
   поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет, идем`} (?=(?:во?|на) )`;
 const DEPARTURE = pattern`${anyOf`departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?`;
@@ -76,11 +77,8 @@ export function placeIn(words: string): string | undefined {
 /** Looks in the date's own clause, then in the sentences round it that have no date of their own. */
 export function placeOf(found: FoundDate, scan: Scan): string | null {
   if (found.role === 'deadline') return null;
-  const isOnlyEvent = scan.dates.every(
-    (it) => it.role !== 'event' || it.sentence === found.sentence,
-  );
   const near = [...sentencesBelow(scan, found), ...sentencesAbove(scan, found)].filter(
-    ({ paragraph }) => isOnlyEvent || paragraph === found.sentence.paragraph,
+    ({ paragraph }) => scan.eventSentences.size === 1 || paragraph === found.sentence.paragraph,
   );
   const shared = found.repeat || found.replaces ? [found.sentence] : [];
   const corrected = found.replaces && scan.isChat ? [found.replaces.sentence] : [];

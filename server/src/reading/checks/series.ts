@@ -1,10 +1,11 @@
-import { addDays, type Day, weekdayOf } from '@pencilled/core/days';
+import { addDays, type Day, daysBetween, type Weekday, weekdayOf } from '@pencilled/core/days';
 import type { EventDates } from '@pencilled/core/occurrences';
 import type { Flag } from '@pencilled/core/remarks';
 import { firstOfWeekdays, type Repeat, toRrule } from '@pencilled/core/series';
 
 import { nextOccurrence, partsOf } from '../dates/calendar-days';
 import type { Scan } from '../dates/find-dates';
+import type { FoundDate } from '../dates/found-date';
 import { DAYS_UNDER_WAY, lastDayAfterWeeks } from '../dates/series-bounds';
 import { type Evidence, isSameDayOfYear } from './evidence';
 
@@ -22,9 +23,20 @@ function ifWritten(claimed: Day | null, from: Day, scan: Scan): Day | undefined 
   return isWritten ? nextOccurrence({ month, day }, from) : undefined;
 }
 
-function startOf({ finding, found }: Evidence, scan: Scan): Day {
-  const foundStart = found?.repeat ? found.date : undefined;
-  if (foundStart && isSameDayOfYear(finding.date, foundStart)) return foundStart;
+/** The quoted weekly phrase, and a timetable's other rows at that time on the claimed weekdays. */
+function rowsOf({ found }: Evidence, weekdays: readonly Weekday[], scan: Scan): FoundDate[] {
+  return scan.dates.filter(
+    (row) =>
+      found?.repeat &&
+      row.startTime === found.startTime &&
+      row.repeat?.weekdays.some((weekday) => weekdays.includes(weekday)),
+  );
+}
+
+function startOf({ finding, found }: Evidence, rows: readonly FoundDate[], scan: Scan): Day {
+  const inFirstWeek = rows.filter((row) => found && daysBetween(row.date, found.date) < 7);
+  const [foundStart] = inFirstWeek.map((row) => row.date).sort();
+  if (foundStart && isSameDayOfYear(finding.date, found?.date ?? null)) return foundStart;
   const stated = ifWritten(finding.date, addDays(scan.today, -DAYS_UNDER_WAY), scan);
   return stated ?? foundStart ?? addDays(scan.today, 1);
 }
@@ -33,14 +45,15 @@ function startOf({ finding, found }: Evidence, scan: Scan): Day {
 export function checkSeries(evidence: Evidence, claimed: Repeat, scan: Scan): CheckedSeries {
   const { finding, found } = evidence;
   const weekdays = claimed.weekdays.length > 0 ? claimed.weekdays : [weekdayOf(finding.date)];
-  const date = firstOfWeekdays(weekdays, startOf(evidence, scan));
+  const rows = rowsOf(evidence, weekdays, scan);
+  const date = firstOfWeekdays(weekdays, startOf(evidence, rows, scan));
   const ends = [ifWritten(claimed.until, date, scan), found?.repeat?.until];
   const statedEnd = ends.find((day) => day && day >= date);
   const repeat = { ...claimed, weekdays };
   const until = statedEnd ?? lastDayAfterWeeks(GUESSED_WEEKS, date, repeat);
 
   const flags: Flag[] = [];
-  const written = found?.repeat?.weekdays ?? (found ? [weekdayOf(found.date)] : []);
+  const written = [found && weekdayOf(found.date), ...rows.flatMap((row) => row.repeat?.weekdays)];
   if (!weekdays.every((weekday) => written.includes(weekday))) {
     flags.push({ kind: 'dateDisagrees', foundDate: found?.date ?? null });
   }

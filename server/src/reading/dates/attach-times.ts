@@ -1,7 +1,7 @@
 import { anyOf, pattern } from '../text/patterns';
 import type { Sentence } from '../text/sentences';
 import { cover, type Span, spansIn, surroundingsOf, textBetween } from '../text/spans';
-import { type FoundDate, isLive, type Page } from './found-date';
+import { type DatedSentences, type FoundDate, type Page, sentencesOf } from './found-date';
 import type { FoundTime } from './times';
 
 /** How many sentences after a date its time is looked for. */
@@ -10,11 +10,12 @@ const REACH = 8;
 const DOORS_BEFORE = pattern`${anyOf`
   doors?, gates?, check-in (?:opens|closes), boarding, bag drop, двери, вход, регистраци…, посадка`}[^\d\n]*$`;
 const OFFICE_HOURS = anyOf`
-  office, opening hours, lines are, phone, call us, usual, normal, normally, usually, every day, daily,
-  режим работы, часы работы, звон…, телефон…, обычно…, ежедневно`;
+  office (?:is|hours|opens|closes), opening hours, lines are, phone, call us, normally, usually,
+  режим работы, часы работы, звон(?:ите|ить|ки), телефон…, (?<!как )обычно`;
 const TIMETABLE_WORD = anyOf`
   time, start…, begin…, leav…, depart…, sets? off, meet…, arrive, kick[ -]off, doors?, runs?, back, return…,
   время, начал…, начн…, начина…, сбор…, собира…, встреча…, выезд…, отправлени…, вылет…, отъезд…, возвращ…`;
+const FOR_ALL = pattern`^(?:all|both|each|все|оба|обе) (?:\S+ ){0,3}(?:start|begin|kick|начина|начн)|^начало всех`;
 const ANOTHER_SITTING = /^ (?:and|и) (?:again )?(?:at |в )?$/;
 
 function timesIn(page: Page, area: Span): FoundTime[] {
@@ -72,52 +73,63 @@ function rowsUnder(found: FoundDate, following: readonly Sentence[], page: Page)
     const isRow =
       row.paragraph === following[0]?.paragraph &&
       times[0]?.role === 'start' &&
-      /[a-zа-я]{3}/.test(row.text) &&
+      /[a-zа-я]{3}|[a-z]\d:/.test(row.text) &&
       !TIMETABLE_WORD.test(row.text);
     if (!isRow) return [];
     return withTimes({ ...found, clause: row, passage: cover(found, row) }, times, page);
   });
 }
 
-function mayLendTime(sentence: Sentence, found: FoundDate): boolean {
-  if (OFFICE_HOURS.test(sentence.text) && !TIMETABLE_WORD.test(sentence.text)) return false;
-  if (sentence.paragraph === found.sentence.paragraph) return true;
-  return TIMETABLE_WORD.test(sentence.text) || /^\W*(?:[вс] |from |at )?\d/.test(sentence.text);
+/** From another paragraph, only a poster's line or a sentence about starting and leaving. */
+function mayLendTime({ text, paragraph }: Sentence, found: FoundDate): boolean {
+  if (OFFICE_HOURS.test(text)) return false;
+  return (
+    paragraph === found.sentence.paragraph ||
+    TIMETABLE_WORD.test(text) ||
+    !/[a-zа-я]{4}.*\.$/.test(text)
+  );
+}
+
+/** The sentences with no date after an event's own, up to the next event's. */
+function sentencesAfter({ sentence }: FoundDate, page: Page, dated: DatedSentences): Sentence[] {
+  const next = page.sentences.slice(sentence.index + 1, sentence.index + 1 + REACH);
+  const end = next.findIndex((each) => dated.eventSentences.has(each));
+  return next.slice(0, end === -1 ? REACH : end).filter((each) => !dated.datedSentences.has(each));
+}
+
+function isFollowedInSentence(found: FoundDate, next: FoundDate | undefined): boolean {
+  return (
+    next?.role === 'event' &&
+    next.sentence === found.sentence &&
+    next.clause.start > found.clause.start
+  );
 }
 
 /**
  * "…on 14 May. The coach leaves at 9.00": an event takes its times from the sentences after it,
- * up to the next event, or from a poster's line above it.
+ * else from a poster's line above it, else from an "All sessions start at 10".
  */
 export function borrowTimes(dates: readonly FoundDate[], page: Page): FoundDate[] {
-  const dated = new Set(dates.map((found) => found.sentence));
-  const withEvents = new Set(dates.flatMap((it) => (it.role === 'event' ? it.sentence : [])));
-
-  function sentencesAfter({ sentence }: FoundDate): Sentence[] {
-    const next = page.sentences.slice(sentence.index + 1, sentence.index + 1 + REACH);
-    const end = next.findIndex((each) => withEvents.has(each));
-    return next.slice(0, end === -1 ? REACH : end).filter((each) => !dated.has(each));
-  }
+  const dated = sentencesOf(dates);
+  const undated = page.sentences.filter((sentence) => !dated.datedSentences.has(sentence));
+  const forAll = undated.find((each) => FOR_ALL.test(each.text) && timesIn(page, each).length > 0);
+  const firstEvent = dates.find((found) => found.role === 'event');
+  const lineAbove = undated.find(({ index }) => index + 1 === firstEvent?.sentence.index);
 
   return dates.flatMap((found, index) => {
-    if (found.role !== 'event' || found.endTime) return found;
-    const next = dates[index + 1];
-    const isOvertaken =
-      next?.role === 'event' &&
-      next.sentence === found.sentence &&
-      next.clause.start > found.clause.start;
-    if (isOvertaken) return found;
-
-    const following = sentencesAfter(found);
+    if (found.role !== 'event' || found.endTime || isFollowedInSentence(found, dates[index + 1])) {
+      return found;
+    }
+    const following = sentencesAfter(found, page, dated);
     const rows = rowsUnder(found, following, page);
-    if (rows.length > 1 || (rows.length === 1 && found.repeat)) return rows;
+    if (rows.length > (found.repeat ? 0 : 1)) return rows;
 
     const lenders = following.filter((sentence) => mayLendTime(sentence, found));
     const times = [found.clause, ...lenders].flatMap((area) => timesIn(page, area));
-    const above = page.sentences[found.sentence.index - 1];
-    const isFirst = dates.find(isLive) === found;
-    if (times.length > 0 || !above || !isFirst || dated.has(above))
-      return withTimes(found, times, page);
-    return withTimes(found, mayLendTime(above, found) ? timesIn(page, above) : [], page);
+    const isAbove = found === firstEvent && lineAbove && mayLendTime(lineAbove, found);
+    const lastResort = forAll ?? (isAbove ? lineAbove : undefined);
+    if (times.length > 0 || !lastResort || found.endDate) return withTimes(found, times, page);
+    const timed = withTimes(found, timesIn(page, lastResort), page);
+    return forAll ? { ...timed, passage: found.passage } : timed;
   });
 }

@@ -1,4 +1,4 @@
-import { daysBetween, weekdayOf } from '@pencilled/core/days';
+import { daysBetween, type Time, weekdayOf } from '@pencilled/core/days';
 import { keyWordsOf } from '@pencilled/core/same-event';
 import { firstOfWeekdays } from '@pencilled/core/series';
 
@@ -7,6 +7,7 @@ import type { Sentence } from '../text/sentences';
 import { cover, spansIn, textOf } from '../text/spans';
 import { MONTH, WEEKDAY } from './calendar-words';
 import { type FoundDate, isCounted, isLive, type Page } from './found-date';
+import type { FoundTime } from './times';
 import { MOVED } from './wording';
 
 /** How many sentences back a correction may reach. */
@@ -19,7 +20,7 @@ const CORRECTION = anyOf`
 /** A sentence that names nothing of its own speaks of the event before it. */
 const REFERS_BACK = anyOf`
   it, this (?:will|has|is), they, new (?:date|time), instead, он[аио]?, его, ее, нов(?:ая дата|ое время),
-  вместо (?:этого|него|нее), (?<=^|мы )перен[ео]с…`;
+  (?<=^|[,:-] )(?:moved|changed|now), время, вместо (?:этого|него|нее), (?<=^|мы |[,:-] )перен[ео]с…`;
 const CALENDAR_WORD = new RegExp(
   pattern`${MONTH}|${WEEKDAY}|${MOVED}|\<(?:will|held|будет)\>`,
   'g',
@@ -52,50 +53,48 @@ function correctedBy(
   if (!isCorrection(sentence, page)) return undefined;
 
   const named = near.findLast((found) => !found.replaces && shareSubject(found.sentence, sentence));
-  const refersBack = page.isChat
-    ? !MOVED.test(sentence.text) || CORRECTION.test(sentence.text)
-    : false;
-  return (
-    named ??
-    (refersBack || REFERS_BACK.test(sentence.text)
-      ? near.findLast((it) => it.role === (own?.role ?? 'event'))
-      : undefined)
-  );
+  if (named) return named;
+  const isAboutAnother = MOVED.test(sentence.text) && !REFERS_BACK.test(sentence.text);
+  return isAboutAnother ? undefined : near.findLast(({ role }) => role === (own?.role ?? 'event'));
+}
+
+/** After "at 8pm", "make that 7.30" is in the evening too. */
+function inSameHalfOfDay(time: Time, old: Time | null): Time {
+  const hour = parseInt(time);
+  return old && hour < 12 && parseInt(old) - hour > 6 ? `${hour + 12}${time.slice(2)}` : time;
+}
+
+function retimed(old: FoundDate, time: FoundTime, sentence: Sentence): FoundDate {
+  const startTime = time.endTime ? time.time : inSameHalfOfDay(time.time, old.startTime);
+  return { ...old, startTime, endTime: time.endTime, passage: cover(old.passage, sentence) };
+}
+
+function succeeding(old: FoundDate, successor: FoundDate): FoundDate {
+  const { startTime, endTime } = successor.startTime ? successor : old;
+  return { ...successor, startTime, endTime, role: old.role, replaces: old };
 }
 
 /** A later "Sorry, I meant the 15th" or "It will now be on 1 July" wins over what came before. */
 export function applyCorrections(dates: readonly FoundDate[], page: Page): FoundDate[] {
-  const corrected: FoundDate[] = [];
-  let next = 0;
+  const corrected = [...dates];
+  let passed = 0;
   for (const sentence of page.sentences) {
-    const own: FoundDate[] = [];
-    for (let found = dates[next]; found?.sentence === sentence; found = dates[(next += 1)])
-      own.push(found);
-
-    const successor = own.find(isLive);
+    const firstOwn = passed;
+    while (corrected[passed]?.sentence === sentence) passed += 1;
+    const successor = corrected.slice(firstOwn, passed).find(isLive);
     const time = spansIn(page.times, sentence).find(({ role }) => role === 'start');
-    const old =
-      (successor ?? time) && correctedBy(sentence, successor, corrected.slice(-REACH), page);
-    if (old && successor) {
-      corrected[corrected.lastIndexOf(old)] = { ...old, role: 'former' };
-      const { startTime, endTime } = successor.startTime ? successor : old;
-      own[own.indexOf(successor)] = {
-        ...successor,
-        startTime,
-        endTime,
-        role: old.role,
-        replaces: old,
-      };
-    } else if (old && time) {
-      const passage = cover(old.passage, sentence);
-      corrected[corrected.lastIndexOf(old)] = {
-        ...old,
-        startTime: time.time,
-        endTime: time.endTime,
-        passage,
-      };
+    if (!successor && !time) continue;
+
+    const earlier = corrected.slice(Math.max(0, firstOwn - REACH), firstOwn);
+    const old = correctedBy(sentence, successor, earlier, page);
+    if (!old) continue;
+    const place = (found: FoundDate): number => corrected.lastIndexOf(found, passed);
+    if (successor) {
+      corrected[place(old)] = { ...old, role: 'former' };
+      corrected[place(successor)] = succeeding(old, successor);
+    } else if (time) {
+      corrected[place(old)] = retimed(old, time, sentence);
     }
-    corrected.push(...own);
   }
   return corrected;
 }
@@ -103,15 +102,17 @@ export function applyCorrections(dates: readonly FoundDate[], page: Page): Found
 function isEchoOf(earlier: FoundDate, found: FoundDate, folded: string): boolean {
   if (earlier.role !== 'event' || earlier.repeat || isCounted(earlier)) return false;
   const day = firstOfWeekdays([weekdayOf(found.date)], earlier.date);
-  if (daysBetween(day, earlier.endDate ?? earlier.date) < 0) return false;
+  const lastDay = earlier.endDate ?? earlier.date;
+  if (day > lastDay || daysBetween(earlier.date, lastDay) > 7) return false;
   return !NAMED_WEEK.test(textOf(folded, found));
 }
 
 /** After "on Friday 14 May", a bare "on Friday" is that day again, not the coming Friday. */
 export function dropEchoes(dates: readonly FoundDate[], { folded }: Page): FoundDate[] {
   return dates.filter((found, index) => {
-    if (found.basis !== 'weekday' || found.repeat || found.role !== 'event') return true;
+    if (found.basis !== 'weekday' || found.role !== 'event') return true;
+    if (found.repeat || found.endDate || found.replaces) return true;
     const earlier = dates.slice(Math.max(0, index - 3), index);
-    return found.replaces || !earlier.some((each) => isEchoOf(each, found, folded));
+    return !earlier.some((each) => isEchoOf(each, found, folded));
   });
 }

@@ -5,6 +5,7 @@ import { type Span, spanOf, spansIn } from '../text/spans';
 import { dayFrom, nextOccurrence } from './calendar-days';
 import type { WrittenDay } from './parsers';
 
+const LINES_OF_A_TITLE = 3;
 const LINES_OF_A_HEAD = 8;
 const LINES_OF_A_SIGNATURE = 2;
 const LONGEST_LEAD = 120;
@@ -64,7 +65,8 @@ export function findDatelines(folded: string, days: readonly WrittenDay[], today
     }
 
     const isAtEdge = index < LINES_OF_A_HEAD || index >= lines.length - LINES_OF_A_SIGNATURE;
-    const standsAlone = OWN_DATE_LEAD.test(before) && OWN_DATE_TAIL.test(after);
+    const endsTitle = index < LINES_OF_A_TITLE && written.year && !after && days.length > 1;
+    const standsAlone = endsTitle || (OWN_DATE_LEAD.test(before) && OWN_DATE_TAIL.test(after));
     const isOwnDate =
       MAIL_HEADER.test(before) ||
       (after.endsWith(':') && WROTE.test(after)) ||

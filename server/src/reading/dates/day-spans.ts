@@ -29,6 +29,10 @@ const ENDS = [
     anyOf`leaves?, leaving, set off, drop[ -]off, fly(?: out)?, выез[дж]…, уезжа…, отъезд, летим`,
     anyOf`(?:and|,) (?:we |will |they )*(?:return|(?:come|coming|be|get|fly) (?:back|home))…, returning, (?<=, )back, возвраща…, возвращение, вернемся`,
   ],
+  [
+    anyOf`begins?, starts?, нач(?:ина|н)[еюу]тся`,
+    anyOf`ends?, finish(?:es)?, за(?:канчива|конч)…, продл[ия]тся`,
+  ],
 ] as const;
 
 /** The year is worked out from the last day, so a span that is under way stays in this year. */

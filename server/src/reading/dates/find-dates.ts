@@ -1,7 +1,7 @@
 import type { Day } from '@pencilled/core/days';
 
 import { fold } from '../text/patterns';
-import { findSentences } from '../text/sentences';
+import { findSentences, type Sentence } from '../text/sentences';
 import { blankOut, spansIn } from '../text/spans';
 import { tidy, type TidyText, toOriginal } from '../text/tidy';
 import { attachOwnTimes, borrowTimes } from './attach-times';
@@ -9,7 +9,7 @@ import { splitIntoClauses } from './clauses';
 import { applyCorrections, dropEchoes } from './corrections';
 import { type Dateline, findDatelines } from './datelines';
 import { joinEnds, joinRanges } from './day-spans';
-import type { FoundDate, Page } from './found-date';
+import { type DatedSentences, type FoundDate, type Page, sentencesOf } from './found-date';
 import type { WrittenDay } from './parsers';
 import { resolveDay } from './resolve-day';
 import { assignRoles } from './roles';
@@ -29,7 +29,7 @@ export interface DateSettings {
 }
 
 /** A text as the date finder read it. Every position in it is one in the tidy text. */
-export interface Scan extends Page, TidyText {
+export interface Scan extends Page, TidyText, DatedSentences {
   /** The letter's own date, or that of a chat's last message. */
   readonly writtenOn: Day | null;
   /** Every phrase that names a day. */
@@ -61,16 +61,18 @@ export function scanText(original: string, { today, isMonthFirst }: DateSettings
   const folded = blankOut(allFolded, datelines, '\n');
   const days = allDays.filter((day) => spansIn(datelines, day).length === 0);
   const sentences = findSentences(folded);
+  const times = findTimes(folded, days);
+  const isChat = datelines.some((dateline) => dateline.isMessage);
   const page: Page = {
     folded,
     sentences,
     today,
-    times: findTimes(folded, days),
-    isChat: datelines.some((dateline) => dateline.isMessage),
-    isTimetable: isTimetable(sentences),
+    times,
+    isChat,
+    isTimetable: !isChat && isTimetable(sentences, days, times),
   };
 
-  const dates = sentences.flatMap((sentence) => {
+  const bySentence = sentences.flatMap((sentence) => {
     const writtenOn = spansIn(datedParts, sentence)[0]?.day ?? null;
     const resolved = spansIn(days, sentence)
       .filter((day) => day.start >= sentence.start)
@@ -78,8 +80,9 @@ export function scanText(original: string, { today, isMonthFirst }: DateSettings
     return refine(resolved, SENTENCE_REFINERS, page);
   });
 
+  const dates = refine(bySentence, PAGE_REFINERS, page);
   const writtenOn = (page.isChat ? datelines.at(-1) : datelines[0])?.day ?? null;
-  return { ...tidied, ...page, writtenOn, days, dates: refine(dates, PAGE_REFINERS, page) };
+  return { ...tidied, ...page, writtenOn, days, dates, ...sentencesOf(dates) };
 }
 
 /** The dates of a text. `start` and `end` are those of the day's words in the text as given. */

@@ -48,3 +48,26 @@ export function isCounted(found: FoundDate): boolean {
 export function isLive(found: FoundDate): boolean {
   return found.role === 'event' || found.role === 'deadline';
 }
+
+export interface DatedSentences {
+  readonly datedSentences: ReadonlySet<Sentence>;
+  /** Those that announce an event, as against a deadline or something past. */
+  readonly eventSentences: ReadonlySet<Sentence>;
+}
+
+export function sentencesOf(dates: readonly FoundDate[]): DatedSentences {
+  const events = dates.filter((found) => found.role === 'event');
+  return {
+    datedSentences: new Set(dates.map((found) => found.sentence)),
+    eventSentences: new Set(events.map((found) => found.sentence)),
+  };
+}
+
+/** The first of the sentences, up to one that has a date. */
+export function untilDated(
+  sentences: readonly Sentence[],
+  { datedSentences }: DatedSentences,
+): Sentence[] {
+  const end = sentences.findIndex((sentence) => datedSentences.has(sentence));
+  return sentences.slice(0, end === -1 ? undefined : end);
+}

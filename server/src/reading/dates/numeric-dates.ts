@@ -17,20 +17,25 @@ const CLOCK_ONLY = /\d\d?(?::\d\d|\.(?:00|1[3-9]|[2-5]\d))/;
 const CLOCK_RANGE_BEFORE = pattern`(?<![\d.])${CLOCK_ONLY}${RANGE_WORD}$`;
 const CLOCK_RANGE_AFTER = pattern`^${RANGE_WORD}(?=\d\d?\.)${CLOCK_ONLY}`;
 const DATE_BEFORE = pattern`
-  (?:(?:${MONTH}|\d{4}|\d\))\.?,?|\d\.\d\d|завтра|сегодня)\s(?:[кс] )?$`;
-const WEEKDAY_BEFORE = pattern`${WEEKDAY}(?:\),?\s| [кс] )$`;
-const TIME_AFTER = /^\.?,?\s(?:в |с )?\d\d?[:.]\d\d/;
+  (?:(?:${MONTH}|\d{4}|\d\))\.?,?|\d\.\d\d|завтра|сегодня)[ \t](?:[кс] )?$`;
+const WEEKDAY_BEFORE = pattern`${WEEKDAY} [кс] $`;
+const TIME_AFTER = /^\.?,?[ \t](?:в |с )?\d\d?[:.]\d\d/;
+const USUAL_TIME = /^(?:0?[7-9]|1\d|20)\.(?:05|10)$/;
+
+function isScore(before: string): boolean {
+  return SCORE_WORD.test(before.split(/[.!?] |\n/).at(-1) ?? '') && !/ (?:on|by|до) $/.test(before);
+}
 
 function isFraction({ text, before, after }: Phrase): boolean {
   if (FRACTION.test(text) && (text === '24/7' || FRACTION_OF.test(after))) return true;
-  return /\/(?:5|10|20)$/.test(text) && SCORE_WORD.test(before) && !/\bon $/.test(before);
+  return /\/(?:5|10|20)$/.test(text) && isScore(before);
 }
 
 /** «10.05» is a day or a time by the words around it. In English it is nearly always a time. */
 function isDottedDay({ parts, before, after }: Phrase): boolean {
   if (CLOCK_WORD_AFTER.test(after)) return false;
   if (/\bon $/.test(before) || !/[a-zа-я]/.test(before + after)) return true;
-  if (parts.second?.length === 1) return false;
+  if (parts.second?.length === 1 || isScore(before)) return false;
   if (Number(parts.first) > LAST_HOUR) return true;
   if (!/[а-я]/.test(before + after) || CLOCK_WORD_BEFORE.test(before)) return false;
   if (TIME_AFTER.test(after)) return true;
@@ -66,7 +71,7 @@ export function numericDate(isMonthFirst: boolean): Parser<DayParts> {
         second > MONTHS_IN_A_YEAR ? mayBeMonthFirst : isMonthFirst && first <= MONTHS_IN_A_YEAR;
       const [month, day] = startsWithMonth ? [first, second] : [second, first];
       const exists = month >= 1 && month <= MONTHS_IN_A_YEAR && day >= 1 && day <= 31;
-      return exists ? { year, month, day } : undefined;
+      return exists ? { year, month, day, mayBeTime: USUAL_TIME.test(phrase.text) } : undefined;
     },
   };
 }

@@ -10,6 +10,9 @@ import {
   surroundingsOf,
 } from '../text/spans';
 
+/** Of one kind. The longest chat export has fewer, and a text of nothing else cannot stall us. */
+const MOST_PHRASES = 3_000;
+
 export interface Phrase extends Surroundings {
   readonly text: string;
   /** The pattern's named groups. */
@@ -30,6 +33,8 @@ export interface DayParts {
   readonly weekday?: Weekday;
   readonly week?: 'last' | 'this' | 'next';
   readonly every?: 'week' | 'otherWeek';
+  /** «10.05» may yet turn out to be five past ten. */
+  readonly mayBeTime?: boolean;
   /** For "tomorrow" and its like: works the day out from the day of writing. */
   readonly countFrom?: (writtenOn: Day) => Day | undefined;
 }
@@ -42,11 +47,11 @@ export function runParsers<Value>(
   folded: string,
 ): (Value & Span)[] {
   const readings = parsers.flatMap((parser) =>
-    matchesOf(parser.pattern, folded).flatMap((match) => {
+    matchesOf(parser.pattern, folded, MOST_PHRASES).flatMap((match) => {
       const span = spanOf(match);
       const { before, after } = surroundingsOf(folded, span);
       const value = parser.read({ text: match[0], parts: match.groups ?? {}, before, after });
-      return value ? [{ ...span, ...value }] : [];
+      return value ? [Object.assign(span, value)] : [];
     }),
   );
   readings.sort((first, second) => first.start - second.start || second.end - first.end);

@@ -1,7 +1,7 @@
 import { addDays } from '@pencilled/core/days';
 
 import { anyOf, pattern } from '../text/patterns';
-import { textOf } from '../text/spans';
+import { spansIn, surroundingsOf, textOf } from '../text/spans';
 import { type FoundDate, isCounted, type Page } from './found-date';
 import { passedWithin } from './resolve-day';
 import { DEADLINE_BEFORE, FORMER_BEFORE, MOVED, PAST_TENSE, STILL_TO_COME } from './wording';
@@ -13,27 +13,42 @@ const DAYS_BEFORE_WRITING = 45;
 /** An undated letter may be this old, so what it announces can have passed. */
 const DAYS_OF_DELAY = 14;
 
-const DATED_DOCUMENT = pattern`\<от $`;
+const ISSUED_BEFORE = pattern`${anyOf`
+  (?<!be )(?:issued|purchased|printed|dated|paid|booked on|made on), (?:booking|order|issue|invoice) date,
+  date of (?:issue|booking), от, дата (?:заказа|покупки|оформления|выдачи|бронирования)`}:?\s(?:on )?$`;
 const DEADLINE_AFTER = pattern`^[^.]{0,30}${anyOf`deadline, last day to, due, крайний срок, последний день (?:сдачи|оплаты|записи|приема)`}`;
 const NEW_DAY_BEFORE = pattern`${anyOf`to, until, now, new date, на, теперь`}[^,;]{0,24}$`;
 
-function isPast(found: FoundDate, { folded, today }: Page): boolean {
+/** "I booked it for Friday" and «записали на пятницу в 10» look ahead in the past tense. */
+function isAppointed(found: FoundDate, { folded, times }: Page): boolean {
+  const { before } = surroundingsOf(folded, found);
+  return / (?:for|by|на|до) $/.test(before) || spansIn(times, found.clause).length > 0;
+}
+
+/** Whether the day had gone by before the text was written, whatever its tense. */
+function isBeforeWriting(found: FoundDate, page: Page): boolean {
+  const { writtenOn, basis } = found;
   const lastDay = found.endDate ?? found.date;
+  if (basis === 'dayAndMonth') {
+    const passed = passedWithin(DAYS_BEFORE_WRITING, found, page.today);
+    return Boolean(passed && writtenOn && passed < writtenOn);
+  }
+  const mayBeLate = basis === 'fullDate' && isAppointed(found, page);
+  return lastDay < (writtenOn ?? addDays(page.today, mayBeLate ? -DAYS_OF_DELAY : 0));
+}
+
+function isPast(found: FoundDate, page: Page): boolean {
   if (found.repeat) return false;
-  if (found.basis === 'fullDate' && lastDay < (found.writtenOn ?? addDays(today, -DAYS_OF_DELAY)))
-    return true;
-  if (isCounted(found) && lastDay < (found.writtenOn ?? today)) return true;
-
-  const passed = passedWithin(DAYS_BEFORE_WRITING, found, today);
-  if (passed && found.writtenOn && passed < found.writtenOn) return true;
-
+  if (isBeforeWriting(found, page)) return true;
   const mayBePast =
-    found.basis === 'weekday' ||
-    lastDay <= today ||
-    passedWithin(DAYS_OF_LOOKING_BACK, found, today);
+    (found.basis === 'weekday' && !isAppointed(found, page)) ||
+    (found.endDate ?? found.date) <= page.today ||
+    passedWithin(DAYS_OF_LOOKING_BACK, found, page.today);
   if (!mayBePast) return false;
-  const clause = textOf(folded, found.clause);
-  if (DATED_DOCUMENT.test(folded.slice(found.clause.start, found.start))) return true;
+
+  const clause = textOf(page.folded, found.clause);
+  if (!isCounted(found) && ISSUED_BEFORE.test(surroundingsOf(page.folded, found).before))
+    return true;
   return PAST_TENSE.test(clause) && !STILL_TO_COME.test(clause);
 }
 

@@ -17,7 +17,7 @@ const END_WORD_BEFORE = pattern`${anyOf`
   back, return…, finish…, ends?, ending, over, until, till, collect…, pick(?:ed)?[ -]?up,
   pick \S+ up, home, arrives, arrival, arriving, arr, lands?,
   до, оконч…, законч…, заканч…, заверш…, конец, верн[еу]…, возвращ…, обратно, заб[еи]?р…, прибыт…,
-  прибыва…, приб, прилет…`}[^\d\n]*$`;
+  прибыва…, приб, прилет…`}[^\d\n.]*$|(?:→|->)[^\d\n]*$`;
 
 /** A time, or a range of times, on the 24-hour clock. */
 export interface FoundTime extends Span {
@@ -35,7 +35,7 @@ function toTime({ hour, minute }: ClockParts, half: ClockParts['half']): Time {
 function likelyHalf(written: WrittenTime, folded: string): ClockParts['half'] {
   if (written.half || written.hour >= 12) return written.half;
   const { before, after } = surroundingsOf(folded, written);
-  const nearby = `${before.split('\n').at(-1)} ${after.split(/[.\n]/)[0]}`;
+  const nearby = `${before.split(/[.\n]/).at(-1)} ${after.split(/[.,\n]/)[0]}`;
   const isOnFullClock =
     /[а-я]/.test(nearby) && /\d\D\d\d/.test(folded.slice(written.start, written.end));
   if (isOnFullClock || EARLY_WORD.test(nearby)) return 'am';

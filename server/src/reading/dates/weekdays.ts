@@ -7,17 +7,19 @@ const EVERY = anyOf`every, each, кажд…`;
 const NEXT = anyOf`next, следующ…`;
 const LAST = anyOf`last, прошл…, прошедш…, минувш…`;
 const THIS = anyOf`this, эт(?:от|у|о|ой|ого), ближайш…`;
+const PLURAL_AFTER = /^ (?:mornings|lunchtimes|afternoons|evenings|nights)/;
 const PLURAL = /(?:days|[ая]м)$/;
 
 /** These are also everyday words, so they are weekdays only beside a date or another weekday. */
 const EVERYDAY_WORD = /^(?:sat|sun|wed|mon)$/;
-const DATE_AFTER = pattern`^\W{0,3}(?:(?:at|and|to) )?(?:\d|${MONTH}|${WEEKDAY})`;
+const DATE_AFTER = pattern`^\W{0,3}(?:(?:at|and|to) )?(?:\d|${MONTH}|${WEEKDAY})|^\?|^ (?:morning|afternoon|evening|night)`;
 const DATE_BEFORE = pattern`(?:${WEEKDAY}(?:\W{1,3}| and | to )|\(|\<(?:on|by) )$`;
 
-function everyOf({ parts: { lead = '', name = '' }, before }: Phrase): DayParts['every'] {
+function everyOf({ parts: { lead = '', name = '' }, before, after }: Phrase): DayParts['every'] {
   if (EVERY_OTHER.test(lead)) return 'otherWeek';
   const isShortPlural = name.length === 2 && /(?:^|\s)по $/.test(before);
-  return EVERY.test(lead) || PLURAL.test(name) || isShortPlural ? 'week' : undefined;
+  const isPlural = PLURAL.test(name) || isShortPlural || PLURAL_AFTER.test(after);
+  return EVERY.test(lead) || isPlural ? 'week' : undefined;
 }
 
 function weekOf(lead: string): DayParts['week'] {

@@ -3,10 +3,12 @@ import { firstOfWeekdays } from '@pencilled/core/series';
 
 import { anyOf, pattern } from '../text/patterns';
 import type { Sentence } from '../text/sentences';
-import { cover, joinNeighbours, spansIn, surroundingsOf } from '../text/spans';
+import { cover, joinNeighbours, type Span, spansIn, surroundingsOf } from '../text/spans';
 import { areListed } from './clauses';
 import type { FoundDate, Page } from './found-date';
-import { MOVED } from './wording';
+import type { WrittenDay } from './parsers';
+import { CALLED_OFF, MOVED } from './wording';
+import { isWeekdayAlone } from './written-days';
 
 const FORTNIGHTLY = anyOf`fortnightly, every (?:other|second|two|2) weeks?, раз в (?:две|2) недели`;
 const WEEKLY = pattern`${FORTNIGHTLY}|${anyOf`
@@ -14,11 +16,24 @@ const WEEKLY = pattern`${FORTNIGHTLY}|${anyOf`
   еженедельн…, каждую неделю, раза? в неделю`}`;
 const TIMETABLE = anyOf`timetable, schedule, clubs, расписани[ея], график, кружки, секции`;
 const ONE_WEEK_ONLY = anyOf`(?:this|next) week, (?:эт|следующ)… недел…, chang…, изменени…`;
+const HABIT = pattern`${anyOf`
+  (?:classes|lessons|sessions|practices|rehearsals) (?:are|run|take place|will (?:be|run|take place)),
+  (?:club|group|choir|squad|team) (?:meets|runs|trains|rehearses), we (?:train|rehearse),
+  (?:занятия|тренировки|репетиции)(?: проходят| проводятся| будут проходить|(?=:))`}`;
 const AND_BEFORE = /(?: and| и|,) (?:on |во? )?$/;
 
-export function isTimetable(sentences: readonly Sentence[]): boolean {
-  const headings = sentences.filter(({ text, index }) => index === 0 || !/[.!?]$/.test(text));
-  return headings.some(({ text }) => TIMETABLE.test(text) && !ONE_WEEK_ONLY.test(text));
+/** A heading says so, or several rows each hold a bare weekday and a time. */
+export function isTimetable(
+  sentences: readonly Sentence[],
+  days: readonly WrittenDay[],
+  times: readonly Span[],
+): boolean {
+  const lines = sentences.filter(({ text, index }) => index === 0 || !/[.!?]$/.test(text));
+  if (lines.some(({ text }) => ONE_WEEK_ONLY.test(text))) return false;
+  const rows = lines.filter(
+    (line) => spansIn(times, line).length > 0 && spansIn(days, line).some(isWeekdayAlone),
+  );
+  return rows.length > 1 || lines.some(({ text }) => TIMETABLE.test(text));
 }
 
 function repeating(found: FoundDate, weekdays: Weekday[], from: Day): FoundDate {
@@ -41,7 +56,8 @@ function weekdaysOf({ repeat, date, endDate }: FoundDate): Weekday[] {
 }
 
 function isTimetableRow(sentence: Sentence, page: Page): boolean {
-  if (!page.isTimetable || MOVED.test(sentence.text)) return false;
+  if ([MOVED, CALLED_OFF, ONE_WEEK_ONLY].some((words) => words.test(sentence.text))) return false;
+  if (!page.isTimetable) return HABIT.test(sentence.text);
   return !/[.!?]$/.test(sentence.text) || spansIn(page.times, sentence).length > 0;
 }
 
@@ -68,7 +84,8 @@ export function joinWeekly(dates: readonly FoundDate[], page: Page): FoundDate[]
   });
 
   return joinNeighbours(marked, (series, next) => {
-    if (!series.repeat || next.basis !== 'weekday') return undefined;
+    const areWeekdays = series.basis === 'weekday' && next.basis === 'weekday';
+    if (!areWeekdays || !(series.repeat ?? next.repeat)) return undefined;
     if (!areListed(series, next, page.folded)) return undefined;
     const weekdays = [...weekdaysOf(series), ...weekdaysOf(next)];
     return repeating({ ...series, ...cover(series, next) }, weekdays, tomorrow);

@@ -4,13 +4,20 @@ export const MOVED = anyOf`
   mov(?:ed|es|ing), (?:to|we|will|'ll) move, postpon…, reschedul…, rearrang…, re-?booked, switch…,
   (?:put|pushed) back, brought forward, changed, will now, (?:is|are|'s) now(?! open| available| on sale),
   now (?:on|at|starts?|takes?), instead, new (?:date|time)(?=:| is| of| for| will be (?!\S+ed)),
+  (?:hour|minutes) (?:later|earlier), (?<!не )(?:по)?(?:позже|раньше), время (?:прежнее|то же),
   перен[ео]с…, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время), теперь`;
 
-export const CALLED_OFF = anyOf`
+export const CANCELLED = pattern`${anyOf`
   cancell?ed, cancell?ing, (?:had|have|has|need|decided|having) to cancel, call(?:ed|ing)? off,
-  (?:is|are|'s) off, (?:not|won't|isn't|no longer)(?: be)? (?:run|running|tak(?:e|ing) place|go(?:ing)? ahead|meet|meeting|held|happening),
-  no(?! later| need| more| charge| cost| longer| earlier| problem| worries)(?= [a-z]), except, apart from, excluding,
-  отмен[аеияё]…, не будет, не состо…, не провод…, не занима…, нет, кроме`;
+  (?:is|are) off(?! to), отмен(?:ен[аоы]?|я…|ил[аи]?|ить)(?! запис| брон), отмена(?! запис| брон| до),
+  не будет, не состо…, не провод…, не занима…`}|
+  ${anyOf`not, cannot, can't, unable to, won't, isn't, no longer`}(?: be)? ${anyOf`
+  run, running, tak(?:e|ing) place, go(?:ing)? ahead, meet, meeting, held, happening`}`;
+
+/** Takes in weaker words as well, which call a thing off only where one is named. */
+export const CALLED_OFF = pattern`${CANCELLED}|${anyOf`
+  no(?! later| need| more| charge| cost| longer| earlier| problem| worries)(?= [a-z]),
+  except, apart from, excluding, нет, кроме`}`;
 
 /** Just before a day or a time that no longer holds. */
 export const FORMER_BEFORE = pattern`${anyOf`
@@ -20,19 +27,24 @@ export const FORMER_BEFORE = pattern`${anyOf`
 /** Just before a day that something is due by. A time may come between: "by 5pm on". */
 export const DEADLINE_BEFORE = pattern`(?:${anyOf`
   by, before, (?:no|not) later than, due(?: back| in)?, deadline[^.\n]*, closing date[^.\n]*, closes?,
+  (?:order|accept|open|available)…(?: online)? (?:until|through),
   до, к, не поз(?:днее|же), (?:крайний )?срок[^.\n]*, дедлайн`}):?
   (?: (?:the|on|at|end of(?: the)?(?: school)?(?: day)?|noon|midday|midnight|конца дня|вечера|[\d:.]+ ?(?:[ap]m)?))*,? $`;
 
-export const PAST_TENSE = anyOf`
-  was, were, had, did, took, went, came, won, ran, sang, met, made, enjoyed, raised, visited, joined,
-  attended, played, performed, celebrated, welcomed, hosted, finished, launched, started, began,
-  (?<!be |is |are )(?:held|paid|booked|received|sent|issued|agreed|revised|updated|printed|ordered),
-  dated, since, thank(?:s| you)[^.]* (?:who|for), well done, congratulations,
-  был[аио]?, прош(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо, благодарим, поздравляем,
-  (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|собра|сда|получи|выигра|участвова|на?писа|отмети)л[аио]?,
-  (?:оплачен|получен|оформлен|выдан|утвержден|создан)[аоы]?`;
+/** "Stayed for", "visited the" and "Booked:", but not "a packed lunch" or "closed on". */
+const REGULAR_PAST = pattern`
+  \<(?!closed|needed|required|dressed|confirmed|expected|wanted|limited)[a-z]{3,}ed
+  (?=:| ${anyOf`for, to, the, an?, our, their, us, in, at, on, with, \d+`})`;
+
+export const PAST_TENSE = pattern`${REGULAR_PAST}|${anyOf`
+  was, were, had, did, took, went, came, won, lost, beat, ran, sang, met, made, began, gave, saw,
+  absent, held, paid, sent, since, thank(?:s| you)[^.]* (?:who|for), well done, congratulations,
+  был[аио]?, (?:про|при)ш(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо, благодарим,
+  поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли,
+  (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|получи|выигра|участвова)л[ао]?,
+  (?:оплачен|получен|оформлен|выдан|утвержден|создан)[аоы]?`}`;
 
 export const STILL_TO_COME = pattern`${MOVED}|${anyOf`
-  will, (?<=')ll, is, are, please, next, cancel…, due, planned, scheduled, booking, invit…,
+  will, (?<=')ll, be, is, are, please, next, cancel…, due, planned, scheduled, booking, invit…,
   буд(?:ет|ут|ем), состо[ия]тся, пройд[еу]т, начн[еу]тся, приглаша…, ждем, просим, отмен…, назначен…,
   запланирован…, планировал…, договорились`}`;

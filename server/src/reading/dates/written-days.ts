@@ -9,10 +9,18 @@ import { WORDED_DAY_PARSERS } from './worded-days';
 
 const BEFORE_DATE = /^\.?[,:]?\s?(?:[-|] |\(|the |on |во? )?$/;
 const AFTER_DATE = /^\.?(?: ?\(|,? (?:во? )?|\t| [-|] )$/;
+const LATER_CELL = /^[^.:\n]{4,80}(?:, |\t)$/;
 const LINK = pattern`^\)?(?:${RANGE_WORD}|${LIST_WORD})$`;
 
-function isWeekdayAlone(written: WrittenDay): boolean {
+export function isWeekdayAlone(written: WrittenDay): boolean {
   return written.weekday !== undefined && !written.day && !written.countFrom;
+}
+
+/** In «16.03 — олимпиада, 10.10» a cell that could be either is the time of the row's day. */
+function dropTimes(days: readonly WrittenDay[], folded: string): WrittenDay[] {
+  return joinNeighbours(days, (first, second) =>
+    second.mayBeTime && LATER_CELL.test(textBetween(folded, first, second)) ? first : undefined,
+  );
 }
 
 /** "Friday 14 May", "tomorrow, Friday", «завтра, 14 мая». */
@@ -84,7 +92,7 @@ export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenD
     ...WORDED_DAY_PARSERS,
     namedWeekday,
   ];
-  const phrases = runParsers(parsers, folded);
+  const phrases = dropTimes(runParsers(parsers, folded), folded);
   const days = joinTrailingWeekdays(joinLeadingWords(phrases, folded), folded);
   return applyMonthHeadings(shareMonths(days, folded));
 }

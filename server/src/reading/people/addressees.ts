@@ -1,7 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { isChild } from '@pencilled/core/members';
 
 import type { Evidence } from '../checks/evidence';
 import type { Scan } from '../dates/find-dates';
+import { untilDated } from '../dates/found-date';
 import type { Letter } from '../letter';
 import { anyOf, fold, pattern } from '../text/patterns';
 import type { Sentence } from '../text/sentences';
@@ -10,15 +13,72 @@ import { type Audience, audienceReaderFor, EVERYONE } from './audience';
 
 /** How many sentences above a date a heading is looked for, and below the top a greeting. */
 const REACH = 40;
-const LINES_OF_A_HEAD = 8;
 const LONGEST_HEADING = 80;
 
 const WHOLE_SCHOOL = anyOf`
-  whole[ -]school, all (?:pupils|students|classes|year groups|families), school (?:is |will be )?closed,
-  inset, half[ -]term(?=:| is), вс(?:я|ей|ю) школ…, все(?:х|м)? класс…, общешкольн…`;
-const GREETING = pattern`^\W*${anyOf`
-  dear, hi, hello, to, for, subject, re, passengers?, travell?ers?, guests?, patient, child, student, pupil,
-  уважаем…, дорог…, родител…, вниманию, здравствуйте, добр… (?:день|вечер|утро), тема, пассажир…, гости, пациент`}`;
+  whole[ -]school, all (?:pupils|students|classes|grades|year groups), school (?:is |will be )?closed,
+  inset, ^half[ -]term, каникулы, вс(?:я|ей|ю) школ…, все(?:х|м)? класс…, общешкольн…`;
+const GREETING = pattern`^\W*(?:${anyOf`
+  dear, hi, hello, (?:to|for) (?:the |all )?(?:parents?|famil…), passengers?, travell?ers?,
+  уважаем…, дорог…, родителям, вниманию, здравствуйте, добр… (?:день|вечер|утро), пассажир…`}|${anyOf`
+  to, subject, re, who, name, guests?, patient, child, student, pupil, тема, гости, пациент`}:)|
+  (?:passengers|пассажиры):`;
+
+/** Gives the audience of the first of the sentences that names one. */
+type FirstIn = (sentences: readonly Sentence[]) => Audience | undefined;
+
+function isHeading(sentence: Sentence, scan: Scan): boolean {
+  const { text } = sentence;
+  if (text.endsWith(':')) return true;
+  if (scan.isChat || scan.datedSentences.has(sentence)) return false;
+  return (
+    text.length <= LONGEST_HEADING &&
+    !/[.?]$/.test(text) &&
+    (!text.endsWith('!') || sentence.index === 0)
+  );
+}
+
+/** The nearest heading and any that stand with it, but none from an earlier section. */
+function headingsIn(above: readonly Sentence[], scan: Scan, firstIn: FirstIn): Sentence[] {
+  const nearest = above.findIndex((sentence) => {
+    if (!isHeading(sentence, scan)) return false;
+    const opensParagraph = scan.sentences[sentence.index - 1]?.paragraph !== sentence.paragraph;
+    return opensParagraph || sentence.text.endsWith(':') || firstIn([sentence]);
+  });
+  if (nearest === -1) return [];
+  return untilDated(above.slice(nearest), scan).filter((sentence) => isHeading(sentence, scan));
+}
+
+/** A letter with one event, or one that names only one child, is all about them. */
+function onlySubject(
+  around: readonly Sentence[],
+  scan: Scan,
+  firstIn: FirstIn,
+): Audience | undefined {
+  const [first, ...others] = around.flatMap((sentence) => firstIn([sentence]) ?? []);
+  if (!first || scan.eventSentences.size <= 1) return first;
+  const isPersonal = first.reasons.some((reason) => reason.kind === 'named');
+  return isPersonal && others.every((other) => isDeepStrictEqual(other, first)) ? first : undefined;
+}
+
+function inheritedBy(
+  { index, line }: Sentence,
+  scan: Scan,
+  firstIn: FirstIn,
+): Audience | undefined {
+  const above = scan.sentences.slice(Math.max(0, index - REACH), index).toReversed();
+  const below = untilDated(scan.sentences.slice(index + 1, index + REACH), scan);
+  const greetings = scan.sentences.slice(0, REACH).filter((sentence) => {
+    const isTitle = sentence.index === 0 && isHeading(sentence, scan);
+    return isTitle || (GREETING.test(sentence.text) && !scan.datedSentences.has(sentence));
+  });
+  return (
+    firstIn([...above, ...below.slice(0, 1)].filter((sentence) => sentence.line === line)) ??
+    firstIn(headingsIn(above, scan, firstIn)) ??
+    firstIn(greetings) ??
+    onlySubject([...above, ...below], scan, firstIn)
+  );
+}
 
 /**
  * Works out whom each finding of a letter is for: by its own words, else the model's if the letter
@@ -26,56 +86,13 @@ const GREETING = pattern`^\W*${anyOf`
  */
 export function addresseeFinderFor(letter: Letter, scan: Scan): (evidence: Evidence) => Audience {
   const read = audienceReaderFor(letter.members.filter(isChild));
-  const dated = new Set(scan.dates.map((found) => found.sentence));
-  const events = new Set(scan.dates.flatMap((it) => (it.role === 'event' ? it.sentence : [])));
   const audiences = new Map<Sentence, Audience | undefined>();
 
-  function firstIn(sentences: readonly Sentence[]): Audience | undefined {
-    for (const sentence of sentences) {
-      if (!audiences.has(sentence)) audiences.set(sentence, read(textOf(scan.text, sentence)));
-      const audience = audiences.get(sentence);
-      if (audience) return audience;
-    }
-    return undefined;
+  function audienceOf(sentence: Sentence): Audience | undefined {
+    if (!audiences.has(sentence)) audiences.set(sentence, read(textOf(scan.text, sentence)));
+    return audiences.get(sentence);
   }
-
-  function isHeading(sentence: Sentence): boolean {
-    if (sentence.text.endsWith(':')) return true;
-    const isShort = sentence.text.length <= LONGEST_HEADING;
-    return isShort && !/[.!?]$/.test(sentence.text) && !dated.has(sentence) && !scan.isChat;
-  }
-
-  /** The nearest heading, and any that stand with it, before the dates of an earlier section. */
-  function headingsIn(above: readonly Sentence[]): Sentence[] {
-    const startsSection = (sentence: Sentence): boolean =>
-      isHeading(sentence) &&
-      (scan.sentences[sentence.index - 1]?.paragraph !== sentence.paragraph ||
-        sentence.text.endsWith(':') ||
-        firstIn([sentence]) !== undefined);
-    const nearest = above.findIndex(startsSection);
-    if (nearest === -1) return [];
-    const end = above.findIndex((sentence, index) => index > nearest && dated.has(sentence));
-    return above.slice(nearest, end === -1 ? undefined : end).filter(isHeading);
-  }
-
-  function inherited(sentence: Sentence): Audience | undefined {
-    const { index, line } = sentence;
-    const above = scan.sentences.slice(Math.max(0, index - REACH), index).toReversed();
-    const below = scan.sentences.slice(index + 1, index + REACH);
-    const head = scan.sentences.slice(0, Math.min(index, LINES_OF_A_HEAD));
-    return (
-      firstIn(above.filter((each) => each.line === line)) ??
-      firstIn(
-        below.filter((each) => each.line === line && each.index === index + 1 && !dated.has(each)),
-      ) ??
-      firstIn(headingsIn(above)) ??
-      firstIn(
-        head.filter((each) => GREETING.test(each.text) || (each.index === 0 && isHeading(each))),
-      ) ??
-      firstIn(below.filter((each) => GREETING.test(each.text) && isHeading(each))) ??
-      (events.size <= 1 ? firstIn([...above, ...below]) : undefined)
-    );
-  }
+  const firstIn: FirstIn = (sentences) => sentences.map(audienceOf).find(Boolean);
 
   return ({ finding, quote, found }) => {
     const own = found?.clause ?? quote;
@@ -87,8 +104,7 @@ export function addresseeFinderFor(letter: Letter, scan: Scan): (evidence: Evide
     return (
       read(scan.text.slice(sentence.start, own.start)) ??
       firstIn(found?.replaces ? [found.replaces.sentence] : []) ??
-      read(textOf(scan.text, quote)) ??
-      inherited(sentence) ??
+      inheritedBy(sentence, scan, firstIn) ??
       EVERYONE
     );
   };

@@ -18,9 +18,10 @@ const DATE_WORDS_BEFORE = pattern`
   (?:\d(?:st|nd|rd|th|-?го)?|ого|\<(?:in|of|next|last|this|until|since|early|late|в|конц[ае]|начал[ае])) $`;
 const DAY_NUMBER_AFTER = pattern`^ (?:the )?\d{1,4}(?![\d:])`;
 
-const EVERYDAY_WORD =
-  /^(?:will|may|mark|grace|hope|rose|max|bill|art|вер[аыеу]|роман[ауе]?|свет[ауе])$/;
-const VERB_AFTER = pattern`^ (?:be|not|now|also|have|need|take|bring|wear|i|we|you)\>`;
+const EVERYDAY_WORD = /^(?:mark|grace|hope|rose|max|bill|art|вер[аыеу]|роман[ауе]?|свет[ауе])$/;
+const VERB = /^(?:will|may)$/;
+const PERSON_BEFORE = pattern`\<(?:for|with|is|to|dear|bring|take|invite) $`;
+const PERSON_AFTER = pattern`^(?:$|[,.:;!?\n]|'s| (?:[a-z]*[a-rt-z]s|will|can|and|should|had)\>(?<!always))`;
 
 /** Маша is also Маши, Машей and Машин; Иван is also Ивана and Иваном. */
 function caseFormsOf(name: string): string {
@@ -50,8 +51,9 @@ function isThePerson(text: string, match: RegExpExecArray): boolean {
   const isInDate = DATE_WORDS_BEFORE.test(before) || DAY_NUMBER_AFTER.test(after);
   if (MONTH_NAME.test(match[0]) && isInDate && !after.startsWith("'s")) return false;
 
+  if (VERB.test(match[0])) return PERSON_BEFORE.test(before) || PERSON_AFTER.test(after);
   const isLowerCase = textOf(text, span) === match[0];
-  return !(EVERYDAY_WORD.test(match[0]) && (isLowerCase || VERB_AFTER.test(after)));
+  return !(isLowerCase && EVERYDAY_WORD.test(match[0]));
 }
 
 /** Prepares the people's names once, for the search of many passages. */

@@ -23,6 +23,8 @@ const ITEM_STARTS = [
 const UNFINISHED = pattern`(?:${anyOf`
   a, an, the, at, on, in, to, by, of, for, from, until, and, or, is, are, be, will, with, our, your,
   every, than, в, во, на, до, по, с, со, к, и, для, от, у, о, за, не`}(?<!\d ?[a-zа-я])|[@&])$`;
+const DAY_NUMBER_AT_END = / \d\d?(?:st|nd|rd|th|-го)?$/;
+const MONTH_AT_START = pattern`^${MONTH}(?!:?$| \d\d?\>)`;
 const SENTENCE_MARK = /[.!?](?: |$)/;
 
 interface LineBreak {
@@ -57,6 +59,7 @@ function carriesOn(lineBreak: LineBreak, pageWidth: number): boolean {
   const { firstLine, line, next } = lineBreak;
   if (!line || !next || line.endsWith(':')) return false;
   if (UNFINISHED.test(line) && !MESSAGE_STAMP.test(next)) return true;
+  if (DAY_NUMBER_AT_END.test(line) && MONTH_AT_START.test(next)) return true;
   if (startsItem(firstLine, next) || endsList(lineBreak)) return false;
   return isFull(line, next, pageWidth) && !areDiaryLines(line, next);
 }

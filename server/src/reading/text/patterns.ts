@@ -42,8 +42,18 @@ export function anyOf(template: TemplateStringsArray): RegExp {
   return pattern`\<${expand(phrases.join('|'))}\>`;
 }
 
-export function matchesOf(expression: RegExp, text: string): RegExpExecArray[] {
-  const search = searches.get(expression) ?? new RegExp(expression, `g${expression.flags}`);
-  searches.set(expression, search);
-  return [...text.matchAll(search)];
+/** The first `most` matches. Unlike `matchAll`, it does not copy the expression on every call. */
+export function matchesOf(expression: RegExp, text: string, most = Infinity): RegExpExecArray[] {
+  let search = searches.get(expression);
+  if (!search) {
+    search = new RegExp(expression, `g${expression.flags}`);
+    searches.set(expression, search);
+  }
+  const matches: RegExpExecArray[] = [];
+  search.lastIndex = 0;
+  for (let match = search.exec(text); match && matches.length < most; match = search.exec(text)) {
+    matches.push(match);
+    if (!match[0]) search.lastIndex += 1;
+  }
+  return matches;
 }

@@ -4,7 +4,8 @@ import { type Span, spanOf, textBetween, textOf } from './spans';
 
 /** A chat's *bold* and an e-mail's "> " are not words. */
 const MARKUP = /\*(?=\S)|(?<=\S)\*|^[> ]*>/gm;
-const LINE = /[^\n]*(?:\n|$)/;
+/** A line with words, or a run of empty lines. */
+const LINE = /\s*\n|[^\n]+\n?/;
 const WORD = /\S+/;
 const COLUMN_GAP = /\t| {3}/;
 

@@ -1,0 +1,50 @@
+import { keyWordsOf } from '@pencilled/core/same-event';
+import type { Scan } from '@pencilled/server/reading/dates/find-dates';
+import { type FoundDate, isCounted } from '@pencilled/server/reading/dates/found-date';
+import { anyOf } from '@pencilled/server/reading/text/patterns';
+import { textOf } from '@pencilled/server/reading/text/spans';
+
+import { eventNameIn } from './event-names';
+import { wordsOf } from './passages';
+
+const NO_NEWS = anyOf`
+  as (?:usual|normal|planned), still on, unchanged, unaffected, back to normal,
+  как обычно, по расписанию, без изменений, в силе, в обычном режиме`;
+const SMALL_PRINT = anyOf`
+  office (?:is open|hours), opening hours, lines are open, valid (?:until|to|from), expires?,
+  free cancellation, date of birth, dob, born,
+  (?:режим|часы) работы, дата рождения, действител…, бесплатная отмена`;
+const SMALL_TALK = anyOf`
+  see you, (?:i|we)(?:'ll| will) (?:ask|check|send|let|tell|call|write|confirm|share|email|post),
+  have a (?:good|great|lovely), happy, до(?= завтра| встречи), спрошу, узнаю, уточню, скину, пришлю,
+  напишу, сообщу, отвечу, позвоню, переведу, отдам, хорош(?:его|ей|их)`;
+const CLOSED = anyOf`closed, no school, не учимся, закрыт…`;
+
+/** Tells an announcement from a question, office hours or a "see you on Monday". */
+export function isAnnounced(found: FoundDate, scan: Scan): boolean {
+  const clause = textOf(scan.folded, found.clause);
+  if (found.replaces) return true;
+  if (SMALL_PRINT.test(clause) || (NO_NEWS.test(clause) && !found.startTime)) return false;
+  if (!isCounted(found)) return true;
+
+  const isNamed = eventNameIn(wordsOf(scan, found.clause)) !== undefined;
+  if (found.endDate || (found.repeat && !found.startTime)) return isNamed || scan.isTimetable;
+  if (found.startTime) return true;
+  if (SMALL_TALK.test(clause)) return false;
+  if (found.role === 'deadline') return true;
+  if (clause.endsWith('?')) return false;
+  return isNamed || CLOSED.test(clause) || found.date > (found.writtenOn ?? scan.today);
+}
+
+/** A reply slip or a "see you on 14 May", after the event of that day was announced. */
+export function onlyRepeats(found: FoundDate, earlier: readonly FoundDate[], scan: Scan): boolean {
+  const twins = earlier.filter(
+    ({ date, role, startTime }) =>
+      date === found.date && role === found.role && startTime === (found.startTime ?? startTime),
+  );
+  if (twins.length === 0 || found.repeat || !/[.!]$/.test(found.sentence.text)) return false;
+
+  const name = keyWordsOf(eventNameIn(wordsOf(scan, found.clause)) ?? '');
+  const known = keyWordsOf(twins.map(({ sentence }) => sentence.text).join(' '));
+  return name.length === 0 || name.some((word) => known.includes(word));
+}
