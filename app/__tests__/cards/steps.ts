@@ -1,0 +1,29 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+
+import { findingWith } from '../../../server/src/reading/letter-model';
+import { sendLetter } from '../../../server/test/inbox/steps';
+import { eventsOf } from '../../../server/test/proposals/steps';
+import { createDevice, openApp } from '../support/app';
+import { server } from '../support/server';
+
+/** Fixes what the model finds in the next letter. */
+export function modelWillFind(...findings) {
+  const answer = { title: 'Newsletter', kind: 'letter', findings: findings.map(findingWith) };
+  return server.controls.scriptModel('findInLetter', { answer });
+}
+
+/** Sends a letter, and starts the app on its cards. */
+export async function openLetter(person, text, device = createDevice()) {
+  const item = await sendLetter(server.controls, person, text);
+  await device.appEvents.openLink(`pencilled://inbox/${item.id}`);
+  await openApp(person, { device });
+  return { device, cards: item.content.proposals };
+}
+
+export async function findCard(title = /./) {
+  return within(await screen.findByLabelText(new RegExp(`^Card: ${title.source ?? title}`)));
+}
+
+export function expectEvents(person, events) {
+  return waitFor(async () => expect(await eventsOf(person)).toMatchObject(events));
+}
