@@ -6,6 +6,7 @@ import { subjectOf } from '@/utils/cards';
 import { joinDetails } from '@/utils/names';
 
 import { useFormatDay } from './use-days';
+import { useDocumentWords } from './use-document-words';
 import { useEventWords } from './use-event-words';
 import { useMembers, useSnapshot } from './use-snapshot';
 
@@ -23,6 +24,7 @@ export function useCardWords(): CardWords {
   const { t } = useTranslation();
   const formatDay = useFormatDay();
   const eventWords = useEventWords();
+  const documentWords = useDocumentWords();
   const members = useMembers();
   const myId = useSnapshot(({ me }) => me.id);
 
@@ -31,9 +33,7 @@ export function useCardWords(): CardWords {
   }
 
   function title(change: Change): string {
-    if (change.kind === 'addDocument') {
-      return change.document.title || t(`vault.types.${change.document.type}`);
-    }
+    if (change.kind === 'addDocument') return documentWords.name(change.document);
     if ('eventId' in change || change.kind === 'addTrip') {
       return t(`cards.titles.${change.kind}`, { subject: subjectOf(change) });
     }

@@ -4,7 +4,7 @@ import { type EventAudience, hasAudience } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
-import { isSameEvent } from '@pencilled/core/same-event';
+import { isSameChange, isSameEvent } from '@pencilled/core/same-event';
 import type { Snapshot } from '@pencilled/core/snapshot';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 import { validTripSchema } from '@pencilled/core/trips';
@@ -59,7 +59,7 @@ function reviewAlteration(
 
 export function reviewCard({ id, change, remarks }: Proposal, present: Present): Review {
   const hasWaitingTwin = (): boolean =>
-    present.proposals.some((other) => other.id !== id && other.change.kind === change.kind);
+    present.proposals.some((other) => other.id !== id && isSameChange(other.change, change));
   const flags = remarks.flags.filter(({ kind }) => kind !== 'alreadyPending' || hasWaitingTwin());
 
   if (change.kind === 'addEvent') return reviewAddition(change, flags, present);

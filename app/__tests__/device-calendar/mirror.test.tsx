@@ -6,9 +6,10 @@ import { sync } from '@/stores/sync-store';
 
 import { addEvent, deleteEvent, editEvent, SWIMMING } from '../../../server/test/calendar/steps';
 import { proposeEvent } from '../../../server/test/proposals/steps';
+import { openTopic } from '../settings/steps';
 import { createDevice, openApp, restartApp } from '../support/app';
 import { createFamily } from '../support/server';
-import { openSection, tap } from '../support/user';
+import { tap } from '../support/user';
 
 function expectEntries(device, entries) {
   return waitFor(() => expect(device.calendar.entries()).toMatchObject(entries));
@@ -141,8 +142,7 @@ test("permission given in the system's settings takes effect on return", async (
 
 test('unlinking removes our entries', async () => {
   const { device } = await openMirrored();
-  await openSection('Settings');
-  await tap(/^Device calendar/);
+  await openTopic('Phone calendar');
 
   fireEvent(await screen.findByLabelText('Show in the device calendar'), 'valueChange', false);
   await tap('Remove');

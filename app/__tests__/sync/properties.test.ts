@@ -57,6 +57,7 @@ async function startHeldUpPhone() {
   const series = await addEvent(family.parent, SWIMMING);
   await proposeEvent(family.nanny);
   const { relay, device } = await createRelayedDevice();
+  stopApp();
   await AsyncStorage.clear();
   await device.secureStore.write('credentials', JSON.stringify(family.parent.credentials));
   await startApp(device);
@@ -80,6 +81,7 @@ function take(step, device) {
   const [card] = shown().proposals;
   switch (step.action) {
     case 'restart':
+      stopApp();
       return startApp(device);
     case 'add':
       return saveNewEvent({ title: `New ${step.number}` });

@@ -1,0 +1,139 @@
+import { findingWith } from '../../server/src/reading/letter-model';
+import { addEvent } from '../../server/test/calendar/steps';
+import { sendLetter } from '../../server/test/inbox/steps';
+import { approve, propose, proposeEvent, reject } from '../../server/test/proposals/steps';
+
+const WORDS = {
+  en: {
+    letter: 'Club news',
+    sportsDay: 'Sports day',
+    swimming: 'Swimming',
+    chess: 'Chess club',
+    concert: 'Spring concert',
+    farm: 'Farm visit',
+    zoo: 'City zoo',
+    place: 'Main gate',
+    note: 'No nuts, please',
+    moved: 'Sports day has moved to Thursday 1 July at 1.15pm',
+    off: 'No swimming 15–19 February',
+    series: 'Year 6 chess club meets every Tuesday at 15:30',
+    wrongWeekday: 'The spring concert is on Friday 15 May',
+    otherClass: 'Year 1 visit the farm on 3 March',
+    mention: 'The book fair is on 11 June',
+  },
+  ru: {
+    letter: 'Новости кружков',
+    sportsDay: 'День здоровья',
+    swimming: 'Плавание',
+    chess: 'Шахматы',
+    concert: 'Весенний концерт',
+    farm: 'Поездка на ферму',
+    zoo: 'Зоопарк',
+    place: 'Главный вход',
+    note: 'Нельзя орехи',
+    moved: 'День здоровья переносится на 1 июля, начало в 13:15',
+    off: 'С 15 по 19 февраля плавания не будет',
+    series: 'Шахматы для 5Б — по вторникам в 15:30',
+    wrongWeekday: 'Весенний концерт состоится в пятницу, 15 мая',
+    otherClass: '1В едет на ферму 3 марта',
+    mention: '11 июня — книжная ярмарка',
+  },
+};
+
+function tap(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function openLetter({ page, t, family, server }, words, findings) {
+  const answer = { title: words.letter, kind: 'letter', findings: findings.map(findingWith) };
+  await server.controls.scriptModel('findInLetter', { answer });
+  const sentences = [...findings.map(({ quote }) => quote), words.mention];
+  await sendLetter(server.controls, family.parent, `${sentences.join('.\n\n')}.`);
+  await page.getByRole('tab', { name: t('common.tabs.inbox') }).click();
+  await tap(page, words.letter);
+  await page.getByText(t('cards.groups.family')).click({ trial: true });
+}
+
+async function openNannysCards({ page, t, language, family }, teaser) {
+  const { parent, nanny, child } = family;
+  const { zoo, place, note, chess, concert } = WORDS[language];
+  const childIds = [child.id];
+  await approve(parent, await proposeEvent(nanny, { title: chess, date: '2027-01-12' }));
+  await reject(parent, await proposeEvent(nanny, { title: concert, date: '2027-01-14' }));
+  await proposeEvent(nanny, {
+    title: zoo,
+    place,
+    date: '2027-01-09',
+    startTime: '11:00',
+    childIds,
+  });
+  await propose(nanny, {
+    kind: 'addNote',
+    note: { text: note, childId: child.id, remembered: false },
+  });
+  await tap(page, t(teaser, { count: 2 }));
+  await page.getByText(t('cards.groups.decided')).click({ trial: true });
+}
+
+export const scenes = [
+  {
+    name: 'cards-changes',
+    who: 'parent',
+    hasOwnFamily: {},
+    async open(scene) {
+      const { parent, child } = scene.family;
+      const words = WORDS[scene.language];
+      const sportsDay = await addEvent(parent, { title: words.sportsDay, date: '2027-06-23' });
+      const swimming = await addEvent(parent, {
+        title: words.swimming,
+        startTime: '17:00',
+        rrule: 'FREQ=WEEKLY;BYDAY=TU,TH',
+        childIds: [child.id],
+      });
+      await openLetter(scene, words, [
+        {
+          action: 'move',
+          eventId: sportsDay.id,
+          quote: words.moved,
+          title: words.sportsDay,
+          date: '2027-07-01',
+          startTime: '13:15',
+        },
+        {
+          action: 'cancel',
+          eventId: swimming.id,
+          quote: words.off,
+          title: words.swimming,
+          date: '2027-02-15',
+          endDate: '2027-02-19',
+        },
+        { quote: words.otherClass, title: words.farm, date: '2027-03-03' },
+      ]);
+    },
+  },
+  {
+    name: 'cards-flags',
+    who: 'parent',
+    hasOwnFamily: {},
+    open(scene) {
+      const words = WORDS[scene.language];
+      const repeat = { every: 'week', weekdays: ['TU'], until: null };
+      return openLetter(scene, words, [
+        { quote: words.series, title: words.chess, date: '2027-01-12', startTime: '15:30', repeat },
+        { quote: words.wrongWeekday, title: words.concert, date: '2027-05-15' },
+      ]);
+    },
+  },
+  {
+    name: 'cards-waiting',
+    who: 'parent',
+    hasOwnFamily: {},
+    open: (scene) => openNannysCards(scene, 'common.cardsWaiting'),
+  },
+  {
+    name: 'cards-nanny',
+    who: 'nanny',
+    hasOwnFamily: {},
+    open: (scene) => openNannysCards(scene, 'cards.teaser.mine'),
+  },
+];
