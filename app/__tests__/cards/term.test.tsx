@@ -16,7 +16,7 @@ test('a timetable with no end previews twelve weeks as a guess', async () => {
   await openLetter(parent, 'Swimming every Tuesday 17:00');
 
   const card = await findCard();
-  expect(card.getByText(/^Every Tuesday, until/)).toBeOnTheScreen();
+  expect(card.getByText(/^Every Tuesday · until/)).toBeOnTheScreen();
   expect(card.getByText('Tue 19 Jan')).toBeOnTheScreen();
   expect(card.getByText(/12 weeks is a guess/)).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('a Russian timetable runs to its stated end', async () => {
   await openLetter(parent, 'Плавание по вторникам и четвергам в 17:00 до 25 марта');
 
   const card = await findCard();
-  expect(card.getByText('Every Tuesday and Thursday, until 25 Mar 2027')).toBeOnTheScreen();
+  expect(card.getByText('Every Tuesday and Thursday · until 25 Mar 2027')).toBeOnTheScreen();
   expect(card.queryByText(/a guess/)).toBeNull();
 });
 

@@ -31,10 +31,10 @@ export function CardFace({ proposal, change }: Props): ReactNode {
     return t('cards.reasons.inClass', { name, className: reason.className });
   }
 
-  const sender = !isMine && t('cards.sentBy', { name: words.nameOf(authorId) });
+  const author = { name: words.nameOf(authorId) };
   const footnote = joinDetails(
     ...(proposal.sourceItemId ? remarks.reasons.map(describe) : []),
-    createdBy === 'member' ? words.source(proposal) : sender,
+    !isMine && t(createdBy === 'member' ? 'cards.suggestedBy' : 'cards.sentBy', author),
   );
 
   return (
