@@ -34,6 +34,19 @@ export const scenes = [
     },
   },
   {
+    name: 'inbox-original',
+    who: 'parent',
+    hasOwnFamily: {},
+    async open(scene) {
+      const { page, t, language, family, server } = scene;
+      await server.controls.scriptModel('transcribePicture', { answer: SHORT_LETTER[language] });
+      await sendFiles(server.controls, family.parent, [await photoOf(SHORT_LETTER[language])]);
+      await pressing(() => [t('inbox.status.toReview', { number: 1 })])(scene);
+      await page.getByRole('tab', { name: t('inbox.tabs.letter') }).click();
+      await page.getByRole('tab', { name: t('inbox.letter.original') }).click();
+    },
+  },
+  {
     name: 'inbox-decided',
     who: 'parent',
     open: pressing(({ language }) => [TIMETABLE[language]]),

@@ -1,4 +1,5 @@
 import { passagesOf } from '@/utils/letter-passages';
+import { reflow } from '@/utils/reflow';
 
 function quotedIn(text, quotes) {
   const runs = passagesOf(text, quotes).flatMap((passage) => passage.runs);
@@ -43,4 +44,12 @@ test('a letter with no line break loses no word', () => {
   const text = 'word '.repeat(20_000).trim();
 
   expect(textsOf(text).join('')).toBe(text);
+});
+
+test.each([
+  ['a sentence broken by the margin', 'We are going on\na trip.', 'We are going on a trip.'],
+  ['a list', 'Monday: choir\nTuesday: swimming', 'Monday: choir\nTuesday: swimming'],
+  ['a new paragraph', 'Dear parents\n\nwe are going', 'Dear parents\n\nwe are going'],
+])("a page's text is reflowed with care for %s", (_name, text, reflowed) => {
+  expect(reflow(text)).toBe(reflowed);
 });

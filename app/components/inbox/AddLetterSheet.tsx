@@ -43,10 +43,14 @@ export function AddLetterSheet({ inChat, onQueued, onClose }: Props): ReactNode 
     },
   ];
 
+  if (way === 'paste') return <PasteSheet onSend={send} onClose={backToMenu} />;
+  if (way === 'voice') return <VoiceSheet onSend={send} onClose={backToMenu} />;
   return (
-    <CaptureMenu title={t('inbox.add')} capture={capture} otherItems={otherItems} onClose={onClose}>
-      {way === 'paste' && <PasteSheet onSend={send} onClose={backToMenu} />}
-      {way === 'voice' && <VoiceSheet onSend={send} onClose={backToMenu} />}
-    </CaptureMenu>
+    <CaptureMenu
+      title={t('inbox.add')}
+      capture={capture}
+      otherItems={otherItems}
+      onClose={onClose}
+    />
   );
 }

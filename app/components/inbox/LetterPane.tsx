@@ -1,7 +1,7 @@
 import type { ItemContent, ItemDetail } from '@pencilled/core/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PageViewer } from '@/components/capture/PageViewer';
 import { BinderTabs } from '@/components/ui/BinderTabs';
@@ -15,10 +15,12 @@ interface Props {
   readonly item: ItemDetail;
   readonly content: ItemContent;
   readonly view: ItemView;
+  /** A page is not fetched until it can be seen. */
+  readonly isInView: boolean;
 }
 
 /** The letter itself: its text with each quote highlighted, or its pages. */
-export function LetterPane({ item, content, view }: Props): ReactNode {
+export function LetterPane({ item, content, view, isInView }: Props): ReactNode {
   const { t } = useTranslation();
   const { text, pageCount, proposals } = content;
   const paths = Array.from(
@@ -49,16 +51,26 @@ export function LetterPane({ item, content, view }: Props): ReactNode {
   }
   return (
     <>
-      {hasBothForms && <BinderTabs tabs={forms} value={view.form} onChange={view.showForm} />}
+      {hasBothForms && (
+        <View style={styles.forms}>
+          <BinderTabs tabs={forms} value={view.form} onChange={view.showForm} />
+        </View>
+      )}
       {showsPages ? (
         <ScrollView>
-          <Block>
-            <PageViewer paths={paths} />
-          </Block>
+          <Block>{isInView && <PageViewer paths={paths} />}</Block>
         </ScrollView>
       ) : (
-        <LetterText text={text} quotes={proposals} sought={view.sought} searches={view.searches} />
+        <LetterText
+          kind={item.kind}
+          text={text}
+          quotes={proposals}
+          sought={view.sought}
+          searches={view.searches}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ forms: { marginHorizontal: 8 } });

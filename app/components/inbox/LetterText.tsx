@@ -1,3 +1,4 @@
+import type { ItemKind } from '@pencilled/core/inbox';
 import { type ReactNode, useRef } from 'react';
 import { type LayoutRectangle, ScrollView, Text as NativeText } from 'react-native';
 
@@ -12,27 +13,33 @@ import {
   type Run,
   stretchesOf,
 } from '@/utils/letter-passages';
+import { reflow } from '@/utils/reflow';
 
 interface Props extends Pick<ItemView, 'sought' | 'searches'> {
+  readonly kind: ItemKind;
   readonly text: string;
   readonly quotes: readonly Quoted[];
 }
 
 /** How much of what comes before a found quote stays in view. */
 const LEAD_IN = 120;
+const LINE_HEIGHT = 24;
 
-export function LetterText({ text, quotes, sought, searches }: Props): ReactNode {
+export function LetterText({ kind, text, quotes, sought, searches }: Props): ReactNode {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [target] = stretchesOf(sought ? [sought] : []);
-  const passages = passagesOf(text, stretchesOf(sought ? [...quotes, sought] : quotes));
+  const flowing = kind === 'pdf' || kind === 'photo' ? reflow(text) : text;
+  const passages = passagesOf(flowing, stretchesOf(sought ? [...quotes, sought] : quotes));
 
   function drawRun(run: Run): ReactNode {
-    if (!run.isQuoted) return run.text;
+    // A PDF's text has no empty lines between its paragraphs.
+    const words = kind === 'pdf' ? run.text.replace(/\n+/g, '\n\n') : run.text;
+    if (!run.isQuoted) return words;
     const isSought = target && holds(target, run.start);
     return (
       <NativeText key={run.start} style={[styles.quote, isSought && styles.sought]}>
-        {run.text}
+        {words}
       </NativeText>
     );
   }
@@ -55,7 +62,7 @@ export function LetterText({ text, quotes, sought, searches }: Props): ReactNode
             ? (event) => scrollTo(target.start, passage, event.nativeEvent.layout)
             : undefined
         }
-        style={styles.passage}
+        style={[styles.passage, kind === 'pdf' && styles.spaced]}
       >
         {passage.runs.map(drawRun)}
       </Text>
@@ -71,7 +78,8 @@ export function LetterText({ text, quotes, sought, searches }: Props): ReactNode
 
 const useStyles = themedStyles((colours) => ({
   letter: { padding: 16, paddingTop: 12 },
-  passage: { lineHeight: 25 },
+  passage: { lineHeight: LINE_HEIGHT },
+  spaced: { marginBottom: LINE_HEIGHT },
   quote: { backgroundColor: colours.highlighter },
   sought: { textDecorationLine: 'underline' },
 }));

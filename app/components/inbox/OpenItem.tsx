@@ -48,7 +48,7 @@ export function OpenItem({ item, content, view, isSideBySide, caption, next }: P
               {caption}
             </Text>
           )}
-          <LetterPane item={item} content={content} view={view} />
+          <LetterPane item={item} content={content} view={view} isInView={shows('letter')} />
         </View>
         <View style={shows('cards') ? styles.pane : styles.hidden}>
           <LetterCards
