@@ -11,7 +11,6 @@ import { BinderTabs } from '@/components/ui/BinderTabs';
 import { IconButton } from '@/components/ui/IconButton';
 import { MonthSheet } from '@/components/week/MonthSheet';
 import { SearchSheet } from '@/components/week/SearchSheet';
-import { ThisWeekButton } from '@/components/week/ThisWeekButton';
 import { TurningWeeks } from '@/components/week/TurningWeeks';
 import { WeekActions } from '@/components/week/WeekActions';
 import { PAGE_GAP } from '@/constants/layout';
@@ -55,6 +54,14 @@ export function WeekScreen(): ReactNode {
             <View style={styles.tabs}>
               <BinderTabs {...tabs} />
             </View>
+            {mondayOf(day) !== mondayOf(today) && (
+              <IconButton
+                icon="calendar-today"
+                tone="accent"
+                label={t('calendar.week.thisWeek')}
+                onPress={() => chooseDay(today)}
+              />
+            )}
             <IconButton
               icon="magnify"
               label={t('calendar.search.title')}
@@ -65,9 +72,6 @@ export function WeekScreen(): ReactNode {
         list={
           <>
             <TurningWeeks day={day} width={width} passes={passes} onChoose={chooseDay} />
-            {mondayOf(day) !== mondayOf(today) && (
-              <ThisWeekButton onPress={() => chooseDay(today)} />
-            )}
             <AddEventButton initial={{ date: day, childIds }} />
           </>
         }

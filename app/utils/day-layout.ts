@@ -14,16 +14,25 @@ export interface HourScale {
 
 /** A coloured block in a day's column. It holds several events when they are too many to part. */
 export interface DayBlock {
-  readonly occurrences: readonly [Occurrence, ...Occurrence[]];
+  readonly occurrences: Group;
   readonly top: number;
   readonly bottom: number;
   readonly lane: number;
   readonly laneCount: number;
 }
 
-type Overlapping = [Occurrence, ...Occurrence[]];
+/** How many events a day's column can draw apart: side by side, and in all. */
+export interface DayRoom {
+  readonly maxLanes: number;
+  readonly maxBlocks: number;
+}
+
+type Group = [Occurrence, ...Occurrence[]];
+type Lane = Group[];
 
 const USUAL_HOURS = { first: 8, last: 19 };
+/** Morning, afternoon and evening end at these hours. */
+const PARTS_OF_DAY = [12, 17, 24];
 
 function startOf({ event }: Occurrence): number {
   return minutesOf(event.startTime ?? '00:00');
@@ -54,8 +63,8 @@ export function heightAt(minutes: number, { firstHour, hourHeight }: HourScale):
   return (minutes / minutesInHour - firstHour) * hourHeight;
 }
 
-function groupOverlapping(timed: readonly Occurrence[]): Overlapping[] {
-  const groups: Overlapping[] = [];
+function groupOverlapping(timed: readonly Occurrence[]): Group[] {
+  const groups: Group[] = [];
   let groupEnd = 0;
   for (const occurrence of timed) {
     if (startOf(occurrence) < groupEnd) groups.at(-1)?.push(occurrence);
@@ -63,6 +72,15 @@ function groupOverlapping(timed: readonly Occurrence[]): Overlapping[] {
     groupEnd = Math.max(groupEnd, endOf(occurrence));
   }
   return groups;
+}
+
+function groupByPartOfDay(timed: readonly Occurrence[]): Group[] {
+  const partOf = (occurrence: Occurrence): number | undefined =>
+    PARTS_OF_DAY.find((endHour) => startOf(occurrence) < endHour * minutesInHour);
+  return PARTS_OF_DAY.flatMap((part): Group[] => {
+    const [first, ...rest] = timed.filter((occurrence) => partOf(occurrence) === part);
+    return first ? [[first, ...rest]] : [];
+  });
 }
 
 /** Puts each occurrence, in order, into the first lane whose last one it can follow. */
@@ -79,27 +97,31 @@ export function shareOutLanes(
   return lanes;
 }
 
-function lanesOf(group: Overlapping, maxLanes: number): Overlapping[][] {
+function lanesOf(group: Group, maxLanes: number): Lane[] {
   const lanes = shareOutLanes(group, (earlier, later) => endOf(earlier) <= startOf(later));
   return lanes.length > maxLanes ? [[group]] : lanes.map((lane) => lane.map((each) => [each]));
 }
 
 /**
  * Places a day's timed events, given in order. Those that overlap stand side by side. A block is
- * always tall enough to tap, and pushes the next one down if it must.
+ * always tall enough to tap, and pushes the next one down if it must. A day with too many
+ * events gets one block for each of its parts.
  */
 export function layOutDay(
   timed: readonly Occurrence[],
   scale: HourScale,
-  maxLanes: number,
+  { maxLanes, maxBlocks }: DayRoom,
 ): DayBlock[] {
-  const blocks: DayBlock[] = [];
-  for (const group of groupOverlapping(timed)) {
-    const groupTop = Math.max(0, ...blocks.map(({ bottom }) => bottom));
-    const lanes = lanesOf(group, maxLanes);
+  const stretches =
+    timed.length > maxBlocks
+      ? [[groupByPartOfDay(timed)]]
+      : groupOverlapping(timed).map((group) => lanesOf(group, maxLanes));
 
+  const blocks: DayBlock[] = [];
+  for (const lanes of stretches) {
+    const stretchTop = Math.max(0, ...blocks.map(({ bottom }) => bottom));
     for (const [lane, contents] of lanes.entries()) {
-      let bottom = groupTop;
+      let bottom = stretchTop;
       for (const occurrences of contents) {
         const top = Math.max(bottom, heightAt(startOf(occurrences[0]), scale));
         const end = Math.max(...occurrences.map(endOf));

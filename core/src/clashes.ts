@@ -60,8 +60,10 @@ export function clashesOf(
   );
 }
 
-export function hasClash({ event, date }: Occurrence, schedule: readonly Occurrence[]): boolean {
-  return schedule.some(
+export function hasClash(occurrence: Occurrence, schedule: readonly Occurrence[]): boolean {
+  const { event, date, lastDate } = occurrence;
+  const sameDays = schedule.filter((other) => other.date <= lastDate && date <= other.lastDate);
+  return sameDays.some(
     (other) =>
       other.event.id !== event.id && areRivals(event, other.event) && overlaps(event, date, other),
   );

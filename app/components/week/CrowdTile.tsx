@@ -1,63 +1,57 @@
 import type { Day } from '@pencilled/core/days';
 import type { Occurrence } from '@pencilled/core/occurrences';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
 
-import { ColourBands } from '@/components/calendar/ColourBands';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
-import { eachOnce } from '@/hooks/use-audience';
-import { useFormatDay } from '@/hooks/use-days';
 import { themedStyles } from '@/hooks/use-theme';
-import { joinDetails } from '@/utils/names';
 
+import type { TileFrame } from './geometry';
 import type { Tiles } from './use-tiles';
 
 interface Props {
   readonly tiles: Tiles;
   readonly occurrences: readonly Occurrence[];
   readonly day: Day;
-  readonly place: ViewStyle;
-  readonly onChoose: (day: Day) => void;
+  readonly frame: TileFrame;
 }
 
 /** Counts events that are too many to draw apart. A tap lists their day beneath the week. */
-export function CrowdTile({ tiles, occurrences, day, place, onChoose }: Props): ReactNode {
-  const { t } = useTranslation();
+export function CrowdTile({ tiles, occurrences, day, frame }: Props): ReactNode {
   const styles = useStyles();
-  const formatDay = useFormatDay();
-  const count = occurrences.length;
+  const audience = occurrences.flatMap(({ event }) => tiles.audienceOf(event));
+  const [first, second = first, third = first, fourth = second] = new Set(
+    audience.map(({ colour }) => colour),
+  );
+  const edges = {
+    borderTopColor: first,
+    borderRightColor: second,
+    borderLeftColor: third,
+    borderBottomColor: fourth,
+  };
 
   return (
     <Touchable
-      aria-label={joinDetails(formatDay(day, 'short'), t('calendar.week.crowd', { count }))}
-      onPress={() => onChoose(day)}
-      style={[styles.tile, place]}
+      aria-label={tiles.describeCrowd(day, occurrences.length)}
+      onPress={() => tiles.chooseDay(day)}
+      style={[styles.tile, edges, frame]}
     >
-      <View style={styles.fill}>
-        <ColourBands
-          audience={eachOnce(occurrences.flatMap(({ event }) => tiles.audienceOf(event)))}
-          style={styles.colours}
-        />
-        <Text variant="smallStrong" allowFontScaling={false}>
-          +{count}
-        </Text>
-      </View>
+      <Text variant="smallStrong" allowFontScaling={false}>
+        {`+${occurrences.length}`}
+      </Text>
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  tile: { position: 'absolute', paddingHorizontal: 1.5, paddingVertical: 1 },
-  fill: {
-    flex: 1,
+  tile: {
+    position: 'absolute',
     alignItems: 'center',
-    gap: 2,
-    overflow: 'hidden',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: colours.outline,
     borderRadius: RADIUS.note,
-    backgroundColor: colours.line,
+    backgroundColor: colours.desk,
   },
-  colours: { height: 4, alignSelf: 'stretch', flexDirection: 'row' },
 }));

@@ -1,48 +1,34 @@
 import type { Day } from '@pencilled/core/days';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { DayBlock } from '@/utils/day-layout';
 
 import { CrowdTile } from './CrowdTile';
 import { EventTile } from './EventTile';
+import { type Geometry, tileFrame } from './geometry';
 import type { Tiles } from './use-tiles';
 
-interface Props extends PropsWithChildren {
+interface Props {
   readonly tiles: Tiles;
   readonly day: Day;
+  /** Counted from Monday's, which is 0. */
+  readonly column: number;
   readonly blocks: readonly DayBlock[];
-  readonly width: number;
-  readonly onChoose: (day: Day) => void;
+  readonly geometry: Geometry;
 }
 
-export function DayColumn({ tiles, day, blocks, width, onChoose, children }: Props): ReactNode {
-  function draw({ occurrences, top, bottom, lane, laneCount }: DayBlock): ReactNode {
+export function DayColumn({ tiles, day, column, blocks, geometry }: Props): ReactNode {
+  return blocks.map(({ occurrences, top, bottom, lane, laneCount }) => {
     const [first] = occurrences;
-    const height = bottom - top;
-    const share = 100 / laneCount;
-    const place: ViewStyle = { top, height, left: `${lane * share}%`, width: `${share}%` };
-    const tile = { tiles, day, place };
-
-    return occurrences.length > 1 ? (
-      <CrowdTile key={first.event.id} {...tile} occurrences={occurrences} onChoose={onChoose} />
-    ) : (
-      <EventTile
-        key={first.event.id}
-        {...tile}
-        occurrence={first}
-        width={width / laneCount}
-        height={height}
-      />
-    );
-  }
-
-  return (
-    <View style={styles.column}>
-      {blocks.map(draw)}
-      {children}
-    </View>
-  );
+    const frame = tileFrame(geometry, {
+      column: column + lane / laneCount,
+      columns: 1 / laneCount,
+      top,
+      bottom,
+    });
+    const tile = { tiles, day, frame };
+    if (occurrences.length > 1)
+      return <CrowdTile key={first.event.id} {...tile} occurrences={occurrences} />;
+    return <EventTile key={first.event.id} {...tile} occurrence={first} />;
+  });
 }
-
-const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -26,7 +26,7 @@ export function DayStrip({ days, chosen, geometry, onChoose }: Props): ReactNode
   const today = useToday();
 
   return (
-    <View style={[styles.strip, geometry.margins]}>
+    <View style={[styles.strip, geometry.place]}>
       {days.map((day) => (
         <Touchable
           key={day}

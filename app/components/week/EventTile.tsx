@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ColourBands } from '@/components/calendar/ColourBands';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH_TARGET, TYPE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { isWithinADay } from '@/utils/day-layout';
+import { initialOf } from '@/utils/names';
 
-import { Initials } from './Initials';
+import type { TileFrame } from './geometry';
 import type { Tiles } from './use-tiles';
 
 interface Props {
@@ -17,33 +20,43 @@ interface Props {
   readonly occurrence: Occurrence;
   /** The first of its days in this week. */
   readonly day: Day;
-  readonly width: number;
-  readonly height: number;
-  readonly place: ViewStyle;
+  readonly frame: TileFrame;
 }
 
-const WIDTH_FOR_TIME = 38;
-const WIDTH_FOR_TITLE = 72;
+const WIDTH_FOR_TIME = 36;
+const WIDTH_FOR_TITLE = 70;
 const PADDING = 4;
+/** A tile has the size of its hours. The rows beneath the week grow with the text instead. */
+const ON_TILE = { tone: 'onMember', allowFontScaling: false } as const;
 
-/** An event in the seven columns. It shows as much as fits; the rows beneath grow with the text. */
-export function EventTile({ tiles, occurrence, day, width, height, place }: Props): ReactNode {
-  const { event, date, lastDate } = occurrence;
+/** An event in the seven columns, showing as much as fits. */
+export function EventTile({ tiles, occurrence, day, frame }: Props): ReactNode {
+  const { event } = occurrence;
   const styles = useStyles();
   const audience = tiles.audienceOf(event);
-  const lineCount = Math.floor((height - 2 * PADDING) / TYPE.small.lineHeight);
+  const isSelected = tiles.isSelected(occurrence);
+  const fill: ViewStyle | undefined = audience[0] && { backgroundColor: audience[0].colour };
+  const lineCount = Math.floor((frame.height - 2 * PADDING) / TYPE.small.lineHeight);
 
-  const initials = <Initials audience={audience} isMyPickup={tiles.isMyPickup(event)} />;
-  const time = event.startTime && date === lastDate && width >= WIDTH_FOR_TIME && (
-    <Text variant="small" tone="onMember" allowFontScaling={false}>
+  const marks = (
+    <Text {...ON_TILE} variant="smallStrong" style={styles.marks}>
+      {event.wholeFamily ? (
+        <Icon name="home" size={14} tone="onMember" />
+      ) : (
+        audience.map(({ name }) => initialOf(name)).join(' ')
+      )}
+      {tiles.isMyPickup(event) && <Icon name="car" size={14} tone="onMember" />}
+    </Text>
+  );
+  const time = isWithinADay(occurrence) && frame.width >= WIDTH_FOR_TIME && (
+    <Text {...ON_TILE} variant="small">
       {event.startTime}
     </Text>
   );
-  const title = width >= WIDTH_FOR_TITLE && (
+  const title = frame.width >= WIDTH_FOR_TITLE && (
     <Text
+      {...ON_TILE}
       variant="smallStrong"
-      tone="onMember"
-      allowFontScaling={false}
       numberOfLines={lineCount > 2 ? 2 : 1}
       style={styles.title}
     >
@@ -54,47 +67,52 @@ export function EventTile({ tiles, occurrence, day, width, height, place }: Prop
   return (
     <Touchable
       aria-label={tiles.describe(occurrence)}
-      aria-selected={tiles.isSelected(occurrence)}
-      hitSlop={{ top: 0, bottom: Math.max(0, TOUCH_TARGET - height) }}
+      aria-selected={isSelected}
+      hitSlop={{ bottom: Math.max(0, TOUCH_TARGET - frame.height) }}
       onPress={() => tiles.open(occurrence, day)}
-      style={[styles.tile, title ? styles.titled : styles.bare, place, { height }]}
+      style={[styles.tile, title ? styles.titled : styles.bare, fill, frame]}
     >
-      <ColourBands
-        audience={audience}
-        style={[styles.fill, tiles.isSelected(occurrence) && styles.selected]}
-      />
-      <View style={title ? styles.line : styles.stack}>
-        {time || title}
-        <View style={width < WIDTH_FOR_TIME ? styles.stack : styles.line}>{initials}</View>
-      </View>
+      {audience.length > 1 && <ColourBands audience={audience} style={styles.bands} />}
+      {title ? (
+        <View style={styles.firstLine}>
+          {time || title}
+          {marks}
+        </View>
+      ) : (
+        <>
+          {time}
+          {marks}
+        </>
+      )}
       {time && title}
       {title && lineCount > 3 && (
-        <Text
-          variant="small"
-          tone="onMember"
-          allowFontScaling={false}
-          numberOfLines={lineCount - 3}
-        >
+        <Text {...ON_TILE} variant="small" numberOfLines={lineCount - 3}>
           {event.place}
         </Text>
       )}
+      {isSelected && <View style={styles.selection} />}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  tile: { position: 'absolute', overflow: 'hidden', paddingVertical: PADDING + 1 },
-  titled: { paddingHorizontal: 2 * PADDING },
+  tile: {
+    position: 'absolute',
+    overflow: 'hidden',
+    paddingVertical: PADDING,
+    borderRadius: RADIUS.note,
+    backgroundColor: colours.outline,
+  },
+  titled: { paddingHorizontal: PADDING + 2 },
   bare: { alignItems: 'center' },
-  fill: {
+  bands: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
+  firstLine: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
+  marks: { textAlign: 'center' },
+  title: { flexShrink: 1 },
+  selection: {
     ...StyleSheet.absoluteFill,
-    flexDirection: 'row',
-    marginHorizontal: 1.5,
-    marginVertical: 1,
+    borderWidth: 2,
+    borderColor: colours.text,
     borderRadius: RADIUS.note,
   },
-  selected: { borderWidth: 2, borderColor: colours.text },
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 2 },
-  stack: { alignItems: 'center' },
-  title: { flexShrink: 1 },
 }));

@@ -14,13 +14,15 @@ import { themedStyles } from '@/hooks/use-theme';
 /** A step is 1 for forwards, -1 for back, or 0 for neither. */
 interface Props extends PropsWithChildren {
   readonly width: number;
+  /** A higher leaf covers a lower one. */
+  readonly level: number;
   /** Whether this is the page to read and touch, even while another still turns above it. */
   readonly isOpen: boolean;
   readonly turnedBy: number;
   /** A swipe has lifted the leaf, so its neighbour must lie beneath. */
   readonly onLift: (step: number) => void;
-  /** A swipe has let the leaf go. */
-  readonly onRelease: (step: number) => void;
+  /** A swipe has gone far enough to turn the leaf. */
+  readonly onSwipe: (step: number) => void;
   readonly onOutOfSight: () => void;
 }
 
@@ -32,14 +34,21 @@ const SHARE_TO_TURN = 0.3;
 
 /** A page that turns about its edge, under a finger or by itself. */
 export function Leaf(props: Props): ReactNode {
-  const { width, isOpen, turnedBy, onLift, onRelease, onOutOfSight, children } = props;
+  const { width, level, isOpen, turnedBy, onLift, onSwipe, onOutOfSight, children } = props;
   const styles = useStyles();
   const isStill = useReducedMotion();
   const turn = useSharedValue(0);
-  const turning = useAnimatedStyle(() => ({
-    transformOrigin: [turn.get() > 0 ? '0%' : '100%', '50%', 0],
-    transform: [{ perspective: 4 * width }, { rotateY: `${isStill ? 0 : -90 * turn.get()}deg` }],
-  }));
+  const turning = useAnimatedStyle(() => {
+    const hinge = (-Math.sign(turn.get()) * width) / 2;
+    return {
+      transform: [
+        { perspective: 4 * width },
+        { translateX: hinge },
+        { rotateY: `${isStill ? 0 : -90 * turn.get()}deg` },
+        { translateX: -hinge },
+      ],
+    };
+  });
 
   useEffect(() => {
     turn.set(
@@ -64,16 +73,13 @@ export function Leaf(props: Props): ReactNode {
     .onEnd(({ translationX, velocityX }) => {
       const step = -Math.sign(translationX);
       const turns = -step * (translationX + velocityX * GLIDE_SECONDS) > width * SHARE_TO_TURN;
-      if (!turns) turn.set(withTiming(0, TURN));
-      scheduleOnRN(onRelease, turns ? step : 0);
+      if (turns) scheduleOnRN(onSwipe, step);
+      else turn.set(withTiming(0, TURN));
     });
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View
-        aria-hidden={!isOpen}
-        style={[styles.leaf, !isOpen && styles.passive, turning]}
-      >
+      <Animated.View aria-hidden={!isOpen} style={[styles.leaf, { zIndex: level }, turning]}>
         {children}
       </Animated.View>
     </GestureDetector>
@@ -86,5 +92,4 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.page,
     boxShadow: `0 0 16px ${colours.shadow}`,
   },
-  passive: { pointerEvents: 'none' },
 }));

@@ -7,15 +7,21 @@ import { themedStyles } from '@/hooks/use-theme';
 import { heightAt, type HourScale } from '@/utils/day-layout';
 import { minutesOf } from '@/utils/minutes';
 
+interface Props {
+  readonly scale: HourScale;
+  readonly left: number;
+  readonly width: number;
+}
+
 /** Crosses today's column at the present time, while that is on the scale. */
-export function NowLine({ scale }: { readonly scale: HourScale }): ReactNode {
+export function NowLine({ scale, left, width }: Props): ReactNode {
   const styles = useStyles();
   const minutes = minutesOf(useWallClock().time);
   const hour = minutes / minutesInHour;
   if (hour < scale.firstHour || hour > scale.lastHour) return null;
 
   return (
-    <View style={[styles.line, { top: heightAt(minutes, scale) }]}>
+    <View style={[styles.line, { left, width, top: heightAt(minutes, scale) }]}>
       <View style={styles.pin} />
     </View>
   );
@@ -24,8 +30,6 @@ export function NowLine({ scale }: { readonly scale: HourScale }): ReactNode {
 const useStyles = themedStyles((colours) => ({
   line: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     height: 2,
     backgroundColor: colours.accent,
     pointerEvents: 'none',

@@ -1,11 +1,14 @@
 import { addDays, type Day, daysBetween, mondayOf } from '@pencilled/core/days';
-import { type ReactNode, useState } from 'react';
+import { Activity, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Leaf } from './Leaf';
 import { WeekPage, type WeekPageProps } from './WeekPage';
 
-/** The chosen day's week. The week before it turns away like a page, with the new one beneath. */
+/**
+ * The chosen day's week. The last one turns away like a page, with the new one beneath it. Both
+ * neighbours are prepared out of sight in idle time, so a turn has only to show one.
+ */
 export function TurningWeeks({ day, ...page }: WeekPageProps): ReactNode {
   const [shownDay, setShownDay] = useState(day);
   const [leavingDay, setLeavingDay] = useState<Day>();
@@ -13,37 +16,38 @@ export function TurningWeeks({ day, ...page }: WeekPageProps): ReactNode {
 
   if (day !== shownDay) {
     setShownDay(day);
+    setLiftedBy(0);
     if (mondayOf(day) !== mondayOf(shownDay)) setLeavingDay(shownDay);
   }
 
   const forgetLeaving = (): void => setLeavingDay(undefined);
+  const weeksOn = (step: number): Day => addDays(day, step * 7);
 
   function lift(step: number): void {
     forgetLeaving();
     setLiftedBy(step);
   }
 
-  function release(step: number): void {
-    setLiftedBy(0);
-    page.onChoose(addDays(day, step * 7));
-  }
-
-  const dayBeneath = liftedBy === 0 ? undefined : addDays(day, liftedBy * 7);
-  const pile = [dayBeneath, day, leavingDay].filter((each) => each !== undefined);
+  const inSightFromBelow = [weeksOn(liftedBy), day, leavingDay];
+  const days = [weeksOn(-1), day, weeksOn(1), leavingDay ?? day];
+  const dayByMonday = new Map(days.map((each) => [mondayOf(each), each]));
 
   return (
     <View style={styles.pile}>
-      {pile.map((each) => (
+      {[...dayByMonday].map(([monday, each]) => (
         <Leaf
-          key={mondayOf(each)}
+          key={monday}
           width={page.width}
+          level={inSightFromBelow.lastIndexOf(each) + 1}
           isOpen={each === day}
           turnedBy={each === leavingDay ? Math.sign(daysBetween(each, day)) : 0}
           onLift={lift}
-          onRelease={release}
+          onSwipe={(step) => page.onChoose(weeksOn(step))}
           onOutOfSight={forgetLeaving}
         >
-          <WeekPage {...page} day={each} />
+          <Activity mode={inSightFromBelow.includes(each) ? 'visible' : 'hidden'}>
+            <WeekPage {...page} day={each} />
+          </Activity>
         </Leaf>
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { type Day } from '@pencilled/core/days';
+import { type Day, daysBetween, mondayOf } from '@pencilled/core/days';
 import type { Occurrence } from '@pencilled/core/occurrences';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,22 +24,22 @@ interface Props {
 
 /** The seven columns. */
 export function WeekGrid({ monday, occurrences, geometry, onChoose }: Props): ReactNode {
-  const { isRoomy, margins, columnWidth, hourHeight, maxLanes } = geometry;
+  const { isRoomy, place, columnWidth, hourHeight } = geometry;
   const styles = useStyles();
-  const tiles = useTiles();
+  const tiles = useTiles(onChoose);
   const today = useToday();
 
   const timed = occurrences.filter(isWithinADay);
   const scale = hourScaleFor(timed, hourHeight);
   const columns = daysOfWeek(monday).map((day) => {
     const ofDay = timed.filter(({ date }) => date === day);
-    return { day, blocks: layOutDay(ofDay, scale, maxLanes) };
+    return { day, blocks: layOutDay(ofDay, scale, geometry) };
   });
   const bottoms = columns.flatMap(({ blocks }) => blocks.map(({ bottom }) => bottom));
   const height = Math.max((scale.lastHour - scale.firstHour) * hourHeight, ...bottoms);
 
   return (
-    <View style={[styles.grid, margins]}>
+    <View style={[styles.grid, place]}>
       <View style={styles.paper}>
         {columns.map(({ day }) => (
           <View
@@ -56,22 +56,27 @@ export function WeekGrid({ monday, occurrences, geometry, onChoose }: Props): Re
         tiles={tiles}
         monday={monday}
         occurrences={occurrences.filter((occurrence) => !isWithinADay(occurrence))}
-        columnWidth={columnWidth}
-        onChoose={onChoose}
+        geometry={geometry}
       />
-      <View style={[styles.hours, isRoomy && styles.scaled, { height }]}>
+      <View style={[isRoomy && styles.scaled, { height }]}>
         {isRoomy && <HourLines scale={scale} />}
-        {columns.map((column) => (
+        {columns.map(({ day, blocks }, column) => (
           <DayColumn
-            key={column.day}
-            {...column}
+            key={day}
             tiles={tiles}
-            width={columnWidth}
-            onChoose={onChoose}
-          >
-            {isRoomy && column.day === today && <NowLine scale={scale} />}
-          </DayColumn>
+            day={day}
+            column={column}
+            blocks={blocks}
+            geometry={geometry}
+          />
         ))}
+        {isRoomy && mondayOf(today) === monday && (
+          <NowLine
+            scale={scale}
+            left={daysBetween(monday, today) * columnWidth}
+            width={columnWidth}
+          />
+        )}
       </View>
     </View>
   );
@@ -83,6 +88,5 @@ const useStyles = themedStyles((colours) => ({
   column: { flex: 1 },
   ruled: { borderLeftWidth: 1, borderLeftColor: colours.line },
   today: { backgroundColor: colours.todayWash },
-  hours: { flexDirection: 'row' },
   scaled: { marginTop: 12 },
 }));

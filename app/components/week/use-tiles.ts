@@ -4,6 +4,7 @@ import { fieldsOfOccurrence, type Occurrence } from '@pencilled/core/occurrences
 import { useTranslation } from 'react-i18next';
 
 import { type Attendee, useAudience } from '@/hooks/use-audience';
+import { useFormatDay } from '@/hooks/use-days';
 import { useEventWords } from '@/hooks/use-event-words';
 import { useSnapshot } from '@/hooks/use-snapshot';
 import { useTwoPages } from '@/hooks/use-two-pages';
@@ -15,14 +16,17 @@ export interface Tiles {
   isMyPickup(event: EventFields): boolean;
   /** All that a screen reader needs, however little the tile has room for. */
   describe(occurrence: Occurrence): string;
+  describeCrowd(day: Day, count: number): string;
   isSelected(occurrence: Occurrence): boolean;
   open(occurrence: Occurrence, day: Day): void;
+  chooseDay(day: Day): void;
 }
 
 /** What every tile needs, read once for the whole week so that a turn subscribes to little. */
-export function useTiles(): Tiles {
+export function useTiles(chooseDay: (day: Day) => void): Tiles {
   const { t } = useTranslation();
   const audienceOf = useAudience();
+  const formatDay = useFormatDay();
   const words = useEventWords();
   const myId = useSnapshot(({ me }) => me.id);
   const { selectedId, select } = useTwoPages();
@@ -31,6 +35,7 @@ export function useTiles(): Tiles {
   return {
     audienceOf,
     isMyPickup,
+    chooseDay,
     describe: (occurrence) =>
       joinDetails(
         words.when(fieldsOfOccurrence(occurrence)),
@@ -38,6 +43,8 @@ export function useTiles(): Tiles {
         ...audienceOf(occurrence.event).map(({ name }) => name),
         isMyPickup(occurrence.event) && t('calendar.youTake'),
       ),
+    describeCrowd: (day, count) =>
+      joinDetails(formatDay(day, 'short'), t('calendar.week.crowd', { count })),
     isSelected: (occurrence) => isSelectedOccurrence(occurrence, selectedId),
     open: ({ event }, day) => select(eventRecordId(event.id, day)),
   };

@@ -25,7 +25,10 @@ test.each([
   ['one event straight after another', { startTime: '18:00' }],
   ['an earlier event of unknown length', { startTime: '16:45' }],
   ['an all-day event', { startTime: null }],
-  ['one adult taking two children to one place', { childIds: ['leo'], takerId: 'anna', place: 'pool' }],
+  [
+    'one adult taking two children to one place',
+    { childIds: ['leo'], takerId: 'anna', place: 'pool' },
+  ],
 ])('%s is no clash', (_name, known) => {
   expect(clashesWithLesson(known)).toEqual([]);
 });

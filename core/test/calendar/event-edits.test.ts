@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { applyCancellation, applyEventDeletion, applyEventEdit, applyMove } from '../../src/event-edits';
+import {
+  applyCancellation,
+  applyEventDeletion,
+  applyEventEdit,
+  applyMove,
+} from '../../src/event-edits';
 import { problemsOf } from '../../src/event-rules';
 import { fieldsOf } from '../../src/events';
 import { occurrencesIn } from '../../src/occurrences';
@@ -38,19 +43,26 @@ test.each([
   ['following', ['2027-01-05', '2027-01-12']],
   ['all', []],
 ])('deleting "%s" from the third lesson leaves %j', (scope, dates) => {
-  expect(datesOf(applyEventDeletion(swimming(), { scope, occurrenceDate: '2027-01-19' }))).toEqual(dates);
+  expect(datesOf(applyEventDeletion(swimming(), { scope, occurrenceDate: '2027-01-19' }))).toEqual(
+    dates,
+  );
 });
 
-test.each(['following', 'all'])('a skipped date stays away when the time of "%s" is edited', (scope) => {
-  const series = swimming({ skippedDates: ['2027-01-19'] });
+test.each(['following', 'all'])(
+  'a skipped date stays away when the time of "%s" is edited',
+  (scope) => {
+    const series = swimming({ skippedDates: ['2027-01-19'] });
 
-  const edited = startAtSix(series, scope, '2027-01-12', { skippedDates: [] });
+    const edited = startAtSix(series, scope, '2027-01-12', { skippedDates: [] });
 
-  expect(datesOf(edited)).toEqual(['2027-01-05', '2027-01-12', '2027-01-26']);
-});
+    expect(datesOf(edited)).toEqual(['2027-01-05', '2027-01-12', '2027-01-26']);
+  },
+);
 
 test('editing from the first lesson onwards keeps one series', () => {
-  expect(startAtSix(swimming(), 'following', '2027-01-05')).toMatchObject([{ id: 'first', version: 2 }]);
+  expect(startAtSix(swimming(), 'following', '2027-01-05')).toMatchObject([
+    { id: 'first', version: 2 },
+  ]);
 });
 
 test('a part that is split off keeps its source phrase', () => {
@@ -62,17 +74,26 @@ test('a part that is split off keeps its source phrase', () => {
 test('a single event can become a series', () => {
   const rrule = 'FREQ=WEEKLY;BYDAY=TU;UNTIL=20270112';
 
-  expect(datesOf(startAtSix(saved(), 'all', '2027-01-05', { rrule }))).toEqual(['2027-01-05', '2027-01-12']);
+  expect(datesOf(startAtSix(saved(), 'all', '2027-01-05', { rrule }))).toEqual([
+    '2027-01-05',
+    '2027-01-12',
+  ]);
 });
 
 test('cancelling every lesson leaves no empty series behind', () => {
-  expect(applyCancellation(swimming(), ['2027-01-05', '2027-01-12', '2027-01-19', '2027-01-26'])).toEqual([]);
+  expect(
+    applyCancellation(swimming(), ['2027-01-05', '2027-01-12', '2027-01-19', '2027-01-26']),
+  ).toEqual([]);
 });
 
 test('a moved lesson quotes the letter that moved it', () => {
   const before = fieldsOf(swimming({ date: '2027-01-19', rrule: null }));
 
-  const events = applyMove(swimming(), { before, event: { ...before, date: '2027-01-20' } }, LETTER);
+  const events = applyMove(
+    swimming(),
+    { before, event: { ...before, date: '2027-01-20' } },
+    LETTER,
+  );
 
   expect(events).toMatchObject([
     { sourcePhrase: '', skippedDates: ['2027-01-19'] },

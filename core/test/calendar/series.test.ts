@@ -28,7 +28,11 @@ test("a start that is off the rule's weekdays makes no phantom occurrence", () =
 test('every other week counts from the first lesson', () => {
   const rrule = 'FREQ=WEEKLY;INTERVAL=2;BYDAY=TU;UNTIL=20270210';
 
-  expect(datesOf([swimming({ date: '2027-01-07', rrule })])).toEqual(['2027-01-12', '2027-01-26', '2027-02-09']);
+  expect(datesOf([swimming({ date: '2027-01-07', rrule })])).toEqual([
+    '2027-01-12',
+    '2027-01-26',
+    '2027-02-09',
+  ]);
 });
 
 test.each([
@@ -91,7 +95,9 @@ test('any range holds the days that walking the whole rule gives', () => {
       const walked = [];
       for (let day = walk.next(); day; day = walk.next()) walked.push(day.toString());
 
-      expect(datesOf([series], { from, to })).toEqual(walked.filter((day) => from <= day && day <= to));
+      expect(datesOf([series], { from, to })).toEqual(
+        walked.filter((day) => from <= day && day <= to),
+      );
     }),
     SEEDED,
   );

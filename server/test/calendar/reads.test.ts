@@ -22,7 +22,9 @@ test('a week before the snapshot loads on demand', async () => {
   await addEvent(parent, { title: 'First day', date: '2026-09-01' });
   await addEvent(parent, { title: 'Harvest', date: '2026-09-07' });
 
-  expect(await parent.get('/events?from=2026-08-31&to=2026-09-06')).toMatchObject([{ title: 'First day' }]);
+  expect(await parent.get('/events?from=2026-08-31&to=2026-09-06')).toMatchObject([
+    { title: 'First day' },
+  ]);
 });
 
 test('a series begun long ago is in the snapshot', async () => {
@@ -77,13 +79,16 @@ test.each([
   expect(await titlesFound(family[role], 'coach')).toEqual(titles);
 });
 
-test.each(['елка', 'ЁЛКА', '  зал   ёлк ', 'костюм'])('a search for "%s" finds the party', async (text) => {
-  const { parent } = await createFamily();
-  await addEvent(parent, { title: 'Ёлка', place: 'Актовый зал', note: 'Нужен костюм' });
-  await addEvent(parent);
+test.each(['елка', 'ЁЛКА', '  зал   ёлк ', 'костюм'])(
+  'a search for "%s" finds the party',
+  async (text) => {
+    const { parent } = await createFamily();
+    await addEvent(parent, { title: 'Ёлка', place: 'Актовый зал', note: 'Нужен костюм' });
+    await addEvent(parent);
 
-  expect(await titlesFound(parent, text)).toEqual(['Ёлка']);
-});
+    expect(await titlesFound(parent, text)).toEqual(['Ёлка']);
+  },
+);
 
 test('a search lists coming events before past ones', async () => {
   const { parent } = await createFamily();
@@ -91,7 +96,12 @@ test('a search lists coming events before past ones', async () => {
     await addEvent(parent, { title: `Trip ${date}`, date });
   }
 
-  expect(await titlesFound(parent, 'trip')).toEqual(['Trip 2027-01-08', 'Trip 2027-03-01', 'Trip 2026-11-02', 'Trip 2019-05-14']);
+  expect(await titlesFound(parent, 'trip')).toEqual([
+    'Trip 2027-01-08',
+    'Trip 2027-03-01',
+    'Trip 2026-11-02',
+    'Trip 2019-05-14',
+  ]);
 });
 
 test('a search stays within the household', async () => {

@@ -47,7 +47,7 @@ test.each([
   await expect(addEvent(ours.parent, naming(ours, theirs))).rejects.toThrow('400 unknownMember');
 });
 
-test("an id from another household overwrites nothing", async () => {
+test('an id from another household overwrites nothing', async () => {
   const [ours, theirs] = [await createFamily(), await createFamily()];
   const event = await addEvent(theirs.parent);
 
@@ -97,7 +97,11 @@ test('a replayed addition does not bring a deleted event back', async () => {
 test('a replayed edit splits a series once', async () => {
   const { parent } = await createFamily();
   const series = await addEvent(parent, SWIMMING);
-  const edit = editOf(series, { date: '2027-01-13' }, { scope: 'one', occurrenceDate: '2027-01-12' });
+  const edit = editOf(
+    series,
+    { date: '2027-01-13' },
+    { scope: 'one', occurrenceDate: '2027-01-12' },
+  );
   await parent.post(`/events/${series.id}/edit`, edit);
 
   await parent.post(`/events/${series.id}/edit`, edit);
