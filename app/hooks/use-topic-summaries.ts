@@ -17,7 +17,6 @@ export function useTopicSummaries(): Record<TopicName, string> {
   const { t } = useTranslation();
   const language = useLanguage();
   const me = useSnapshot((snapshot) => snapshot.me);
-  const household = useSnapshot((snapshot) => snapshot.household);
   const theme = usePreferences((preferences) => preferences.theme);
   const mayNotify = useNotices(({ permission }) => permission === 'granted');
   const isLinked = useDeviceCalendar(({ choice, obstacle }) => choice === 'linked' && !obstacle);
@@ -28,7 +27,7 @@ export function useTopicSummaries(): Record<TopicName, string> {
     me.wantsWeeklyReview && t('settings.summaries.sundays'),
   );
   return {
-    household: joinDetails(household.name, t(`settings.languages.${household.language}`)),
+    household: t('settings.summaries.household'),
     assistant: t(`settings.summaries.${me.assistantBlock ?? 'assistantOn'}`),
     subscription: t(`settings.summaries.${isActive ? 'active' : 'ended'}`, { day: lastDay }),
     notices: mayNotify

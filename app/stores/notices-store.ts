@@ -1,4 +1,5 @@
 import { type Notice, noticesSchema } from '@pencilled/core/notices';
+import { HttpStatusCode } from 'axios';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -18,14 +19,18 @@ interface NoticesState {
   readonly permission: NoticePermission;
   /** Those just sent, and the coming ones, as of the last sync. */
   readonly notices: readonly Notice[];
+  readonly tag?: string;
   /** The banners that were put away on this phone. */
   readonly dismissed: readonly string[];
 }
 
-const NOTHING: NoticesState = { permission: 'unasked', notices: [], dismissed: [] };
 const storedDismissals = storedValue('dismissedBanners', z.array(z.string()));
 
-export const useNotices = create<NoticesState>(() => NOTHING);
+export const useNotices = create<NoticesState>(() => ({
+  permission: 'unasked',
+  notices: [],
+  dismissed: [],
+}));
 
 let registeredToken: string | undefined;
 
@@ -47,11 +52,22 @@ async function registerOnce(): Promise<void> {
   registeredToken = token;
 }
 
+async function fetchNotices(): Promise<void> {
+  const headers = { 'if-none-match': useNotices.getState().tag };
+  const response = await api.send({ url: '/notices', headers });
+  if (response.status === HttpStatusCode.NotModified) return;
+  useNotices.setState({
+    notices: noticesSchema.parse(response.data),
+    tag: String(response.headers.etag),
+  });
+}
+
 async function refreshNotices(): Promise<void> {
+  await fetchNotices();
   const permission = await services().notifications.permission();
-  if (permission === 'granted') await registerOnce();
-  useNotices.setState({ permission, notices: await api.get('/notices', noticesSchema) });
+  useNotices.setState({ permission });
   await updateSystem();
+  if (permission === 'granted') await registerOnce();
 }
 
 export async function allowNotices(): Promise<void> {
@@ -66,7 +82,7 @@ export function dismissBanner(name: string): Promise<void> {
 }
 
 async function forgetNotices(): Promise<void> {
-  useNotices.setState({ notices: [], dismissed: [] });
+  useNotices.setState({ notices: [], tag: undefined, dismissed: [] });
   await Promise.all([updateSystem(), storedDismissals.remove()]);
 }
 
@@ -76,7 +92,7 @@ export async function startNotices(): Promise<Stop> {
     notifications.permission(),
     storedDismissals.load(),
   ]);
-  useNotices.setState({ ...NOTHING, permission, dismissed });
+  useNotices.setState({ permission, notices: [], dismissed }, true);
   registeredToken = undefined;
   backgroundSync.enable().catch(report);
   return stopAll([

@@ -62,7 +62,8 @@ export const scenes = [
     async open({ page, t }) {
       await tap(page, t(`settings.briefs.${kind}.title`));
       await page
-        .getByRole('button', { name: t('settings.briefs.review'), exact: true })
+        .getByRole('heading', { name: t(`settings.briefs.${kind}.title`) })
+        .last()
         .click({ trial: true });
     },
   })),

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { backgroundSync } from '@/services/device/background-sync';
 import { notifications } from '@/services/device/notifications';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({

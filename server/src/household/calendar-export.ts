@@ -2,6 +2,7 @@ import { addDays, addMonths, type Day, instantOf, type Time } from '@pencilled/c
 import type { CalendarEvent } from '@pencilled/core/events';
 import type { CalendarExport } from '@pencilled/core/households';
 import { nextStartDay, type Occurrence, occurrenceOn } from '@pencilled/core/occurrences';
+import { repeatOf } from '@pencilled/core/series';
 import ICAL from 'ical.js';
 
 import type { Viewer } from '../access';
@@ -25,9 +26,15 @@ function endOf({ event, date, lastDate }: Occurrence, timeZone: string): ICAL.Pr
   return [moment('dtend', addDays(lastDate, 1), event.startTime && '00:00', timeZone)];
 }
 
-/** The format wants the end of a timed series as an instant in UTC. */
-function ruleOf(rrule: string, time: Time | null, timeZone: string): ICAL.Recur {
-  const rule = ICAL.Recur.fromString(rrule);
+function ruleOf(
+  rrule: string,
+  { date, startTime: time }: CalendarEvent,
+  timeZone: string,
+): ICAL.Recur {
+  // Pencilled keeps 29 February on the 28th in other years, which the format would skip.
+  const isLeapDay = repeatOf(rrule).every === 'year' && date.endsWith('-02-29');
+  const rule = ICAL.Recur.fromString(isLeapDay ? `${rrule};BYMONTH=2;BYMONTHDAY=-1` : rrule);
+  // The format wants the end of a timed series as an instant in UTC.
   if (rule.until && time) {
     const lastStart = instantOf({ day: rule.until.toString(), time }, timeZone);
     rule.until = ICAL.Time.fromJSDate(lastStart, true);
@@ -41,7 +48,7 @@ function toComponent(first: Occurrence, timeZone: string, now: Date): ICAL.Compo
   component.addPropertyWithValue('uid', id);
   component.addPropertyWithValue('sequence', version);
   component.addPropertyWithValue('dtstamp', ICAL.Time.fromJSDate(now, true));
-  if (rrule) component.addPropertyWithValue('rrule', ruleOf(rrule, startTime, timeZone));
+  if (rrule) component.addPropertyWithValue('rrule', ruleOf(rrule, first.event, timeZone));
 
   const texts = { summary: title, location: place, description: note };
   for (const [name, text] of Object.entries(texts)) {
@@ -70,7 +77,8 @@ function firstOccurrences(events: readonly CalendarEvent[]): Occurrence[] {
 export async function exportCalendar(context: Context, viewer: Viewer): Promise<CalendarExport> {
   const { timeZone } = viewer.household;
   const events = await listEvents(context, viewer, ALL_DAYS);
-  const days = [viewer.today, ...events.map(({ date }) => date)].sort();
+  const timed = events.filter(({ startTime }) => startTime);
+  const days = [viewer.today, ...timed.map(({ date }) => date)].sort();
   const from = days.at(0) ?? viewer.today;
   const to = addMonths(days.at(-1) ?? viewer.today, ZONE_MONTHS_AHEAD);
 

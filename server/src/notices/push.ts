@@ -7,7 +7,7 @@ import type { Caller } from '../access';
 import type { Context } from '../context';
 import type { Database } from '../db/connect';
 import { pushDevices } from '../db/tables/notices';
-import { publish } from '../live/publish';
+import { type Broadcast, CHANNEL } from '../live/publish';
 import { Refusal } from '../refusal';
 
 export type PushPayload = Notice;
@@ -38,25 +38,28 @@ async function nudge(db: Database, memberIds: string[]): Promise<void> {
     .where(inArray(pushDevices.memberId, memberIds))
     .groupBy(pushDevices.householdId);
 
-  for (const { id, listeners } of households) {
-    const audience = listeners.map((memberId) => ({ memberId }));
-    await publish({ db }, id, audience, { type: 'household.changed', id });
-  }
+  const broadcasts = households.map(({ id, listeners }): Broadcast => ({
+    householdId: id,
+    audience: listeners.map((memberId) => ({ memberId })),
+    frame: { type: 'household.changed', id },
+  }));
+  await db.execute(
+    sql`select pg_notify(${CHANNEL}, value) from json_array_elements_text(${JSON.stringify(broadcasts)})`,
+  );
 }
 
 /**
  * Nudges the member's phones to sync, which fetches the notice and shows it. Sends that are made
- * together share one transaction, and one frame for each household.
+ * together share two queries, however many they are.
  */
-export function createSocketPush(pool: Database): Push {
+export function createSocketPush(db: Database): Push {
   const waiting: string[] = [];
   let nextNudge: Promise<void> | undefined;
 
   async function nudgeWaiting(): Promise<void> {
     await setImmediate();
     nextNudge = undefined;
-    const memberIds = waiting.splice(0);
-    await pool.transaction((db) => nudge(db, memberIds));
+    await nudge(db, waiting.splice(0));
   }
 
   return {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
 import { addEvent, SWIMMING } from '../calendar/steps';
@@ -68,4 +70,36 @@ test('no brief is planned past the end of the subscription', async () => {
   expect(timesOf(ofKind('brief', await parent.get('/notices')))).toEqual([
     'brief 2027-02-06T07:30',
   ]);
+});
+
+async function statusAfter(person, change) {
+  const { etag } = (await person.request('GET', '/notices')).headers;
+  await change();
+  return (await person.request('GET', '/notices', undefined, { 'if-none-match': etag })).status;
+}
+
+function addPrivateReminder(person) {
+  const reminder = { text: 'Goggles', date: '2027-01-08', time: '16:15', done: false };
+  return person.unlocked.put(`/private/reminders/${randomUUID()}`, reminder);
+}
+
+test.each([
+  ['a new event', ({ parent }) => addEvent(parent, SWIMMING)],
+  ['a private reminder', ({ child }) => addPrivateReminder(child)],
+  [
+    'a sign-in',
+    ({ child }) =>
+      child.post('/sign-in/recovery', { code: child.recoveryCode, deviceName: 'Tablet' }),
+  ],
+  ['a quarter of an hour', () => controls.setClock('2027-01-07T09:15:00Z')],
+])("a child's list is sent afresh after %s", async (_name, change) => {
+  const family = await createFamily();
+
+  expect(await statusAfter(family.child, () => change(family))).toBe(200);
+});
+
+test("a parent's list is unchanged by a child's private reminder", async () => {
+  const { parent, child } = await createFamily();
+
+  expect(await statusAfter(parent, () => addPrivateReminder(child))).toBe(304);
 });

@@ -57,6 +57,12 @@ test('a crowded day ends in a count', async () => {
 
 test.each([
   ['a series', SWIMMING, '17:00 Swimming'],
+  ['a birthday', { title: 'Granny', date: '1960-01-12', rrule: 'FREQ=YEARLY' }, 'Granny'],
+  [
+    'the second day of a weekly span',
+    { title: 'At Dad’s', date: '2027-01-04', endDate: '2027-01-05', rrule: 'FREQ=WEEKLY;BYDAY=MO' },
+    'At Dad’s',
+  ],
   [
     'the middle of a span',
     { date: '2027-01-11', endDate: '2027-01-13', startTime: '08:00' },

@@ -83,6 +83,12 @@ test('a birthday comes every year', async () => {
   ]);
 });
 
+test('a birthday on 29 February is kept on the 28th in other years', async () => {
+  const ics = await exportOf({ date: '2028-02-29', rrule: 'FREQ=YEARLY' });
+
+  expect(occurrencesOf(ics).map(({ start }) => dayOf(start))).toEqual(['2028-02-29', '2029-02-28']);
+});
+
 test('an all-day span includes its last day', async () => {
   const { start, end } = readBack(await exportOf({ date: '2027-02-15', endDate: '2027-02-19' }));
 

@@ -12,16 +12,15 @@ import { dailyWindows, DAYTIME, type DueWindow, warningFor } from './span';
 
 const WARNING_DAYS = [1, SUBSCRIPTION_WARNING_DAYS];
 
-function writeWarning(family: Family, { day, at }: DueWindow): Draft | undefined {
+function writeWarning(family: Family, window: DueWindow): Draft | undefined {
   const { subscriptionExpiresAt, timeZone } = family.household;
   const lastDay = wallClockAt(subscriptionExpiresAt, timeZone).day;
-  const warning = warningFor(daysBetween(day, lastDay), WARNING_DAYS);
+  const warning = warningFor(daysBetween(window.day, lastDay), WARNING_DAYS);
   if (!warning) return undefined;
   return {
+    ...window,
     key: `subscription:${subscriptionExpiresAt.toISOString()}:${warning}`,
     to: membersIn(family, [{ action: 'manageSubscription' }]),
-    at,
-    staleAt: subscriptionExpiresAt,
     title: family.words.subscriptionEnds(lastDay),
     body: family.words.subscriptionHint,
     link: 'pencilled://settings/subscription',
