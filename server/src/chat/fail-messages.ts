@@ -2,10 +2,10 @@ import type { ErrorCode } from '@pencilled/core/errors';
 import { subMinutes } from 'date-fns';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 
-import { assistantBlockFor } from '../consent/assistant-block';
 import type { Context } from '../context';
 import { chatMessages } from '../db/tables/chat';
-import { listMemberRows, loadViewer } from '../family/members';
+import { loadViewer } from '../family/members';
+import { findAssistantBlock } from '../model/gateway';
 import { announce } from './send-messages';
 
 /** Longer than the gateway lets a call run. */
@@ -29,14 +29,13 @@ export async function failMessages(
 
 /** For those who may no longer use the assistant. It runs inside the change that stopped them. */
 export async function cancelAnswers(context: Context, householdId: string): Promise<void> {
-  const family = await listMemberRows(context, householdId);
   const askers = await context.db
     .selectDistinct({ id: chatMessages.authorId })
     .from(chatMessages)
     .where(and(eq(chatMessages.householdId, householdId), isWaiting));
 
   for (const id of askers.flatMap((asker) => asker.id ?? [])) {
-    const block = assistantBlockFor(await loadViewer(context, id), family, context.clock.now());
+    const block = await findAssistantBlock(context, await loadViewer(context, id));
     if (block) await failMessages(context, eq(chatMessages.authorId, id), block);
   }
 }

@@ -1,11 +1,10 @@
 import type { Citation, Message } from '@pencilled/core/chat';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
-import { toViewer, type Viewer } from '../../access';
-import { assistantBlockFor } from '../../consent/assistant-block';
+import type { Viewer } from '../../access';
 import type { Context } from '../../context';
 import { chatMessages } from '../../db/tables/chat';
-import { listMemberRows } from '../../family/members';
+import { listAssistantUserIds } from '../../model/gateway';
 import { type Chat, listNewestRows, messagesIn, sealedMessageSchema } from '../read-messages';
 import type { Records } from './records';
 
@@ -16,14 +15,6 @@ const REVOCABLE: Citation['kind'][] = ['note', 'trip', 'document', 'message'];
 
 export interface Earlier extends Pick<Message, 'id' | 'authorId' | 'text' | 'answer'> {
   readonly createdAt: Date;
-}
-
-async function listConsentingIds(context: Context, { household }: Viewer): Promise<string[]> {
-  const now = context.clock.now();
-  const family = await listMemberRows(context, household.id);
-  return family
-    .filter((member) => !assistantBlockFor(toViewer(member, household, now), family, now))
-    .map(({ id }) => id);
 }
 
 /**
@@ -38,7 +29,7 @@ export async function loadHistory(
 ): Promise<Earlier[]> {
   const filter = and(
     messagesIn(viewer, chat),
-    inArray(chatMessages.authorId, await listConsentingIds(context, viewer)),
+    inArray(chatMessages.authorId, await listAssistantUserIds(context, viewer.householdId)),
     eq(chatMessages.status, 'answered'),
     isNull(chatMessages.inboxItemId),
   );
