@@ -11,8 +11,6 @@ import { holdResponses, leaveAndReturn, LOCKED, unlock } from './steps';
 
 const COVER = 'Hidden while you are away';
 
-afterEach(() => jest.useRealTimers());
-
 async function arriveAtLock() {
   const { child } = await createFamily();
   await addPrivateReminder(child);
@@ -36,9 +34,17 @@ function passcodeOffers(device) {
   return device.biometrics.prompts.map((prompt) => prompt.allowPasscode);
 }
 
-function touchThenWait(seconds) {
-  fireEvent(screen.getByText('Take goggles'), 'startShouldSetResponderCapture');
-  act(() => jest.advanceTimersByTime(seconds * 1000));
+/** One touch before each wait. */
+function touchAndWait(...secondsOfEachWait) {
+  jest.useFakeTimers();
+  for (const seconds of secondsOfEachWait) {
+    fireEvent(
+      screen.getByRole('heading', { name: 'Private space' }),
+      'startShouldSetResponderCapture',
+    );
+    act(() => jest.advanceTimersByTime(seconds * 1000));
+  }
+  jest.useRealTimers();
 }
 
 test('going to the background locks', async () => {
@@ -77,19 +83,16 @@ test('inactive does not lock', async () => {
 
 test('two minutes without a touch lock', async () => {
   await openUnlocked();
-  jest.useFakeTimers();
 
-  touchThenWait(120);
+  touchAndWait(120);
 
   expect(screen.getByText(LOCKED)).toBeVisible();
 });
 
 test('a touch starts the two minutes afresh', async () => {
   await openUnlocked();
-  jest.useFakeTimers();
 
-  touchThenWait(119);
-  touchThenWait(119);
+  touchAndWait(119, 119);
 
   expect(screen.queryByText(LOCKED)).toBeNull();
 });

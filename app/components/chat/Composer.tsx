@@ -38,6 +38,7 @@ export function Composer(props: Props): ReactNode {
       {children}
       <TextInput
         multiline
+        numberOfLines={writing.draft ? undefined : 1}
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colours.muted}
