@@ -1,5 +1,5 @@
 import { test } from './support/fixtures';
-import { openScene, SCENES, settle } from './support/scenes';
+import { openScene, PHONES, SCENES, settle } from './support/scenes';
 
 const SIZES = {
   phone: { width: 390, height: 844 },
@@ -9,7 +9,7 @@ const SIZES = {
 
 for (const language of ['en', 'ru']) {
   test.describe(language, () => {
-    test.use({ locale: language });
+    test.use(PHONES[language]);
 
     for (const scene of SCENES) {
       test(scene.name, async ({ page, server, openApp }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { openScene, SCENES, settle } from '../support/scenes';
+import { openScene, PHONES, SCENES, settle } from '../support/scenes';
 
 const SIZES = [
   [320, 568],
@@ -39,7 +39,7 @@ function findClipped() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
-test.use({ locale: 'ru' });
+test.use(PHONES.ru);
 
 for (const scene of SCENES) {
   test(`nothing in ${scene.name} is cut off in Russian`, async ({ page, server, openApp }) => {

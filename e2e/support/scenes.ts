@@ -13,6 +13,12 @@ const sceneFiles = readdirSync(new URL('../scenes', import.meta.url));
 const sceneModules = await Promise.all(sceneFiles.map((file) => import(`../scenes/${file}`)));
 export const SCENES = sceneModules.flatMap((module) => module.scenes);
 
+/** The browser settings of each demo family's phones. */
+export const PHONES = {
+  en: { locale: 'en-GB', timezoneId: 'Europe/London' },
+  ru: { locale: 'ru', timezoneId: 'Europe/Moscow' },
+};
+
 const demoFamilies = {};
 
 function translatorFor(language) {

@@ -11,8 +11,10 @@ export const hostedSettingsSchema = modelSettingsSchema.and(
 );
 
 export function chooseHostedModel(settings: z.infer<typeof hostedSettingsSchema>): ModelChoice {
+  const addresses = [settings.AI_BASE_URL, settings.AI_SPEECH_BASE_URL ?? settings.AI_BASE_URL];
+  const hosts = new Set(addresses.map((address) => new URL(address).hostname));
   return {
     model: createHostedModel(settings),
-    modelProvider: settings.AI_PROVIDER_NAME ?? new URL(settings.AI_BASE_URL).hostname,
+    modelProvider: settings.AI_PROVIDER_NAME ?? [...hosts].join(', '),
   };
 }

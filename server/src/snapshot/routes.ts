@@ -2,6 +2,7 @@ import { nothingSchema } from '@pencilled/core/fields';
 import { snapshotSchema } from '@pencilled/core/snapshot';
 
 import type { Routes } from '../http/server';
+import { markWithTag } from '../http/tags';
 import { loadSnapshot, snapshotTag } from './snapshot';
 
 export const snapshotRoutes: Routes = (server, context) => {
@@ -9,10 +10,8 @@ export const snapshotRoutes: Routes = (server, context) => {
     config: { action: 'readSchedule' },
     schema: { response: { 200: snapshotSchema, 304: nothingSchema } },
     handler: async (request, reply) => {
-      const tag = snapshotTag(context, request.member);
-      reply.header('etag', tag);
-      // A proxy that compresses the answer marks its tag as weak, with a prefix.
-      if (request.headers['if-none-match']?.endsWith(tag)) return reply.status(304).send();
+      const isKnown = markWithTag(reply, snapshotTag(context, request.member));
+      if (isKnown) return reply.status(304).send();
       return loadSnapshot(context, request.member);
     },
   });
