@@ -51,10 +51,12 @@ export function searchCities(typed: string, interfaceLanguage: Language): City[]
   const language = wanted.trim() ? typedLanguage : interfaceLanguage;
 
   const cities = zoneGroups.flatMap((zones) => citiesOf(zones, language));
-  const byName = cities.filter(({ name }) => searchable(name).includes(wanted));
+  const byAnyWord = cities
+    .filter(({ name }) => searchable(name).includes(wanted))
+    .sort((one, other) => (one.name < other.name ? -1 : 1));
+  const byFirstWord = byAnyWord.filter(({ name }) => searchable(name).startsWith(wanted));
   const byCountry = cities.filter(({ country }) => searchable(country).includes(wanted));
-  byName.sort((one, other) => (one.name < other.name ? -1 : 1));
-  return [...new Set([...byName, ...byCountry])];
+  return [...new Set([...byFirstWord, ...byAnyWord, ...byCountry])];
 }
 
 /** A phone may give a zone's former name, such as Europe/Kiev. */

@@ -2,6 +2,7 @@ import type { NoteFields } from '@pencilled/core/notes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProposalCard } from '@/components/cards/ProposalCard';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -10,7 +11,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useNotes } from '@/hooks/use-family';
 import { useNewId } from '@/hooks/use-new-id';
-import { useCan } from '@/hooks/use-snapshot';
+import { useCan, useSnapshot } from '@/hooks/use-snapshot';
 import { saveNote } from '@/stores/family';
 import { queueWrite } from '@/stores/outbox-store';
 
@@ -70,6 +71,9 @@ function NoteRows({ childId }: Props): ReactNode {
 
 export function ChildNotes({ childId }: Props): ReactNode {
   const { t } = useTranslation();
+  const waiting = useSnapshot(({ proposals }) => proposals).filter(
+    ({ change }) => change.kind === 'addNote' && change.note.childId === childId,
+  );
   const [isAdding, setIsAdding] = useState(false);
 
   return (
@@ -77,6 +81,9 @@ export function ChildNotes({ childId }: Props): ReactNode {
       <SectionLabel label={t('family.notes.title')}>
         <Button kind="link" label={t('family.notes.add')} onPress={() => setIsAdding(true)} />
       </SectionLabel>
+      {waiting.map((proposal) => (
+        <ProposalCard key={proposal.id} proposal={proposal} />
+      ))}
       <NoteRows childId={childId} />
       {isAdding && <NewNoteSheet childId={childId} onClose={() => setIsAdding(false)} />}
     </>

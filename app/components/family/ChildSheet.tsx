@@ -35,7 +35,8 @@ export function ChildSheet({ child, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const newId = useNewId();
-  const freeColour = firstFreeColour(useMembers().map((member) => member.colour));
+  const others = useMembers().filter(({ id }) => id !== child?.id);
+  const freeColour = firstFreeColour(others.map((member) => member.colour));
   const schema = profileSchema.refine((profile) => isBornBy(profile, today), {
     path: ['birthDate'],
     error: t('family.child.notBornYet'),
@@ -73,7 +74,7 @@ export function ChildSheet({ child, onClose }: Props): ReactNode {
         hint={t('family.child.birthDateHint')}
         suggestion={addMonths(today, -LIKELY_AGE_IN_MONTHS)}
       />
-      <ColourField name={name} value={colour.value} onChange={colour.onChange} />
+      <ColourField name={name} others={others} value={colour.value} onChange={colour.onChange} />
     </FormSheet>
   );
 }

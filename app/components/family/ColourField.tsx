@@ -1,4 +1,4 @@
-import { MEMBER_COLOURS, type MemberColour } from '@pencilled/core/members';
+import { MEMBER_COLOURS, type MemberColour, type NameAndColour } from '@pencilled/core/members';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +11,20 @@ import { themedStyles } from '@/hooks/use-theme';
 interface Props {
   /** Its initial marks the chosen colour. */
   readonly name: string;
+  /** Their initials mark the colours that they have taken. */
+  readonly others?: readonly NameAndColour[];
   readonly value: MemberColour;
   readonly onChange: (colour: MemberColour) => void;
 }
 
-export function ColourField({ name, value, onChange }: Props): ReactNode {
+export function ColourField({ name, others = [], value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function wearerOf(colour: MemberColour): string {
+    if (colour === value) return name;
+    return others.find((other) => other.colour === colour)?.displayName ?? '';
+  }
 
   return (
     <Field label={t('family.profile.colour')}>
@@ -31,7 +38,7 @@ export function ColourField({ name, value, onChange }: Props): ReactNode {
             onPress={() => onChange(colour)}
             style={[styles.swatch, colour === value && styles.chosen]}
           >
-            <Avatar size={40} member={{ colour, displayName: colour === value ? name : '' }} />
+            <Avatar size={40} member={{ colour, displayName: wearerOf(colour) }} />
           </Touchable>
         ))}
       </ButtonRow>

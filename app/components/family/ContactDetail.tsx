@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { SheetRow } from '@/components/account/SheetRow';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { GoneNotice } from '@/components/ui/GoneNotice';
 import { PageHeading } from '@/components/ui/PageHeading';
@@ -34,13 +33,12 @@ export function ContactDetail({ id, onDeleted }: Props): ReactNode {
         <Text selectable variant="heading">
           {contact.phone}
         </Text>
-        <ButtonRow>
-          <Button
-            icon="phone"
-            label={t('family.contacts.call')}
-            onPress={() => call(contact.phone)}
-          />
-        </ButtonRow>
+
+        <Button
+          icon="phone"
+          label={t('family.contacts.call')}
+          onPress={() => call(contact.phone)}
+        />
       </Block>
       {canEdit && (
         <>

@@ -2,6 +2,7 @@ import { type NoteFields, noteFieldsSchema } from '@pencilled/core/notes';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -9,6 +10,7 @@ import { FormText } from '@/components/form/FormText';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import type { SheetFrameProps } from '@/components/ui/SheetFrame';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useChildren } from '@/hooks/use-snapshot';
 import { useZodForm } from '@/hooks/use-zod-form';
 
@@ -55,20 +57,19 @@ export function NoteSheet({ initial, children, ...sheet }: Props): ReactNode {
           onPress={chooseSubject}
         />
       </Field>
-      <Field
-        label={t('family.notes.chat')}
-        hint={t(remembered.value ? 'family.notes.chatKnows' : 'family.notes.chatDoesNotKnow')}
-      >
-        {about.value !== null && (
-          <Choices
-            role="checkbox"
-            choices={[{ value: true, label: t('family.notes.mayBeUsed') }]}
-            chosen={[remembered.value]}
-            onPress={() => remembered.onChange(!remembered.value)}
-          />
-        )}
-      </Field>
+      <View style={styles.fullWidth}>
+        <SwitchRow
+          title={t('family.notes.mayBeUsed')}
+          subtitle={t(remembered.value ? 'family.notes.chatKnows' : 'family.notes.chatDoesNotKnow')}
+          value={remembered.value}
+          disabled={about.value === null}
+          onChange={remembered.onChange}
+        />
+      </View>
       {children}
     </FormSheet>
   );
 }
+
+// A row brings its own margins, and so does the sheet.
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -16 } });

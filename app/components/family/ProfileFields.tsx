@@ -7,11 +7,12 @@ import { FormText } from '@/components/form/FormText';
 
 import { ColourField } from './ColourField';
 
-export function ProfileFields({
-  control,
-}: {
+interface Props {
   readonly control: Control<NameAndColour>;
-}): ReactNode {
+  readonly others?: readonly NameAndColour[];
+}
+
+export function ProfileFields({ control, others }: Props): ReactNode {
   const { t } = useTranslation();
   const name = useWatch({ control, name: 'displayName' });
   const { field: colour } = useController({ control, name: 'colour' });
@@ -25,7 +26,7 @@ export function ProfileFields({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ColourField name={name} value={colour.value} onChange={colour.onChange} />
+      <ColourField name={name} others={others} value={colour.value} onChange={colour.onChange} />
     </>
   );
 }

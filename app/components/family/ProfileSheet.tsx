@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/form/FormSheet';
-import { useSnapshot } from '@/hooks/use-snapshot';
+import { useMembers, useSnapshot } from '@/hooks/use-snapshot';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { saveOwnProfile, saveProfile } from '@/stores/family';
 
@@ -17,6 +17,7 @@ interface Props {
 export function ProfileSheet({ member, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const isMe = useSnapshot(({ me }) => me.id === member.id);
+  const others = useMembers().filter(({ id }) => id !== member.id);
   const form = useZodForm(nameAndColourSchema, member);
 
   return (
@@ -26,7 +27,7 @@ export function ProfileSheet({ member, onClose }: Props): ReactNode {
       onSave={(profile) => (isMe ? saveOwnProfile(profile) : saveProfile(member.id, profile))}
       onClose={onClose}
     >
-      <ProfileFields control={form.control} />
+      <ProfileFields control={form.control} others={others} />
     </FormSheet>
   );
 }

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   bounded: { maxHeight: TALLEST_ON_A_TABLET },
   page: { flex: 1, margin: PAGE_MARGIN, marginTop: 0 },
   content: { flexGrow: 1 },
-  actions: { gap: 8, paddingHorizontal: 16, paddingTop: 8 },
+  actions: { gap: 8, paddingHorizontal: 16, paddingTop: 12 },
 });

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { WelcomePicture } from '@/components/onboarding/WelcomePicture';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { SPLIT_WIDTH } from '@/constants/layout';
 import type { SignInProps } from '@/constants/onboarding';
 import { BAR_TEXT_SCALE } from '@/constants/theme';
 
 export function WelcomeScreen({ navigation }: SignInProps<'welcome'>): ReactNode {
   const { t } = useTranslation();
+  const isPhone = useWindowDimensions().width < SPLIT_WIDTH;
 
   return (
     <SafeAreaView style={styles.desk}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.centred}>
-        <View style={styles.column}>
+        <View style={[styles.column, isPhone && styles.toThumb]}>
           <View style={styles.story}>
             <WelcomePicture />
             <Text
@@ -60,10 +62,11 @@ export function WelcomeScreen({ navigation }: SignInProps<'welcome'>): ReactNode
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, justifyContent: 'center' },
-  centred: { flexGrow: 1, alignItems: 'center' },
-  column: { flexGrow: 1, width: '100%', maxWidth: 430, gap: 12, padding: 24 },
-  story: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: '2%', paddingVertical: 12 },
+  desk: { flex: 1 },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  column: { width: '100%', maxWidth: 430, gap: 12, padding: 24 },
+  toThumb: { flexGrow: 1 },
+  story: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: '2%', paddingVertical: 24 },
   name: { marginTop: 48, fontSize: 38, lineHeight: 46 },
   promise: { marginTop: 8, fontSize: 18, lineHeight: 25 },
   mainWay: { minHeight: 52 },

@@ -8,8 +8,8 @@ import { codes } from '../db/tables/codes';
 import type { MemberRow } from '../db/tables/members';
 import { changeHousehold } from '../household/changes';
 import { Refusal } from '../refusal';
-import { changeMembership } from './membership';
 import { findChild, isUnder16, requireRoomForMember } from './members';
+import { changeMembership } from './membership';
 
 /** A child has one open code at a time, so a new one cancels the last. */
 async function issueCodeForChild(

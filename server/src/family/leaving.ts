@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { can, type Viewer, WHOLE_HOUSEHOLD } from '../access';
 import { revokeUnusedCodes } from '../accounts/codes';
+import { cancelWhatIsNoLongerAllowed } from '../consent/consent';
 import type { Context } from '../context';
 import { logins } from '../db/tables/accounts';
 import { codes } from '../db/tables/codes';
@@ -11,9 +12,9 @@ import { members } from '../db/tables/members';
 import { reminders } from '../db/tables/reminders';
 import { closeSockets } from '../live/publish';
 import { Refusal } from '../refusal';
-import { changeMembership } from './membership';
 import { forgetMember } from './forget-member';
 import { findMember } from './members';
+import { changeMembership } from './membership';
 
 type Leaver = Pick<Viewer, 'id' | 'householdId'>;
 
@@ -21,7 +22,11 @@ type Leaver = Pick<Viewer, 'id' | 'householdId'>;
 async function eraseMember(context: Context, { id, householdId }: Leaver): Promise<void> {
   await revokeUnusedCodes(context, householdId, eq(codes.createdBy, id));
   await forgetMember(context, householdId, id);
+  await context.db
+    .delete(inboxItems)
+    .where(and(eq(inboxItems.submittedBy, id), eq(inboxItems.subject, 'identityDocument')));
   await context.db.delete(members).where(eq(members.id, id));
+  await cancelWhatIsNoLongerAllowed(context, householdId);
   await closeSockets(context, householdId, [{ memberId: id }]);
 }
 
@@ -31,6 +36,7 @@ async function eraseChildAccount(context: Context, { id, householdId }: Leaver):
   await db.delete(logins).where(eq(logins.memberId, id));
   await db.delete(reminders).where(eq(reminders.privateOwnerId, id));
   await db.update(members).set({ aiConsentAt: null }).where(eq(members.id, id));
+  await cancelWhatIsNoLongerAllowed(context, householdId);
   await closeSockets(context, householdId, [{ memberId: id }]);
 }
 

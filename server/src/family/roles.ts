@@ -3,14 +3,15 @@ import { eq } from 'drizzle-orm';
 
 import type { Viewer } from '../access';
 import { revokeUnusedCodes } from '../accounts/codes';
+import { cancelWhatIsNoLongerAllowed } from '../consent/consent';
 import type { Context } from '../context';
 import { codes } from '../db/tables/codes';
 import { households } from '../db/tables/households';
 import { members } from '../db/tables/members';
 import { closeSockets } from '../live/publish';
 import { Refusal } from '../refusal';
-import { changeMembership } from './membership';
 import { findMember } from './members';
+import { changeMembership } from './membership';
 import { requireMembers } from './require-members';
 
 /**
@@ -31,6 +32,7 @@ export function changeRole(
 
     await context.db.update(members).set({ role }).where(eq(members.id, member.id));
     await revokeUnusedCodes(context, household.id, eq(codes.createdBy, member.id));
+    await cancelWhatIsNoLongerAllowed(context, household.id);
     await closeSockets(context, household.id, [{ memberId: member.id }]);
   });
 }

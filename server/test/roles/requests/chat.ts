@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { addPrivateReminder, familyChat, GOGGLES, privateChat } from '../../chat/steps';
+import { controls } from '../../support/server';
+import { oncePerFamily } from './once';
+
+const newMessage = () => ({ id: randomUUID(), body: { text: 'Hello' } });
+const nannysMessage = async ({ nanny }) => ({
+  id: await familyChat(controls, nanny).send('Hello'),
+});
+const childsMessage = async ({ child }) => ({
+  id: await privateChat(controls, child).send('Hello'),
+});
+const ownReminder = async ({ insider }) => ({ id: await addPrivateReminder(insider) });
+
+async function childsCard({ child }) {
+  const message = await privateChat(controls, child).ask(
+    'Remind me to take goggles tomorrow at 8:00',
+  );
+  return { id: message.proposals[0].id };
+}
+
+export const CHAT_REQUESTS = {
+  'GET /messages': oncePerFamily(nannysMessage),
+  'PUT /messages/:id': newMessage,
+  "POST /messages/:id/retry (nanny's)": oncePerFamily(nannysMessage),
+  'GET /private/messages': oncePerFamily(childsMessage),
+  'PUT /private/messages/:id': newMessage,
+  'POST /private/messages/:id/retry': oncePerFamily(childsMessage),
+  'GET /proposals/:id (private)': oncePerFamily(childsCard),
+  'POST /proposals/:id/rejection (private)': oncePerFamily(childsCard),
+  'GET /private/reminders': ownReminder,
+  'PUT /private/reminders/:id': async (people) => ({
+    ...(await ownReminder(people)),
+    body: GOGGLES,
+  }),
+  'DELETE /private/reminders/:id': ownReminder,
+  'GET /members/:id/reminders': oncePerFamily(async ({ child }) => {
+    await addPrivateReminder(child);
+    return { id: child.id };
+  }),
+};

@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+
+import { rowsOfHousehold } from '../family/stored';
+import { createFamily, personWith, server, stranger } from '../support/server';
+import { ACCOUNT_REQUESTS, NEW_HOUSEHOLD } from './requests/accounts';
+import { CALENDAR_REQUESTS } from './requests/calendar';
+import { CHAT_REQUESTS } from './requests/chat';
+import { FAMILY_REQUESTS } from './requests/family';
+import { LETTER_REQUESTS } from './requests/letters';
+import { VAULT_REQUESTS } from './requests/vault';
+import { CASES, WORDS } from './table';
+
+/**
+ * Each takes the family, with the `caller` and an `insider`: the caller if they are of the family,
+ * else its owner. It makes the records that the call is about, and returns any of
+ * `{ id, query, body, headers }`, or a `send` of its own.
+ */
+const REQUESTS = {
+  ...ACCOUNT_REQUESTS,
+  ...FAMILY_REQUESTS,
+  ...CALENDAR_REQUESTS,
+  ...LETTER_REQUESTS,
+  ...CHAT_REQUESTS,
+  ...VAULT_REQUESTS,
+};
+
+const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+async function createOutsider() {
+  const outsider = personWith((await stranger.post('/households', NEW_HOUSEHOLD)).credentials);
+  await outsider.put('/consent', { agreed: true });
+  return outsider;
+}
+
+async function prepare({ name, route }, people) {
+  const { id, query = '', body, headers, send } = (await REQUESTS[name]?.(people)) ?? {};
+  const [method, path] = route.split(' ');
+  const url = path.replace(':id', id).replace(':page', '1') + query;
+  return send ?? ((client) => client.request(method, url, body, headers));
+}
+
+function wordFor({ status, body }) {
+  return status === 200 ? 'yes' : (WORDS[body.code] ?? body.code);
+}
+
+async function answerToOutsider(householdId, call) {
+  const before = await rowsOfHousehold(householdId);
+  const response = await call();
+
+  const shownIds = JSON.stringify(response.body).match(ANY_ID) ?? [];
+  const sawOurs = shownIds.some((id) => before.includes(id));
+  const changedOurs = (await rowsOfHousehold(householdId)) !== before;
+  return sawOurs || changedOurs ? 'let-in' : wordFor(response);
+}
+
+test('every route is in the table', () => {
+  const routes = server.routeNames.filter((route) => !route.includes(' /dev/'));
+
+  expect(new Set(CASES.map(({ route }) => route))).toEqual(new Set(routes));
+});
+
+test.each(CASES.map((line) => [line.name, line]))(
+  '%s answers as the table says',
+  async (_, line) => {
+    const [family, outsider] = await Promise.all([createFamily(), createOutsider()]);
+    const { parent: owner, otherParent, child, nanny, driver } = family;
+    const needsUnlock = line.answers.locked !== '-';
+    const clientOf = (person) => (needsUnlock ? person.unlocked : person);
+
+    async function ask(caller, client = clientOf(caller)) {
+      const send = await prepare(line, { ...family, caller, insider: caller });
+      return wordFor(await send(client));
+    }
+
+    // Those who are allowed come last, since their call may end what the others need.
+    const intrude = await prepare(line, { ...family, caller: outsider, insider: owner });
+    expect({
+      outsider: await answerToOutsider(family.householdId, () => intrude(clientOf(outsider))),
+      nobody: await ask(owner, stranger),
+      locked: needsUnlock ? await ask(owner, owner) : '-',
+      driver: await ask(driver),
+      nanny: await ask(nanny),
+      child: await ask(child),
+      parent: await ask(otherParent),
+      owner: await ask(owner),
+    }).toEqual(line.answers);
+  },
+);
