@@ -6,16 +6,13 @@ import { services } from '@/services/device/services';
 
 /** The seconds left, counted from the first draw, so a phone whose clock is wrong counts right. */
 export function useCountdown(seconds: number): number {
-  const [passed, setPassed] = useState(0);
+  const [start] = useState(() => services().phone.now());
+  const [now, setNow] = useState(start);
 
   useEffect(() => {
-    const { phone } = services();
-    const start = phone.now();
-    const tick = (): void =>
-      setPassed(differenceInSeconds(phone.now(), start, { roundingMethod: 'round' }));
-    const timer = setInterval(tick, millisecondsInSecond);
+    const timer = setInterval(() => setNow(services().phone.now()), millisecondsInSecond);
     return () => clearInterval(timer);
   }, []);
 
-  return Math.max(0, seconds - passed);
+  return Math.max(0, seconds - differenceInSeconds(now, start, { roundingMethod: 'round' }));
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { Pending } from '@/components/ui/Pending';
-import { SheetFrame } from '@/components/ui/SheetFrame';
+import { Sheet } from '@/components/ui/Sheet';
 import { useDevices } from '@/hooks/use-account';
 import { useUnsentCount } from '@/hooks/use-outbox';
 import { markRecoveryCodeSaved, signOut } from '@/stores/account';
@@ -33,9 +33,10 @@ export function SignOutSheet({ onClose }: { readonly onClose: () => void }): Rea
 
   if (!devices.data) {
     return (
-      <SheetFrame {...frame}>
+      <Sheet {...frame}>
+        <UnsentWarning />
         <Pending query={devices} />
-      </SheetFrame>
+      </Sheet>
     );
   }
 

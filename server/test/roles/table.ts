@@ -3,7 +3,8 @@
  * `requests/` if it takes a body or a record. Words in brackets tell one route's cases apart.
  *
  * The outsider is a parent in another household, who asks about this one's records. A "yes" to them
- * means that the call succeeded, yet showed and changed nothing of this household.
+ * means that the call succeeded, yet showed and changed nothing of this household; if it
+ * did either, they were "let-in".
  * "locked" is the owner without unlock. Where it is "-", everyone calls without unlock.
  */
 const TABLE = `
@@ -55,10 +56,10 @@ DELETE /notes/:id                         yes      yes     no      no      no   
 GET /events                               yes      yes     yes     yes     yes     yes       out     -
 POST /events/search                       yes      yes     yes     yes     yes     yes       out     -
 GET /events/:id                           yes      yes     yes     yes     yes     unseen    out     -
-PUT /events/:id                           yes      yes     no      no      no      yes       out     -
+PUT /events/:id                           yes      yes     no      no      no      unseen    out     -
 POST /events/:id/edit                     yes      yes     no      no      no      unseen    out     -
-POST /events/:id/deletion                 yes      yes     no      no      no      yes       out     -
-PUT /reminders/:id                        yes      yes     no      no      no      unseen    out     -
+POST /events/:id/deletion                 yes      yes     no      no      no      unseen    out     -
+PUT /reminders/:id                        yes      yes     no      no      no      yes       out     -
 DELETE /reminders/:id                     yes      yes     no      no      no      yes       out     -
 
 GET /inbox                                yes      yes     yes     yes     yes     yes       out     -
@@ -89,7 +90,7 @@ GET /private/messages                     yes      yes     yes     yes     yes  
 PUT /private/messages/:id                 yes      yes     yes     yes     yes     yes       out     unlock
 POST /private/messages/:id/retry          unseen   unseen  yes     unseen  unseen  unseen    out     unlock
 GET /private/reminders                    yes      yes     yes     yes     yes     yes       out     unlock
-PUT /private/reminders/:id                yes      yes     yes     yes     yes     unseen    out     unlock
+PUT /private/reminders/:id                yes      yes     yes     yes     yes     yes       out     unlock
 DELETE /private/reminders/:id             yes      yes     yes     yes     yes     yes       out     unlock
 GET /members/:id/reminders                yes      yes     no      no      no      yes       out     unlock
 

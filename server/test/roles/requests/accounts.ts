@@ -19,7 +19,7 @@ async function shakeHands(client) {
     (
       await server.injectWS('/socket', { headers, socket: { remoteAddress: '127.0.0.1' } })
     ).terminate();
-    return { status: 200 };
+    return { status: 200, body: {} };
   } catch {
     return client.request('GET', '/socket');
   }

@@ -17,7 +17,7 @@ async function childsCard({ child }) {
   const message = await privateChat(controls, child).ask(
     'Remind me to take goggles tomorrow at 8:00',
   );
-  return { id: message.proposals[0].id };
+  return { id: message.cards[0].id };
 }
 
 export const CHAT_REQUESTS = {
