@@ -88,7 +88,7 @@ test('signing out warns of a letter that has not been sent', async () => {
   const device = await openApp(parent);
   await device.appEvents.setConnected(false);
   await device.shareSheet.share({ text: 'Trip on 14 May' });
-  await findHeading('Inbox');
+  await screen.findByRole('tab', { name: 'Inbox', selected: true });
 
   await choose('Sign out of this phone');
 
