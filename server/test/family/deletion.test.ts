@@ -6,11 +6,11 @@ import { files } from '../../src/db/tables/files';
 import { isSignedIn, memberSeenBy } from '../accounts/steps';
 import { photoOf } from '../inbox/samples';
 import { sendLetter } from '../inbox/steps';
-import { fileDocument } from '../roles/requests/vault';
 import { context, controls, createFamily } from '../support/server';
 import { openSocket } from '../support/sockets';
 import { handOver } from './steps';
-import { leaveTraces, rowsOfHousehold, tablesNaming } from './stored';
+import { rowsOfHousehold, tablesNaming } from './stored';
+import { fileDocument, leaveTraces } from './traces';
 
 function deleteAccount(person) {
   return person.unlocked.request('DELETE', '/account');

@@ -1,18 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { isSignedIn, makeInvite, tryInvite, tryRecoveryCode } from '../accounts/steps';
 import { addEvent, someEvent } from '../calendar/steps';
 import { postLetter, sendLetter } from '../inbox/steps';
+import { propose } from '../proposals/steps';
 import { controls, createFamily } from '../support/server';
 import { openSocket } from '../support/sockets';
 import { ALLERGY, remove } from './steps';
-import { leaveTraces, tablesNaming } from './stored';
-
-function propose(nanny, change) {
-  return nanny.put(`/proposals/${randomUUID()}`, change);
-}
+import { tablesNaming } from './stored';
+import { leaveTraces } from './traces';
 
 test('a removed member is signed out', async () => {
   const { parent, nanny } = await createFamily();

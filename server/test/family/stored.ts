@@ -1,10 +1,4 @@
-import { addEvent } from '../calendar/steps';
-import { addPrivateReminder, privateChat } from '../chat/steps';
-import { photoOf, recording } from '../inbox/samples';
-import { postFiles } from '../inbox/steps';
-import { fileDocument } from '../roles/requests/vault';
-import { context, controls } from '../support/server';
-import { addNote } from './steps';
+import { context } from '../support/server';
 
 const { rows: tables } = await context.pool.query(
   "select table_name as name from information_schema.columns where column_name = 'household_id'",
@@ -30,14 +24,4 @@ export async function tablesNaming(id) {
     [id],
   );
   return rows.map(({ name }) => name);
-}
-
-/** Gives the child or the other parent a private space, files, and a part in the family's records. */
-export async function leaveTraces({ otherParent, child }, member) {
-  await privateChat(controls, member).ask('Remind me to take goggles tomorrow at 8:00');
-  await addPrivateReminder(member);
-  await postFiles(member, [recording()]);
-  await fileDocument(otherParent, member, await photoOf());
-  await addEvent(otherParent, { childIds: [child.id], takerId: otherParent.id });
-  await addNote(otherParent, child);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addPrivateReminder, familyChat, GOGGLES, privateChat } from '../../chat/steps';
+import { makePrivateCard } from '../../family/traces';
 import { controls } from '../../support/server';
 import { oncePerFamily } from './once';
 
@@ -12,13 +13,7 @@ const childsMessage = async ({ child }) => ({
   id: await privateChat(controls, child).send('Hello'),
 });
 const ownReminder = async ({ insider }) => ({ id: await addPrivateReminder(insider) });
-
-async function childsCard({ child }) {
-  const message = await privateChat(controls, child).ask(
-    'Remind me to take goggles tomorrow at 8:00',
-  );
-  return { id: message.cards[0].id };
-}
+const childsCard = async ({ child }) => ({ id: await makePrivateCard(child) });
 
 export const CHAT_REQUESTS = {
   'GET /messages': oncePerFamily(nannysMessage),
@@ -26,7 +21,7 @@ export const CHAT_REQUESTS = {
   "POST /messages/:id/retry (nanny's)": oncePerFamily(nannysMessage),
   'GET /private/messages': oncePerFamily(childsMessage),
   'PUT /private/messages/:id': newMessage,
-  'POST /private/messages/:id/retry': oncePerFamily(childsMessage),
+  "POST /private/messages/:id/retry (child's)": oncePerFamily(childsMessage),
   'GET /proposals/:id (private)': oncePerFamily(childsCard),
   'POST /proposals/:id/rejection (private)': oncePerFamily(childsCard),
   'GET /private/reminders': ownReminder,

@@ -4,6 +4,7 @@ import { someEvent } from '../../calendar/steps';
 import { ALLERGY } from '../../family/steps';
 import { photoOf, recording } from '../../inbox/samples';
 import { multipart, postFiles, postLetter, sendLetter, TRIP_LETTER } from '../../inbox/steps';
+import { propose } from '../../proposals/steps';
 import { controls } from '../../support/server';
 import { oncePerFamily } from './once';
 
@@ -13,10 +14,7 @@ async function upload(sender, file) {
   return { id: (await postFiles(sender, [file])).body.id };
 }
 
-async function nannysCard({ nanny }) {
-  const { id } = await nanny.put(`/proposals/${randomUUID()}`, NEW_EVENT);
-  return { id };
-}
+const nannysCard = ({ nanny }) => propose(nanny, NEW_EVENT);
 
 async function aMention({ parent }) {
   controls.scriptModel('findInLetter', { answer: { title: 'Trip', kind: 'letter', findings: [] } });

@@ -1,41 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import { fileDocument, passportOf, scanOf } from '../../family/traces';
 import { pdfOf, photoOf } from '../../inbox/samples';
 import { multipart } from '../../inbox/steps';
 import { oncePerFamily } from './once';
 
-function passportOf({ id }) {
-  return {
-    memberId: id,
-    type: 'passport',
-    title: '',
-    number: '1',
-    country: '',
-    expiresOn: '2030-01-01',
-  };
-}
-
-function scanOf(file, fields) {
-  const { body, headers } = multipart([file]);
-  const boundary = headers['content-type'].split('=')[1];
-  const details = `--${boundary}\r\ncontent-disposition: form-data; name="details"\r\n\r\n${JSON.stringify(fields)}\r\n`;
-  return { headers, body: Buffer.concat([Buffer.from(details), body]) };
-}
-
-export async function fileDocument(parent, owner, file) {
-  const id = randomUUID();
-  const { body, headers } = scanOf(file, passportOf(owner));
-  await parent.unlocked.request('PUT', `/documents/${id}/scan`, body, headers);
-  return id;
-}
-
 const PHOTO = await photoOf();
 const PDF = await pdfOf('Travel insurance policy. This cover is valid until 1 March 2030.');
 
-function withDocument(file, describe = () => ({})) {
-  return oncePerFamily(async ({ parent, child, ...people }) => ({
+function withDocument(file) {
+  return oncePerFamily(async ({ parent, child }) => ({
     id: await fileDocument(parent, child, file),
-    ...describe(people),
   }));
 }
 
