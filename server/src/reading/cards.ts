@@ -23,7 +23,7 @@ function check(
   const { action, eventId } = evidence.finding;
   const known = letter.events.find((event) => event.id === eventId);
   if (action === 'trip') return checkTrip(evidence, letter, scan);
-  if (action === 'cancel') return known && checkCancellation(evidence, known, letter);
+  if (action === 'cancel') return known && checkCancellation(evidence, known, letter, scan);
   if (action === 'move' && known) return checkMove(evidence, known, letter, scan);
   const childIds = audience.reasons.map((reason) => reason.childId);
   return checkNewEvent(evidence, childIds, letter, scan);

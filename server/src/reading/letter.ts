@@ -11,6 +11,8 @@ import { type Scan, scanText } from './dates/find-dates';
 import type { LetterInput } from './letter-model';
 
 const MONTHS_AHEAD = 13;
+/** The nearest so many, so that a very full calendar does not overflow a model's input. */
+const MOST_EVENTS_SHOWN = 500;
 const MONTH_FIRST_ZONES = /^(America|US|Canada)\/|^Pacific\/Honolulu$/;
 
 export type LetterMember = Pick<Member, 'id' | 'role' | 'displayName' | 'otherNames' | 'classes'>;
@@ -61,13 +63,15 @@ export function toLetterInput(letter: Letter): LetterInput {
     children: letter.members
       .filter(isChild)
       .map(({ displayName, otherNames, classes }) => ({ displayName, otherNames, classes })),
-    events: letter.events.map(({ id, title, date, endDate, startTime, rrule }) => ({
-      id,
-      title,
-      date,
-      endDate,
-      startTime,
-      rrule,
-    })),
+    events: letter.events
+      .slice(0, MOST_EVENTS_SHOWN)
+      .map(({ id, title, date, endDate, startTime, rrule }) => ({
+        id,
+        title,
+        date,
+        endDate,
+        startTime,
+        rrule,
+      })),
   };
 }

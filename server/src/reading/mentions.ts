@@ -46,6 +46,7 @@ function covers(
     return isOnDay || (isQuoted && (isInFlag || change.kind === 'cancelEvent'));
 
   const { event } = change;
+  if (found.repeat && !event.rrule) return false;
   const lastDay = found.endDate ?? found.date;
   if (event.skippedDates.some((day) => found.date <= day && day <= lastDay)) return true;
   if (isQuoted) return isOnDay || isInFlag || Boolean(event.rrule && found.repeat);

@@ -12,8 +12,8 @@ const VERB = anyOf`
   is, are, will, be, has, have, we, you, i, it, please, can, should, must, takes?, [a-z]+'(?:ll|re),
   мы, вы, вас, у, будет, будут, [а-я]+(?:тся|[аяе]ем|ите|йте), пройд[еу]т, ждем, [еи]де[мт]`;
 const FIELD_NAME = pattern`^${anyOf`
-  dates?, when, time, where, subject, note, attention, important, thanks, sorry,
-  дата, когда, время, начало, где, тема, внимание, важно, объявление, напомина…`}$`;
+  dates?, when, time, where, subject, re, note, attention, important, thanks, sorry,
+  ул, каб, дата, когда, время, начало, где, тема, внимание, важно, объявление, напомина…`}$`;
 export const GREETING = pattern`^\W*${anyOf`
   dear, hi, hello, hey, good (?:morning|afternoon|evening), уважаем…, дорог…, добр(?:ый|ое), привет,
   здравствуйте`}`;
@@ -45,7 +45,9 @@ function withoutPlace(words: string): string {
   const place = placeIn(words);
   const isDestination =
     place && /(?:to|поездка|экскурсия|поход) (?:the )?$/i.test(words.split(place)[0] ?? '');
-  return place && !isDestination && !words.startsWith(place) ? words.replace(place, CUT) : words;
+  return place && !isDestination && !(words.startsWith(place) && eventNameIn(words))
+    ? words.replace(place, CUT)
+    : words;
 }
 
 /** A row of a diary or a timetable has no verb, and one of its cells is its name. */

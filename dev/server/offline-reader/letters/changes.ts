@@ -17,13 +17,14 @@ import { ENGLISH_EVENT } from './vocabulary';
 const SUPPOSING = anyOf`if, unless, in case, should it, may be, might, если, в случае`;
 const PUT_OFF = anyOf`postponed, откладыва…, отложен…, перен[ео]с…`;
 const NONE_THIS_WEEK = /\bno .* week|недел.* нет/;
+const IT = anyOf`it, он[аио]?, его, ее`;
 const CLOSED = anyOf`closed, закрыт…, не работает`;
 /** These are events of their own, though they are worded like cancellations. */
 const DAY_OFF = anyOf`
   no (?:school|pupils|students|uniform|children), inset, training days?, (?:уроков|занятий) (?:нет|не будет),
   не учимся, выходн…`;
 const ANY_LESSON = anyOf`
-  lessons?, class(?:es)?, sessions?, training, practice, match, game, appointment,
+  lessons?, class(?:es)?, sessions?, training, practice, match, game, appointment, kick[ -]off,
   прием, заняти…, урок…, трениров…, игр[аыу]`;
 const NONE_OF_IT = pattern`\<no (?:\S+ )?(?:${ENGLISH_EVENT}|${ANY_LESSON})|${ANY_LESSON} нет|except|кроме`;
 
@@ -60,9 +61,7 @@ function eventsOn(found: FoundDate, scan: Scan, events: readonly KnownEvent[]): 
 function isCalledOff(found: FoundDate, scan: Scan): boolean {
   const [next] = sentencesBelow(scan, found);
   const goesOn =
-    next?.line === found.sentence.line &&
-    /\bit\b|она?о? /.test(next.text) &&
-    !/\bno /.test(next.text);
+    next?.line === found.sentence.line && IT.test(next.text) && !/\bno /.test(next.text);
   const wording = textOf(scan.folded, found.clause) + (goesOn ? next.text : '');
   return CALLED_OFF.test(wording) && !SUPPOSING.test(found.sentence.text + wording);
 }

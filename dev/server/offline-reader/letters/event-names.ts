@@ -12,6 +12,8 @@ const OWNER = /(?<!children|mother|father|valentine)['’]s$|^grade$|[а-я]/i;
 const ADJECTIVE = /(?:[ыио]й|[ая]я|[оеыи]е)$/i;
 const QUOTED_NAME = /^ [«"][^»"]{1,40}[»"]/;
 const COMPLEMENT = /^ (?:по|в|на|к|у|с)(?= )/i;
+/** In «после пятого урока» such a word does not name the event. */
+const VAGUE_NAME = /^(?:урок|игра|приём)$/;
 const TAKES_DESTINATION = /экскурсия|поездка|поход/;
 
 const RUSSIAN_FORMS = RUSSIAN_EVENTS.map((name) => {
@@ -38,7 +40,8 @@ function russianName(words: string): string | undefined {
   const folded = fold(words);
   const [first] = RUSSIAN_FORMS.flatMap(({ name, forms }) => {
     const match = forms.exec(folded);
-    return match ? { name, ...spanOf(match) } : [];
+    const isAside = match && match[0] !== fold(name) && VAGUE_NAME.test(name);
+    return match && !isAside ? { name, ...spanOf(match) } : [];
   }).sort((one, other) => one.start - other.start);
   if (!first) return undefined;
 

@@ -1,23 +1,16 @@
+import { capitalise } from '@pencilled/core/day-words';
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
+import { BY_AIR, BY_RAIL, HEAD_CHARACTERS, STAY } from '@pencilled/server/reading/dates/tickets';
 import { type Finding, findingWith } from '@pencilled/server/reading/letter-model';
 import { languageOf } from '@pencilled/server/reading/text/language';
 import { anyOf, fold, matchesOf, pattern } from '@pencilled/server/reading/text/patterns';
 import { spanOf, spansIn } from '@pencilled/server/reading/text/spans';
 
-import { sentencesBelow, wordsOf, wordsStarting } from './passages';
+import { sentencesAbove, sentencesBelow, wordsOf, wordsStarting } from './passages';
 
-/** What a journey is and where it goes is said near the top. */
-const HEAD_CHARACTERS = 2_000;
 const SENTENCES_OF_A_NOTE = 3;
 
-const BOOKED = anyOf`
-  booking, reservation, itinerary, e-?tickets?, boarding pass, passengers?, confirmation,
-  брон[ьи]…, билет…, маршрутная квитанция, пассажир…`;
-const BY_AIR = anyOf`flights?, fly, flying, air, airlines?, airways, рейс…, авиа…, вылет…, летим, багаж, маршрутная квитанция`;
-const BY_RAIL = anyOf`trains?, rail…, поезда?`;
-const STAY = anyOf`check[ -]?out, nights, заезд`;
-const TRAVEL = pattern`${BY_AIR}|${BY_RAIL}|${STAY}|${anyOf`outbound, outward, ferry`}`;
 const OUR_JOURNEY = pattern`${anyOf`
   (?:we|i)(?:'re|'m| are| am| will|'ll)?(?: all)? (?:fly|flying|travel|travell?ing|driving|off),
   (?:family|plan a|add a) trip, holiday, (?:по|у|вы)?лет(?:им|аем), уезжаем, едем в отпуск,
@@ -55,11 +48,6 @@ export interface Reading {
   readonly finding: Finding;
 }
 
-export function isBooking({ folded }: Scan): boolean {
-  const head = folded.slice(0, HEAD_CHARACTERS);
-  return BOOKED.test(head) && TRAVEL.test(head) && !/dear parents|уважаемые родители/.test(head);
-}
-
 /** «В Португалию» is a trip to «Португалия». */
 function inNominative(name: string): string {
   return name.replace(/ию$/, 'ия').replace(/(?<=[вндзлмрпт])у$/, 'а');
@@ -72,14 +60,10 @@ function destinationIn(words: string): string | undefined {
   return name && inNominative(name);
 }
 
-function lodgingIn(scan: Scan): string | undefined {
-  const line = scan.sentences.find(({ text }) => LODGING.test(text) && text.length < 60);
-  return (
-    line &&
-    wordsOf(scan, line)
-      .replace(/^.*(?::| at| [-–—]) /i, '')
-      .replace(/ is confirmed.*|[.!]$/i, '')
-  );
+function lodgingIn(words: string): string | undefined {
+  const cells = words.split(/[\n\t|:,!]|\. | [-–—] | (?:at|in|is|has|for|confirm\w*) /i);
+  const name = cells.find((cell) => LODGING.test(fold(cell)));
+  return name && capitalise(name.trim());
 }
 
 function meansOf(folded: string): 'air' | 'rail' | 'other' {
@@ -94,7 +78,9 @@ function withRoute({ found, finding }: Reading, scan: Scan): Finding {
   );
   const times = lines.flatMap((line) => spansIn(scan.times, line)).map(({ time }) => time);
   const arrival = found.startTime && times[times.indexOf(found.startTime) + 1];
-  const origin = lines.map((line) => ORIGIN.exec(wordsOf(scan, line))?.[0]).find(Boolean);
+  const origin = [...lines, ...sentencesAbove(scan, found).slice(0, 1)]
+    .map((line) => ORIGIN.exec(wordsOf(scan, line))?.[0])
+    .find(Boolean);
   return {
     ...finding,
     endTime: finding.endTime ?? arrival ?? null,
@@ -104,8 +90,7 @@ function withRoute({ found, finding }: Reading, scan: Scan): Finding {
 
 function isJourney(scan: Scan): boolean {
   return (
-    isBooking(scan) ||
-    (scan.sentences.length <= SENTENCES_OF_A_NOTE && OUR_JOURNEY.test(scan.folded))
+    scan.isTicket || (scan.sentences.length <= SENTENCES_OF_A_NOTE && OUR_JOURNEY.test(scan.folded))
   );
 }
 
@@ -121,7 +106,7 @@ export function asJourney(readings: readonly Reading[], scan: Scan): Finding[] {
   const head = wordsOf(scan, { start: 0, end: HEAD_CHARACTERS });
   const words = WORDS[languageOf(head)];
   const means = words[meansOf(fold(head))];
-  const lodging = STAY.test(fold(head)) ? lodgingIn(scan) : undefined;
+  const lodging = STAY.test(fold(head)) ? lodgingIn(head) : undefined;
   const destination = lodging ?? destinationIn(head);
 
   const findings = readings.map((reading) => {

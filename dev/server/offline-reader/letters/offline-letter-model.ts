@@ -15,7 +15,7 @@ import { textOf } from '@pencilled/server/reading/text/spans';
 
 import { isAnnounced, onlyRepeats } from './announcements';
 import { asChanges, findUndatedChanges } from './changes';
-import { asJourney, isBooking, type Reading } from './journeys';
+import { asJourney, type Reading } from './journeys';
 import { placeOf } from './places';
 import { headingOf, titleOf } from './titles';
 
@@ -79,7 +79,7 @@ export function readOffline(input: LetterInput): LetterAnswer {
   );
   const findings = [...dated, ...undated];
 
-  if (isBooking(scan)) return { title: findings[0]?.title ?? '', kind: 'booking', findings };
+  if (scan.isTicket) return { title: findings[0]?.title ?? '', kind: 'booking', findings };
   return { title: headingOf(scan) ?? findings[0]?.title ?? '', kind: 'letter', findings };
 }
 

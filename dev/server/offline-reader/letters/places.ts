@@ -1,5 +1,6 @@
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
+import { MOVED } from '@pencilled/server/reading/dates/wording';
 import { anyOf, fold, matchesOf, pattern } from '@pencilled/server/reading/text/patterns';
 import { spanOf } from '@pencilled/server/reading/text/spans';
 
@@ -20,6 +21,10 @@ const AT = pattern`(?:\<at|@|\<(?:trip|visit|outing|travel…) to|will visit|\<v
 const RUSSIAN_DESTINATION = pattern`${anyOf`
   поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет, идем`} (?=(?:во?|на) )`;
 const DEPARTURE = pattern`${anyOf`departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?`;
+const ADDRESS =
+  /(?<!\p{L})(?:ул\.|улица|пр-т|проспект) [\p{L}\d -]{3,30}(?:, (?:д\. ?)?\d+)?|\b\d+ (?:\p{L}+ ){1,2}(?:road|street|lane|avenue|drive)\b/iu;
+const BARE_START = /^(?:on |во? )?$/;
+const REASON = /^.*, (?:so|поэтому) /i;
 
 function labelledPlace(words: string): string | undefined {
   const label = LABEL.exec(fold(words));
@@ -52,7 +57,8 @@ function russianVenue(words: string): string | undefined {
     if (!preposition && !LEADS_TO_PLACE.test(fold(before))) continue;
     const after = words.slice(end);
     const rest = NUMBER_OR_NAME.exec(after)?.[0] ?? ['', ...wordsStarting(after, 2)].join(' ');
-    return preposition.toLowerCase() + name + rest;
+    const isDeclined = /[еиую]$/i.test(name) || preposition.includes('наш');
+    return (isDeclined ? preposition.toLowerCase() : '') + name + rest;
   }
   return undefined;
 }
@@ -71,17 +77,30 @@ function namedPlace(words: string): string | undefined {
 }
 
 export function placeIn(words: string): string | undefined {
-  return labelledPlace(words) ?? englishVenue(words) ?? russianVenue(words) ?? namedPlace(words);
+  return (
+    labelledPlace(words) ??
+    englishVenue(words) ??
+    russianVenue(words) ??
+    namedPlace(words) ??
+    ADDRESS.exec(words)?.[0]
+  );
 }
 
 /** Looks in the date's own clause, then in the sentences round it that have no date of their own. */
 export function placeOf(found: FoundDate, scan: Scan): string | null {
-  if (found.role === 'deadline') return null;
-  const near = [...sentencesBelow(scan, found), ...sentencesAbove(scan, found)].filter(
-    ({ paragraph }) => scan.eventSentences.size === 1 || paragraph === found.sentence.paragraph,
+  const { role, clause, sentence, repeat, replaces } = found;
+  if (role === 'deadline') return null;
+  // What comes before a move is its reason, and the place there is the one that cannot be used.
+  const above = MOVED.test(sentence.text) ? [] : sentencesAbove(scan, found);
+  const isOnlyEvent = scan.dates.every((each) => each.role !== 'event' || each.date === found.date);
+  const near = [...sentencesBelow(scan, found), ...above].filter(
+    ({ paragraph }) =>
+      isOnlyEvent || scan.eventSentences.size === 1 || paragraph === sentence.paragraph,
   );
-  const shared = found.repeat || found.replaces ? [found.sentence] : [];
-  const corrected = found.replaces && scan.isChat ? [found.replaces.sentence] : [];
-  const areas = [found.clause, ...shared, ...near, ...corrected];
-  return areas.map((area) => placeIn(wordsOf(scan, area))).find(Boolean) ?? null;
+  const next = scan.dates.find((each) => each.sentence === sentence && each.start > clause.end);
+  const isOneOfSittings = next && BARE_START.test(scan.folded.slice(next.clause.start, next.start));
+  const shared = repeat || replaces || isOneOfSittings ? [sentence] : [];
+  const corrected = replaces && scan.isChat ? [replaces.sentence] : [];
+  const passages = [clause, ...shared, ...near, ...corrected].map((area) => wordsOf(scan, area));
+  return passages.map((words) => placeIn(words.replace(REASON, ''))).find(Boolean) ?? null;
 }

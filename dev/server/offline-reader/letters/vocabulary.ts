@@ -1,7 +1,7 @@
 import { anyOf } from '@pencilled/server/reading/text/patterns';
 
 export const ENGLISH_EVENT = anyOf`
-  trip, visit, outing, residential, camp, concert, assembly, nativity, performances?, production, show,
+  trip, tour, carnival, visit, outing, residential, camp, concert, assembly, nativity, performances?, production, show,
   pantomime, panto, recital, rehearsals?, disco, party, picnic, fair, fayre, fete, festival, sale,
   meeting, briefing, conferences?, consultations?, workshop, course, lessons?, classes, (?<=[a-z]{3} )(?<!the |our |whole |each )class(?= (?:on|at|is|will)|\W\W|$), club,
   training, practice, sessions?, match(?:es)?, games?, tournament, gala, race, competition, exams?, tests?,
@@ -11,7 +11,7 @@ export const ENGLISH_EVENT = anyOf`
   (?:last|first) day of (?:term|school), end of term,
   holidays?, break(?! up), half[ -]term, dismissal, closure, forest school, (?:fun|sponsored) (?:run|walk),
   (?<=school |class |christmas |nativity )play,
-  (?<!(?:^|\W)(?:the|a|this|that|next|last|each|every|all|one|per|same|good|lovely|great|busy|school) )(?<=[a-z'] )(?:day|days|evening|night|morning|afternoon|week),
+  (?<!(?:^|\W)(?:the|a|this|that|next|last|each|every|all|one|per|same|good|lovely|great|busy|school) )(?<=[a-z'] )(?:days?|evenings?|night|morning|afternoon|week),
   swimming, football, soccer, rugby, cricket, tennis, netball, basketball, hockey, gymnastics, athletics,
   ballet, dance, drama, choir, orchestra, piano, violin, guitar, chess, judo, karate, dentist`;
 
@@ -52,6 +52,6 @@ export const SMALL_WORD = anyOf`
   when, where, which, who, because, is, are, was, be, been, will, would, can, may, must, should, has, have, had, having,
   we, you, they, it, i, he, she, us, there, here, please, now, still, also, just, only, then, again, instead, sharp,
   \S+'(?:ll|re|ve), it's, don't, dear, hold…, host…, run(?:s|ning), attend…, sit, sits, join, start…, begin…, ends?,
-  take…, taking, bring, serving, singing, going, visiting, need…, forget, remember, reminder, book, add,
+  take…, taking, bring, serving, singing, going, visiting, need…, forget, remember, reminder, add,
   в, во, на, у, к, с, со, до, по, о, об, от, для, за, из, и, а, но, не, что, это, как, если, где, уже, мы, вы, вас, нас,
   наш…, ваш…, сам, этот?, вс[ея]х?, [а-я]+(?:тся|[еиую]т|[аяеид]ем|ите|йте|ть)(?<!кабинет|балет|совет|институт)`;

@@ -9,8 +9,10 @@ import {
 } from '@pencilled/core/occurrences';
 
 import type { Scan } from '../dates/find-dates';
+import { CALLED_OFF, MOVED } from '../dates/wording';
 import type { Letter } from '../letter';
 import type { Finding } from '../letter-model';
+import { textOf } from '../text/spans';
 import { checkDays } from './days';
 import type { Evidence } from './evidence';
 import { type Checked, toLine, withValidEnd } from './new-records';
@@ -72,6 +74,7 @@ export function checkCancellation(
   evidence: Evidence,
   known: CalendarEvent,
   letter: Letter,
+  scan: Scan,
 ): Checked | undefined {
   const { date, endDate, flags } = checkDays(evidence, letter);
   const cancel = (first: Day, dates: Day[]): Checked['change'] => ({
@@ -82,8 +85,11 @@ export function checkCancellation(
   });
 
   // "The disco is off" needs no date, since there is only one disco.
-  if (!known.rrule && !evidence.found)
-    return { change: cancel(known.date, [known.date]), flags: [] };
+  if (!known.rrule && !evidence.found) {
+    const quote = textOf(scan.folded, evidence.quote);
+    const saysSo = CALLED_OFF.test(quote) || MOVED.test(quote);
+    return { change: cancel(known.date, [known.date]), flags: saysSo ? [] : flags };
+  }
 
   const dates = startDaysIn(known, { from: date, to: endDate ?? date });
   if (dates[0]) return { change: cancel(dates[0], dates), flags };

@@ -12,18 +12,25 @@ const DOORS_BEFORE = pattern`${anyOf`
 const OFFICE_HOURS = anyOf`
   office (?:is|hours|opens|closes), opening hours, lines are, phone, call us, normally, usually,
   режим работы, часы работы, звон(?:ите|ить|ки), телефон…, (?<!как )обычно`;
-const TIMETABLE_WORD = anyOf`
-  time, start…, begin…, leav…, depart…, sets? off, meet…, arrive, kick[ -]off, doors?, runs?, back, return…,
-  время, начал…, начн…, начина…, сбор…, собира…, встреча…, выезд…, отправлени…, вылет…, отъезд…, возвращ…`;
+/** Says what a time is to an event: its start, its meeting time, its return. */
+export const TIME_LABEL = anyOf`
+  time, start…, begin…, leav…, depart…, sets? off, meet, arrive, kick[ -]off, doors?, runs?, back, return…,
+  время, начал…, начн…, начина…, сбор…, собира…, встречаемся, выезд…, отправлени…, вылет…, отъезд…, возвращ…`;
 const FOR_ALL = pattern`^(?:all|both|each|все|оба|обе) (?:\S+ ){0,3}(?:start|begin|kick|начина|начн)|^начало всех`;
+const STARTS_WITH_TIME = /^(?:at |[вк] )?\d/;
+const FULL_SENTENCE = /^(?=.*[a-zа-я]{4}).*\.$/;
 const ANOTHER_SITTING = /^ (?:and|и) (?:again )?(?:at |в )?$/;
 
-function timesIn(page: Page, area: Span): FoundTime[] {
+export function timesIn(page: Page, area: Span): FoundTime[] {
   return spansIn(page.times, area).filter((time) => time.role !== 'former');
 }
 
 /** The first time starts it, unless that only opens the doors. A later "back by" ends it. */
-function withTimes(found: FoundDate, times: readonly FoundTime[], { folded }: Page): FoundDate {
+export function withTimes(
+  found: FoundDate,
+  times: readonly FoundTime[],
+  { folded }: Page,
+): FoundDate {
   const starts = times.filter((time) => time.role === 'start');
   const start =
     starts.find((time) => !DOORS_BEFORE.test(surroundingsOf(folded, time).before)) ??
@@ -60,34 +67,11 @@ export function attachOwnTimes(dates: readonly FoundDate[], page: Page): FoundDa
   return dates.flatMap((found) => sittingsOf(found, page));
 }
 
-function isAloneOnLine({ sentence, start, end }: FoundDate, { folded }: Page): boolean {
-  const rest = folded.slice(sentence.start, start) + folded.slice(end, sentence.end);
-  return !/[a-zа-я\d]/.test(rest);
-}
-
-/** Under a day that stands as a heading, each row that starts or ends with a time is an event. */
-function rowsUnder(found: FoundDate, following: readonly Sentence[], page: Page): FoundDate[] {
-  if (!isAloneOnLine(found, page)) return [];
-  return following.flatMap((row) => {
-    const times = timesIn(page, row);
-    const isRow =
-      row.paragraph === following[0]?.paragraph &&
-      times[0]?.role === 'start' &&
-      /[a-zа-я]{3}|[a-z]\d:/.test(row.text) &&
-      !TIMETABLE_WORD.test(row.text);
-    if (!isRow) return [];
-    return withTimes({ ...found, clause: row, passage: cover(found, row) }, times, page);
-  });
-}
-
 /** From another paragraph, only a poster's line or a sentence about starting and leaving. */
-function mayLendTime({ text, paragraph }: Sentence, found: FoundDate): boolean {
+function mayLendTime({ text, paragraph }: Sentence, found: FoundDate, page: Page): boolean {
   if (OFFICE_HOURS.test(text)) return false;
-  return (
-    paragraph === found.sentence.paragraph ||
-    TIMETABLE_WORD.test(text) ||
-    !/[a-zа-я]{4}.*\.$/.test(text)
-  );
+  if (paragraph === found.sentence.paragraph || TIME_LABEL.test(text)) return true;
+  return page.isChat ? STARTS_WITH_TIME.test(text) : !FULL_SENTENCE.test(text);
 }
 
 /** The sentences with no date after an event's own, up to the next event's. */
@@ -121,12 +105,9 @@ export function borrowTimes(dates: readonly FoundDate[], page: Page): FoundDate[
       return found;
     }
     const following = sentencesAfter(found, page, dated);
-    const rows = rowsUnder(found, following, page);
-    if (rows.length > (found.repeat ? 0 : 1)) return rows;
-
-    const lenders = following.filter((sentence) => mayLendTime(sentence, found));
+    const lenders = following.filter((sentence) => mayLendTime(sentence, found, page));
     const times = [found.clause, ...lenders].flatMap((area) => timesIn(page, area));
-    const isAbove = found === firstEvent && lineAbove && mayLendTime(lineAbove, found);
+    const isAbove = found === firstEvent && lineAbove && mayLendTime(lineAbove, found, page);
     const lastResort = forAll ?? (isAbove ? lineAbove : undefined);
     if (times.length > 0 || !lastResort || found.endDate) return withTimes(found, times, page);
     const timed = withTimes(found, timesIn(page, lastResort), page);

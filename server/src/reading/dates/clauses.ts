@@ -1,5 +1,5 @@
 import { matchesOf, pattern } from '../text/patterns';
-import { type Span, spanOf, textBetween } from '../text/spans';
+import { type Span, textBetween } from '../text/spans';
 import { LIST_WORD } from './calendar-words';
 import type { FoundDate, Page } from './found-date';
 
@@ -7,11 +7,14 @@ const LIST = pattern`^\.?${LIST_WORD}$`;
 
 /** Where a sentence is cut between two dates: at the last of the strongest kind that is there. */
 const CLAUSE_BREAKS = [
-  /[.;] /,
+  /; |\. (?!\d)/,
   /, (?:and|but|while|then|with|so|а|но|и|затем) /,
   / (?:and|but|then|и|а) /,
-  /, | - | \(/,
+  /, /,
+  / - | \(/,
 ];
+const PREPOSITIONS_AT_END =
+  /(?: (?:on|at|to|by|the|from|until|of|instead|на|во?|с|до|по|вместо)){0,3} ?$/;
 
 export function areListed(first: Span, second: Span, folded: string): boolean {
   return LIST.test(textBetween(folded, first, second));
@@ -19,12 +22,9 @@ export function areListed(first: Span, second: Span, folded: string): boolean {
 
 function breakBetween(first: Span, second: Span, folded: string): Span {
   const gap = textBetween(folded, first, second);
-  const found = CLAUSE_BREAKS.map((kind) => matchesOf(kind, gap).at(-1)).find(Boolean);
-  const lastWords = /(?: (?:on|at|to|by|the|from|until|of|instead|на|в|во|с|до|по|вместо))* ?$/;
-  const { start, end } = found
-    ? spanOf(found)
-    : { start: gap.search(lastWords), end: gap.search(lastWords) };
-  return { start: first.end + start, end: first.end + end };
+  const mark = CLAUSE_BREAKS.map((kind) => matchesOf(kind, gap).at(-1)).find(Boolean);
+  const start = first.end + (mark?.index ?? gap.search(PREPOSITIONS_AT_END));
+  return { start, end: start + (mark?.[0].length ?? 0) };
 }
 
 /** Gives each date of one sentence its own part of it. Listed dates, "12 and 14 May", share one. */

@@ -14,9 +14,11 @@ import { MOVED } from './wording';
 const REACH = 12;
 
 const CORRECTION = anyOf`
-  sorry, correction, oops, actually, i meant?, my (?:mistake|bad), typo, scratch that, make that, update,
-  change of plan, ой, поправка, ошиб…, перепутал…, опечат…, точнее, вернее, уточнени…, исправл…, извините,
-  простите, прошу прощения, стоп`;
+  correction, oops, actually, i meant?, my (?:mistake|bad), typo, scratch that, make that, update,
+  change of plan, wrong (?:date|day|time),
+  ой, поправка, ошиб…, перепутал…, опечат…, точнее, вернее, уточнени…, исправл…, стоп`;
+const APOLOGY = anyOf`sorry, apologies, извин…, простите, прошу прощения`;
+const EXCUSE = anyOf`(?:i|we)(?:'ll|'re| can| can't| won't| will| have| are), не (?:смо[гж]|усп)…, опозда…, мы буд…`;
 /** A sentence that names nothing of its own speaks of the event before it. */
 const REFERS_BACK = anyOf`
   it, this (?:will|has|is), they, new (?:date|time), instead, он[аио]?, его, ее, нов(?:ая дата|ое время),
@@ -38,7 +40,10 @@ function isCorrection(sentence: Sentence, page: Page): boolean {
   if (MOVED.test(sentence.text)) return true;
   const previous = page.sentences[sentence.index - 1];
   const lead = previous?.line === sentence.line ? previous.text : '';
-  return page.isChat && CORRECTION.test(`${lead} ${sentence.text}`);
+  const message = `${lead} ${sentence.text}`;
+  return (
+    page.isChat && (CORRECTION.test(message) || (APOLOGY.test(message) && !EXCUSE.test(message)))
+  );
 }
 
 /** The earlier date that a sentence takes back. */

@@ -1,8 +1,9 @@
-import { addDays, daysBetween, eachDay, weekdayOf } from '@pencilled/core/days';
+import { addDays, type Day, daysBetween, eachDay, weekdayOf } from '@pencilled/core/days';
 import { firstOfWeekdays } from '@pencilled/core/series';
 
 import { anyOf, pattern } from '../text/patterns';
-import { cover, joinNeighbours, surroundingsOf, textBetween } from '../text/spans';
+import { cover, joinNeighbours, surroundingsOf, textBetween, textOf } from '../text/spans';
+import { TIME_LABEL } from './attach-times';
 import { nextOccurrence, partsOf } from './calendar-days';
 import { RANGE_WORD } from './calendar-words';
 import { type FoundDate, isCounted, type Page } from './found-date';
@@ -35,22 +36,23 @@ const ENDS = [
   ],
 ] as const;
 
-/** The year is worked out from the last day, so a span that is under way stays in this year. */
-function toSpan(first: FoundDate, last: FoundDate): FoundDate | undefined {
-  const followsFirst = first.basis === 'fullDate' || isCounted(first);
-  const date =
-    followsFirst || isCounted(last)
-      ? first.date
-      : nextOccurrence(partsOf(first.date), addDays(last.date, 1 - DAYS_IN_A_YEAR));
-  if (!date) return undefined;
+/** With no year written, it comes from the last day, so a span that is under way stays where it is. */
+function firstDayOf(first: FoundDate, last: FoundDate): Day | undefined {
+  if (first.basis !== 'dayAndMonth' || isCounted(last)) return first.date;
+  return nextOccurrence(partsOf(first.date), addDays(last.date, 1 - DAYS_IN_A_YEAR));
+}
 
-  let endDate: string | undefined = last.date;
-  if (last.basis === 'weekday') endDate = firstOfWeekdays([weekdayOf(last.date)], date);
-  if (last.basis === 'dayAndMonth') endDate = nextOccurrence(partsOf(last.date), date);
+function lastDayOf(last: FoundDate, firstDay: Day): Day | undefined {
+  if (last.basis === 'weekday') return firstOfWeekdays([weekdayOf(last.date)], firstDay);
+  return last.basis === 'dayAndMonth' ? nextOccurrence(partsOf(last.date), firstDay) : last.date;
+}
+
+function toSpan(first: FoundDate, last: FoundDate): FoundDate | undefined {
+  const date = firstDayOf(first, last);
+  const endDate = date && lastDayOf(last, date);
   if (!endDate || endDate <= date || daysBetween(date, endDate) > DAYS_IN_A_YEAR) return undefined;
 
-  const writtenWeekday = first.wrongWeekday;
-  const wrongWeekday = writtenWeekday === weekdayOf(date) ? null : writtenWeekday;
+  const wrongWeekday = first.wrongWeekday === weekdayOf(date) ? null : first.wrongWeekday;
   const basis = last.basis === 'fullDate' ? last.basis : first.basis;
   return { ...first, ...cover(first, last), date, endDate, basis, wrongWeekday };
 }
@@ -98,5 +100,20 @@ export function joinEnds(dates: readonly FoundDate[], { folded }: Page): FoundDa
       endTime: first.startTime && second.startTime,
       passage: cover(first.passage, second.passage),
     };
+  });
+}
+
+/** After "26–28 April", "The coach leaves at 5.45am on the 26th" gives the span its time. */
+export function timeSpans(dates: readonly FoundDate[], { folded }: Page): FoundDate[] {
+  return joinNeighbours(dates, (span, next) => {
+    if (!span.endDate || !next.startTime || !TIME_LABEL.test(textOf(folded, next.clause))) {
+      return undefined;
+    }
+    const passage = cover(span.passage, next.passage);
+    if (next.date === span.date) {
+      return { ...span, passage, startTime: next.startTime, endTime: next.endDate && next.endTime };
+    }
+    const endsIt = next.date === span.endDate && span.startTime;
+    return endsIt ? { ...span, passage, endTime: next.startTime } : undefined;
   });
 }

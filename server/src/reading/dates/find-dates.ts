@@ -8,12 +8,14 @@ import { attachOwnTimes, borrowTimes } from './attach-times';
 import { splitIntoClauses } from './clauses';
 import { applyCorrections, dropEchoes } from './corrections';
 import { type Dateline, findDatelines } from './datelines';
-import { joinEnds, joinRanges } from './day-spans';
+import { expandDayHeadings } from './day-headings';
+import { joinEnds, joinRanges, timeSpans } from './day-spans';
 import { type DatedSentences, type FoundDate, type Page, sentencesOf } from './found-date';
 import type { WrittenDay } from './parsers';
 import { resolveDay } from './resolve-day';
 import { assignRoles } from './roles';
 import { boundSeries } from './series-bounds';
+import { isTicket } from './tickets';
 import { findTimes } from './times';
 import { isTimetable, joinWeekly } from './weekly';
 import { findWrittenDays } from './written-days';
@@ -21,7 +23,15 @@ import { findWrittenDays } from './written-days';
 type Refiner = (dates: readonly FoundDate[], page: Page) => FoundDate[];
 
 const SENTENCE_REFINERS = [joinRanges, joinWeekly, splitIntoClauses, assignRoles, attachOwnTimes];
-const PAGE_REFINERS = [dropEchoes, boundSeries, borrowTimes, joinEnds, applyCorrections];
+const PAGE_REFINERS = [
+  dropEchoes,
+  boundSeries,
+  expandDayHeadings,
+  borrowTimes,
+  joinEnds,
+  timeSpans,
+  applyCorrections,
+];
 
 export interface DateSettings {
   readonly today: Day;
@@ -69,6 +79,7 @@ export function scanText(original: string, { today, isMonthFirst }: DateSettings
     today,
     times,
     isChat,
+    isTicket: isTicket(folded),
     isTimetable: !isChat && isTimetable(sentences, days, times),
   };
 

@@ -36,7 +36,8 @@ export interface Page {
   readonly times: readonly FoundTime[];
   readonly today: Day;
   readonly isChat: boolean;
-  /** Whether a heading says that its weekdays come round every week. */
+  readonly isTicket: boolean;
+  /** Whether its bare weekdays come round every week. */
   readonly isTimetable: boolean;
 }
 

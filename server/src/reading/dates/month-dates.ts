@@ -46,6 +46,13 @@ function isNumberOfSomethingElse({ parts, before, after }: Phrase): boolean {
   return /[a-z]/.test(parts.month ?? '') && isLabelled(before);
 }
 
+/** The 5 of "May 14 – 5 a side" or "May 14, 5th grade". */
+function startsNextCell(phrase: Phrase): boolean {
+  const { before, after } = phrase;
+  const followsDash = before.endsWith(' - ') && /^ (?!at |in |from |for )[a-z]/.test(after);
+  return followsDash || isOtherNumber(phrase) || COUNTED_THING.test(after);
+}
+
 /** 14 May, 14th of May 2027, «14-го мая». */
 const dayThenMonth: Parser<DayParts> = {
   pattern: pattern`\<${DAY}(?: (?:day )?of |[-/ ])?${NAMED_MONTH}${YEAR}`,
@@ -75,12 +82,7 @@ const dayAfterDate: Parser<DayParts> = {
   pattern: pattern`
     \<(?=\d)(?<=${MONTH}\.? (?:${ANY_DAY}${LINK}){1,12})
     ${DAY}\>(?!/)${NOT_A_TIME}(?!${RANGE_WORD}\d\d?(?:[:.]\d| ?[ap]\.?m))${YEAR}`,
-  read: (phrase) =>
-    isOtherNumber(phrase) ||
-    COUNTED_THING.test(phrase.after) ||
-    (/ - $/.test(phrase.before) && /^ [a-z]/.test(phrase.after))
-      ? undefined
-      : toParts(phrase),
+  read: (phrase) => (startsNextCell(phrase) ? undefined : toParts(phrase)),
 };
 
 /** "On the 15th", "Tuesday 19th", «15-го», «до 10 числа». */

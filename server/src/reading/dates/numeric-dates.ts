@@ -6,7 +6,8 @@ import type { DayParts, Parser, Phrase } from './parsers';
 const LAST_HOUR = 23;
 const MONTHS_IN_A_YEAR = 12;
 
-const SCORE_WORD = anyOf`scor…, got, marks?, won, spellings?, rat(?:ed|ing), оценк…, балл…, счет…`;
+const SCORE_WORD = anyOf`scor…, got, marks?, won, spellings?, rat(?:ed|ing), 
+  диктант…, молодец, результат…, оценк…, балл…, счет…`;
 const FRACTION = /^(?:1\/[234]|3\/4|24\/7)$/;
 const FRACTION_OF = pattern`^ ${anyOf`
   of, an?, day, term, hour, price, size, mile, inch, cup, violin, length, час…, ставки`}`;

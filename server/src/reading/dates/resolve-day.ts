@@ -24,7 +24,7 @@ function weekAround(sentence: Sentence, { sentences }: Page): DayParts['week'] {
   const heading = sentences
     .slice(Math.max(0, sentence.index - HEADING_REACH), sentence.index)
     .findLast(
-      ({ text, line }) => text.endsWith(':') || (line === sentence.line && NEXT_WEEK.test(text)),
+      ({ text, line }) => weekNamedIn(text) && (line === sentence.line || !/[.!?]$/.test(text)),
     );
   return weekNamedIn(sentence.text) ?? weekNamedIn(heading?.text ?? '');
 }

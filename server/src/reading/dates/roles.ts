@@ -13,10 +13,13 @@ const DAYS_BEFORE_WRITING = 45;
 /** An undated letter may be this old, so what it announces can have passed. */
 const DAYS_OF_DELAY = 14;
 
+const LAST_YEAR = anyOf`last year, прошлом году`;
 const ISSUED_BEFORE = pattern`${anyOf`
   (?<!be )(?:issued|purchased|printed|dated|paid|booked on|made on), (?:booking|order|issue|invoice) date,
-  date of (?:issue|booking), от, дата (?:заказа|покупки|оформления|выдачи|бронирования)`}:?\s(?:on )?$`;
-const DEADLINE_AFTER = pattern`^[^.]{0,30}${anyOf`deadline, last day to, due, крайний срок, последний день (?:сдачи|оплаты|записи|приема)`}`;
+  (?:letter|e-?mail) of, date of (?:issue|booking),
+  от, дата (?:заказа|покупки|оформления|выдачи|бронирования)`}:?\s(?:on )?$`;
+const DEADLINE_AFTER = pattern`^[^.]{0,30}${anyOf`
+  deadline, last day to, due(?! to), крайний срок, последний день (?:сдачи|оплаты|записи|приема)`}`;
 const NEW_DAY_BEFORE = pattern`${anyOf`to, until, now, new date, на, теперь`}[^,;]{0,24}$`;
 
 /** "I booked it for Friday" and «записали на пятницу в 10» look ahead in the past tense. */
@@ -39,16 +42,17 @@ function isBeforeWriting(found: FoundDate, page: Page): boolean {
 
 function isPast(found: FoundDate, page: Page): boolean {
   if (found.repeat) return false;
+  const clause = textOf(page.folded, found.clause);
   if (isBeforeWriting(found, page)) return true;
   const mayBePast =
+    LAST_YEAR.test(clause) ||
     (found.basis === 'weekday' && !isAppointed(found, page)) ||
     (found.endDate ?? found.date) <= page.today ||
     passedWithin(DAYS_OF_LOOKING_BACK, found, page.today);
   if (!mayBePast) return false;
 
-  const clause = textOf(page.folded, found.clause);
-  if (!isCounted(found) && ISSUED_BEFORE.test(surroundingsOf(page.folded, found).before))
-    return true;
+  const { before } = surroundingsOf(page.folded, found);
+  if (!isCounted(found) && ISSUED_BEFORE.test(before)) return true;
   return PAST_TENSE.test(clause) && !STILL_TO_COME.test(clause);
 }
 
@@ -58,9 +62,7 @@ function roleOf(found: FoundDate, page: Page): FoundDate['role'] {
   if (isPast(found, page)) return 'past';
   if (found.repeat || found.endDate) return 'event';
   const after = page.folded.slice(found.end, found.clause.end);
-  return DEADLINE_BEFORE.test(before) || DEADLINE_AFTER.test(after.replace('due to', ''))
-    ? 'deadline'
-    : 'event';
+  return DEADLINE_BEFORE.test(before) || DEADLINE_AFTER.test(after) ? 'deadline' : 'event';
 }
 
 /** In "moved from 23 June to 1 July" and "on Friday instead of Thursday", which day is the old one. */

@@ -38,14 +38,15 @@ export function lastDayAfterWeeks(weeks: number, firstDay: Day, repeat: Repeat):
   return seriesDays(toRrule({ ...repeat, until: null }), firstDay, range).at(-1) ?? firstDay;
 }
 
+export function isTerm({ date, endDate }: FoundDate): boolean {
+  return daysBetween(date, endDate ?? date) >= SHORTEST_TERM;
+}
+
 function toBound(found: FoundDate, { folded, today }: Page): Bound | [] {
   if (found.repeat || found.role === 'former') return [];
   const before = folded.slice(found.clause.start, found.start);
   if (CALLED_OFF.test(before) || OTHER_BUSINESS.test(before)) return [];
-  if (found.endDate) {
-    const isTerm = daysBetween(found.date, found.endDate) >= SHORTEST_TERM;
-    return isTerm ? { found, from: found.date, until: found.endDate } : [];
-  }
+  if (found.endDate) return isTerm(found) ? { found, from: found.date, until: found.endDate } : [];
   if (found.role === 'deadline' && OTHER_BUSINESS.test(textOf(folded, found.clause))) return [];
   if (ENDS.test(before)) return { found, from: null, until: found.date };
   if (!STARTS.test(before)) return [];

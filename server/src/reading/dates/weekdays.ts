@@ -22,10 +22,11 @@ function everyOf({ parts: { lead = '', name = '' }, before, after }: Phrase): Da
   return EVERY.test(lead) || isPlural ? 'week' : undefined;
 }
 
-function weekOf(lead: string): DayParts['week'] {
+/** Said on a Friday, "this Friday" and "Friday's trip" are today. */
+function weekOf({ parts: { lead = '' }, after }: Phrase): DayParts['week'] {
   if (NEXT.test(lead)) return 'next';
   if (LAST.test(lead)) return 'last';
-  return THIS.test(lead) ? 'this' : undefined;
+  return THIS.test(lead) || after.startsWith("'s") ? 'this' : undefined;
 }
 
 /** Friday, next Fri, Fridays, every other Friday, «в эту пятницу», «по пятницам». */
@@ -36,6 +37,6 @@ export const namedWeekday: Parser<DayParts> = {
     const { lead = '', name = '' } = phrase.parts;
     const isInDate = lead || DATE_AFTER.test(phrase.after) || DATE_BEFORE.test(phrase.before);
     if (EVERYDAY_WORD.test(name) && !isInDate) return undefined;
-    return { weekday: weekdayNamed(name), week: weekOf(lead), every: everyOf(phrase) };
+    return { weekday: weekdayNamed(name), week: weekOf(phrase), every: everyOf(phrase) };
   },
 };

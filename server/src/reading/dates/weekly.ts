@@ -7,6 +7,7 @@ import { cover, joinNeighbours, type Span, spansIn, surroundingsOf } from '../te
 import { areListed } from './clauses';
 import type { FoundDate, Page } from './found-date';
 import type { WrittenDay } from './parsers';
+import { isTerm } from './series-bounds';
 import { CALLED_OFF, MOVED } from './wording';
 import { isWeekdayAlone } from './written-days';
 
@@ -17,6 +18,7 @@ const WEEKLY = pattern`${FORTNIGHTLY}|${anyOf`
 const TIMETABLE = anyOf`timetable, schedule, clubs, расписани[ея], график, кружки, секции`;
 const ONE_WEEK_ONLY = anyOf`(?:this|next) week, (?:эт|следующ)… недел…, chang…, изменени…`;
 const HABIT = pattern`${anyOf`
+  (?:classes|lessons|sessions|practices|rehearsals)(?=:),
   (?:classes|lessons|sessions|practices|rehearsals) (?:are|run|take place|will (?:be|run|take place)),
   (?:club|group|choir|squad|team) (?:meets|runs|trains|rehearses), we (?:train|rehearse),
   (?:занятия|тренировки|репетиции)(?: проходят| проводятся| будут проходить|(?=:))`}`;
@@ -28,7 +30,7 @@ export function isTimetable(
   days: readonly WrittenDay[],
   times: readonly Span[],
 ): boolean {
-  const lines = sentences.filter(({ text, index }) => index === 0 || !/[.!?]$/.test(text));
+  const lines = sentences.filter(({ text, line }) => line === 0 || !/[.!?]$/.test(text));
   if (lines.some(({ text }) => ONE_WEEK_ONLY.test(text))) return false;
   const rows = lines.filter(
     (line) => spansIn(times, line).length > 0 && spansIn(days, line).some(isWeekdayAlone),
@@ -74,7 +76,7 @@ export function joinWeekly(dates: readonly FoundDate[], page: Page): FoundDate[]
   }
 
   const tomorrow = addDays(page.today, 1);
-  const areAllWeekly = saysWeekly || isTimetableRow(first.sentence, page);
+  const areAllWeekly = saysWeekly || dates.some(isTerm) || isTimetableRow(first.sentence, page);
   const hasSeries = dates.some((found) => found.repeat);
   const marked = dates.map((found) => {
     if (found.basis !== 'weekday') return found;

@@ -1,11 +1,13 @@
 import { anyOf, pattern } from '../text/patterns';
 
 export const MOVED = anyOf`
-  mov(?:ed|es|ing), (?:to|we|will|'ll) move, postpon…, reschedul…, rearrang…, re-?booked, switch…,
-  (?:put|pushed) back, brought forward, changed, will now, (?:is|are|'s) now(?! open| available| on sale),
+  mov(?:ed|es|ing), (?:^|to |we |will |please )(?:move|shift|change(?! of| into)), change of (?:date|time),
+  postpon…, reschedul…, rearrang…, re-?booked, switch…,
+  (?:put|pushed) back, push (?:\S+ ){0,5}back, (?:bring|brought) (?:\S+ ){0,5}forward, shift(?:ed|ing),
+  changed, will now, (?:is|are|'s) now(?! open| available| on sale),
   now (?:on|at|starts?|takes?), instead, new (?:date|time)(?=:| is| of| for| will be (?!\S+ed)),
   (?:hour|minutes) (?:later|earlier), (?<!не )(?:по)?(?:позже|раньше), время (?:прежнее|то же),
-  перен[ео]с…, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время), теперь`;
+  перен[ео]с…, изменен[ао], измени(?:л…)?, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время), теперь`;
 
 export const CANCELLED = pattern`${anyOf`
   cancell?ed, cancell?ing, (?:had|have|has|need|decided|having) to cancel, call(?:ed|ing)? off,
@@ -38,7 +40,7 @@ const REGULAR_PAST = pattern`
 
 export const PAST_TENSE = pattern`${REGULAR_PAST}|${anyOf`
   was, were, had, did, took, went, came, won, lost, beat, ran, sang, met, made, began, gave, saw,
-  absent, held, paid, sent, since, thank(?:s| you)[^.]* (?:who|for), well done, congratulations,
+  raised, absent, held, paid, sent, since, thank(?:s| you)[^.]* (?:who|for), well done, congratulations,
   был[аио]?, (?:про|при)ш(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо, благодарим,
   поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли,
   (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|получи|выигра|участвова)л[ао]?,

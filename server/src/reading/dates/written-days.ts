@@ -1,11 +1,14 @@
 import { pattern } from '../text/patterns';
-import { cover, joinNeighbours, textBetween } from '../text/spans';
+import { cover, joinNeighbours, surroundingsOf, textBetween } from '../text/spans';
 import { LIST_WORD, RANGE_WORD } from './calendar-words';
 import { MONTH_DATE_PARSERS } from './month-dates';
 import { numericDate, yearFirstDate } from './numeric-dates';
 import { runParsers, type WrittenDay } from './parsers';
 import { namedWeekday } from './weekdays';
 import { WORDED_DAY_PARSERS } from './worded-days';
+import { DEADLINE_BEFORE } from './wording';
+
+const SAME_TOPIC_CHARACTERS = 300;
 
 const BEFORE_DATE = /^\.?[,:]?\s?(?:[-|] |\(|the |on |во? )?$/;
 const AFTER_DATE = /^\.?(?: ?\(|,? (?:во? )?|\t| [-|] )$/;
@@ -45,10 +48,10 @@ function joinTrailingWeekdays(days: readonly WrittenDay[], folded: string): Writ
 }
 
 /** In "28–3 May" the 28th is in April. */
-function withMonthOf(written: WrittenDay, neighbour: WrittenDay): WrittenDay {
+function withMonthOf(written: WrittenDay, neighbour: WrittenDay, comesFirst: boolean): WrittenDay {
   const { day = 0 } = written;
   const { year, month = 0, day: neighbourDay = 0 } = neighbour;
-  const isInMonthBefore = written.start < neighbour.start && day > neighbourDay;
+  const isInMonthBefore = comesFirst && day > neighbourDay;
   if (!isInMonthBefore) return { ...written, month, year: written.year ?? year };
   return month === 1
     ? { ...written, month: 12, year: year && year - 1 }
@@ -64,7 +67,10 @@ function shareMonths(days: readonly WrittenDay[], folded: string): WrittenDay[] 
         neighbour &&
         textBetween(folded, neighbour, written) + textBetween(folded, written, neighbour);
       const needsMonth = written.day && !written.month && LINK.test(gap ?? '');
-      neighbour = needsMonth && neighbour?.month ? withMonthOf(written, neighbour) : written;
+      neighbour =
+        needsMonth && neighbour?.month
+          ? withMonthOf(written, neighbour, written.start < neighbour.start)
+          : written;
       return neighbour;
     });
   }
@@ -83,6 +89,17 @@ function applyMonthHeadings(days: readonly WrittenDay[]): WrittenDay[] {
   });
 }
 
+/** After "the party is on 21 May", "reply by the 14th" is in May and "by the 28th" in April. */
+function applyEarlierMonths(days: readonly WrittenDay[], folded: string): WrittenDay[] {
+  return days.map((written, index) => {
+    const earlier = days[index - 1];
+    if (!written.day || written.month || !earlier?.month || !earlier.day) return written;
+    if (written.weekday || written.start - earlier.end > SAME_TOPIC_CHARACTERS) return written;
+    const isDue = DEADLINE_BEFORE.test(surroundingsOf(folded, written).before);
+    return withMonthOf(written, earlier, isDue);
+  });
+}
+
 /** Every day that tidy, folded text names, with as much of it as is written. */
 export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenDay[] {
   const parsers = [
@@ -94,5 +111,5 @@ export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenD
   ];
   const phrases = dropTimes(runParsers(parsers, folded), folded);
   const days = joinTrailingWeekdays(joinLeadingWords(phrases, folded), folded);
-  return applyMonthHeadings(shareMonths(days, folded));
+  return applyEarlierMonths(applyMonthHeadings(shareMonths(days, folded)), folded);
 }

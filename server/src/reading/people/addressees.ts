@@ -18,11 +18,14 @@ const LONGEST_HEADING = 80;
 const WHOLE_SCHOOL = anyOf`
   whole[ -]school, all (?:pupils|students|classes|grades|year groups), school (?:is |will be )?closed,
   inset, ^half[ -]term, каникулы, вс(?:я|ей|ю) школ…, все(?:х|м)? класс…, общешкольн…`;
-const GREETING = pattern`^\W*(?:${anyOf`
-  dear, hi, hello, (?:to|for) (?:the |all )?(?:parents?|famil…), passengers?, travell?ers?,
-  уважаем…, дорог…, родителям, вниманию, здравствуйте, добр… (?:день|вечер|утро), пассажир…`}|${anyOf`
-  to, subject, re, who, name, guests?, patient, child, student, pupil, тема, гости, пациент`}:)|
-  (?:passengers|пассажиры):`;
+const GREETING = pattern`^\W*${anyOf`
+  dear, hi, hello, (?:to|for) (?:the |all )?(?:parents?|famil…),
+  уважаем…, дорог…, родителям, вниманию, здравствуйте, добр… (?:день|вечер|утро)`}`;
+const ADDRESS_LINE = pattern`${anyOf`
+  ^to, ^re, ^who, ^name, subject, passengers?, travell?ers?, guests?, patient, child, student, pupil,
+  тема, пассажиры?, гости, пациент`}:`;
+const SAME_PEOPLE = anyOf`
+  ^the, ^this, it, they, their, them, also, children, они, их, им, них, также, дети, ребят…`;
 
 /** Gives the audience of the first of the sentences that names one. */
 type FirstIn = (sentences: readonly Sentence[]) => Audience | undefined;
@@ -49,6 +52,10 @@ function headingsIn(above: readonly Sentence[], scan: Scan, firstIn: FirstIn): S
   return untilDated(above.slice(nearest), scan).filter((sentence) => isHeading(sentence, scan));
 }
 
+function isPersonal(audience: Audience | undefined): boolean {
+  return audience?.reasons.some((reason) => reason.kind === 'named') ?? false;
+}
+
 /** A letter with one event, or one that names only one child, is all about them. */
 function onlySubject(
   around: readonly Sentence[],
@@ -57,23 +64,31 @@ function onlySubject(
 ): Audience | undefined {
   const [first, ...others] = around.flatMap((sentence) => firstIn([sentence]) ?? []);
   if (!first || scan.eventSentences.size <= 1) return first;
-  const isPersonal = first.reasons.some((reason) => reason.kind === 'named');
-  return isPersonal && others.every((other) => isDeepStrictEqual(other, first)) ? first : undefined;
+  return isPersonal(first) && others.every((other) => isDeepStrictEqual(other, first))
+    ? first
+    : undefined;
 }
 
-function inheritedBy(
-  { index, line }: Sentence,
-  scan: Scan,
-  firstIn: FirstIn,
-): Audience | undefined {
+/** One class's event says nothing of the next event in its paragraph, unless that refers back. */
+function carriesOver(source: Sentence, sentence: Sentence, scan: Scan, firstIn: FirstIn): boolean {
+  if (source.line !== sentence.line) return false;
+  const areBothEvents = scan.eventSentences.has(source) && scan.eventSentences.has(sentence);
+  return !areBothEvents || SAME_PEOPLE.test(sentence.text) || isPersonal(firstIn([source]));
+}
+
+function inheritedBy(own: Sentence, scan: Scan, firstIn: FirstIn): Audience | undefined {
+  const { index } = own;
   const above = scan.sentences.slice(Math.max(0, index - REACH), index).toReversed();
   const below = untilDated(scan.sentences.slice(index + 1, index + REACH), scan);
   const greetings = scan.sentences.slice(0, REACH).filter((sentence) => {
     const isTitle = sentence.index === 0 && isHeading(sentence, scan);
-    return isTitle || (GREETING.test(sentence.text) && !scan.datedSentences.has(sentence));
+    const isGreeting = GREETING.test(sentence.text) && !scan.datedSentences.has(sentence);
+    return isTitle || isGreeting || ADDRESS_LINE.test(sentence.text);
   });
   return (
-    firstIn([...above, ...below.slice(0, 1)].filter((sentence) => sentence.line === line)) ??
+    firstIn(
+      [...above, ...below.slice(0, 1)].filter((source) => carriesOver(source, own, scan, firstIn)),
+    ) ??
     firstIn(headingsIn(above, scan, firstIn)) ??
     firstIn(greetings) ??
     onlySubject([...above, ...below], scan, firstIn)

@@ -12,7 +12,9 @@ const LAST_YEAR = 13;
 
 const STAGES: readonly (readonly [RegExp, string])[] = [
   [
-    anyOf`(?<!(?:at|in|to|from|the|via|main|school) )reception(?! desk| area), (?:in|the) reception(?= class| and| children| team), yr? ?r, kindergart…, eyfs`,
+    anyOf`
+      (?<!(?:at|into|from|via|main|school) (?:the )?)reception(?! desk| area)(?<!to reception(?! [a-z])),
+      yr? ?r, eyfs, kindergart…, kinders`,
     '0',
   ],
   [anyOf`ks ?1, key stage (?:1|one)`, '1-2'],

@@ -10,6 +10,8 @@ const SHORTENED_STEMS = new Map([
   ['лев', 'льв'],
 ]);
 
+const PET_SUFFIX = '(?:[ео]чк|[ео]ньк)?';
+
 const ADULT_TITLE_BEFORE = pattern`\<(?:mrs?|ms|dr|coach|st|saint|им|имени)\.? $`;
 const PATRONYMIC_AFTER = pattern`^ [а-я]+(?:[ое]вн|ичн|[ое]вич|ьич)(?:а|ы|е|у|ой|ем)?\>`;
 
@@ -23,12 +25,13 @@ const VERB = /^(?:will|may)$/;
 const PERSON_BEFORE = pattern`\<(?:for|with|is|to|dear|bring|take|invite) $`;
 const PERSON_AFTER = pattern`^(?:$|[,.:;!?\n]|'s| (?:[a-z]*[a-rt-z]s|will|can|and|should|had)\>(?<!always))`;
 
-/** Маша is also Маши, Машей and Машин; Иван is also Ивана and Иваном. */
+/** Маша is also Маши, Машей, Машенька and Машин; Иван is also Ивана and Иваном. */
 function caseFormsOf(name: string): string {
   const stem = name.slice(0, -1);
   // «Машина» is a car far more often than it is Masha's.
-  if (name === 'маша') return 'маш(?:[аиеу]|ей|ин|ино|иного)';
-  if (/[ая]$/.test(name)) return `${stem}(?:[аяыиеую]|[ое]й|ин(?:[аоуы]|ой|ого|ом|ому|ых)?)`;
+  if (name === 'маша') return `маш${PET_SUFFIX}(?:[аиеу]|[ое]й|ин|ино|иного)`;
+  if (/[ая]$/.test(name))
+    return `${stem}${PET_SUFFIX}(?:[аяыиеую]|[ое]й|ин(?:[аоуы]|ой|ого|ом|ому|ых)?)`;
   if (/[йь]$/.test(name)) return `${stem}(?:[йьяюеи]|ем|ью)`;
   if (!/[бвгджзклмнпрстфхцчшщ]$/.test(name)) return name;
   return `${name}|${SHORTENED_STEMS.get(name) ?? name}(?:[ауе]|[ое]м)`;

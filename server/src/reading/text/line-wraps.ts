@@ -3,6 +3,7 @@ import { anyOf, pattern } from './patterns';
 
 const NARROWEST_PAGE = 32;
 const WIDEST_PAGE = 110;
+const LINES_OF_A_SENTENCE = 6;
 /** Printed letters differ in width, so a full line may hold fewer of them than the longest. */
 const FULL_SHARE = 0.88;
 
@@ -14,7 +15,7 @@ const A_DAY = pattern`\d\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \d|\d[./]\d\d?[./]
 /** Two lines that start in the same one of these ways are items of a list. */
 const ITEM_STARTS = [
   /^- /,
-  /^[^\d:.,]{2,28}\d?: /,
+  /^[^:.,]{2,36}: /,
   pattern`^(?:${A_DAY}|\d\d?[./]\d\d)`,
   /^(?:years?|grades?) \d/,
   /^\d\d?(?:[а-я] |[\d\s-]*(?:[ех] )?кл)/,
@@ -23,9 +24,10 @@ const ITEM_STARTS = [
 const UNFINISHED = pattern`(?:${anyOf`
   a, an, the, at, on, in, to, by, of, for, from, until, and, or, is, are, be, will, with, our, your,
   every, than, в, во, на, до, по, с, со, к, и, для, от, у, о, за, не`}(?<!\d ?[a-zа-я])|[@&])$`;
-const DAY_NUMBER_AT_END = / \d\d?(?:st|nd|rd|th|-го)?$/;
-const MONTH_AT_START = pattern`^${MONTH}(?!:?$| \d\d?\>)`;
-const SENTENCE_MARK = /[.!?](?: |$)/;
+const BROKEN_DATE = pattern`
+  \<\d\d?(?:st|nd|rd|th|-го)?\n${MONTH}(?!:?$| \d\d?\>)|(?<!\d\w?)[a-z],? ${MONTH}\n\d\d?(?:st|nd|rd|th)?[.,]`;
+const SENTENCE_MARK = /[.!?](?:$|\n| (?!\d))/;
+const VERB = anyOf`will, is, are, be, будет, [а-я]+тся, пройд[еу]т`;
 
 interface LineBreak {
   /** Where the run of wrapped lines that ends with `line` began, and the line above that. */
@@ -33,6 +35,8 @@ interface LineBreak {
   readonly lineAbove: string;
   readonly line: string;
   readonly next: string;
+  /** Whether a sentence ends further down the paragraph. Those of a ticket or a poster never do. */
+  readonly isProse: boolean;
 }
 
 /** A sentence under a list whose items have no full stops. */
@@ -46,7 +50,9 @@ function startsItem(firstLine: string, next: string): boolean {
 }
 
 function areDiaryLines(line: string, next: string): boolean {
-  return [line, next].every((each) => A_DAY.test(each) && !SENTENCE_MARK.test(each));
+  return [line, next].every(
+    (each) => A_DAY.test(each) && !SENTENCE_MARK.test(each) && !VERB.test(each),
+  );
 }
 
 function isFull(line: string, next: string, pageWidth: number): boolean {
@@ -59,9 +65,10 @@ function carriesOn(lineBreak: LineBreak, pageWidth: number): boolean {
   const { firstLine, line, next } = lineBreak;
   if (!line || !next || line.endsWith(':')) return false;
   if (UNFINISHED.test(line) && !MESSAGE_STAMP.test(next)) return true;
-  if (DAY_NUMBER_AT_END.test(line) && MONTH_AT_START.test(next)) return true;
+  if (BROKEN_DATE.test(`${line}\n${next}`)) return true;
   if (startsItem(firstLine, next) || endsList(lineBreak)) return false;
-  return isFull(line, next, pageWidth) && !areDiaryLines(line, next);
+  const mayRunOn = lineBreak.isProse || startsItem(firstLine, firstLine);
+  return mayRunOn && isFull(line, next, pageWidth) && !areDiaryLines(line, next);
 }
 
 /**
@@ -72,10 +79,18 @@ export function findWraps(lines: readonly string[]): boolean[] {
   const pageWidth = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
   let first = 0;
   return lines.map((next, index) => {
-    const [lineAbove = '', firstLine = '', line = ''] = [first - 1, first, index - 1].map(
-      (at) => lines[at],
-    );
-    const isWrap = carriesOn({ lineAbove, firstLine, line, next }, pageWidth);
+    const [restOfParagraph = ''] = lines
+      .slice(index, index + LINES_OF_A_SENTENCE)
+      .join('\n')
+      .split('\n\n');
+    const lineBreak = {
+      lineAbove: lines[first - 1] ?? '',
+      firstLine: lines[first] ?? '',
+      line: lines[index - 1] ?? '',
+      next,
+      isProse: SENTENCE_MARK.test(restOfParagraph),
+    };
+    const isWrap = carriesOn(lineBreak, pageWidth);
     if (!isWrap) first = index;
     return isWrap;
   });
