@@ -10,6 +10,8 @@ const RUSSIAN_OUTING = anyOf`(?:по)?ед(?:ем|ет|ут), (?:пой|и)д(?:
 const VERB = /\b(?:we|you|they|will|please|(?:not|have|had|going|like|need|want) to) \S+/gi;
 const OWNER = /(?<!children|mother|father|valentine)['’]s$|^grade$|[а-я]/i;
 const ADJECTIVE = /(?:[ыио]й|[ая]я|[оеыи]е)$/i;
+const DECLINED_ADJECTIVE = /(?:[ыио]й|ую|[ое]му|[ыи]х|ого|[оь]е)$/i;
+const GENITIVE = /(?:ов|ей|[иыая]|[ыи]х)$/i;
 const QUOTED_NAME = /^ [«"][^»"]{1,40}[»"]/;
 const COMPLEMENT = /^ (?:по|в|на|к|у|с)(?= )/i;
 /** In «после пятого урока» such a word does not name the event. */
@@ -61,11 +63,10 @@ function complementOf(name: string, after: string): string {
   const [preposition = ''] = COMPLEMENT.exec(after) ?? [];
   const fits = !preposition || / по/i.test(preposition) || TAKES_DESTINATION.test(name);
   const words = wordsStarting(after.slice(preposition.length), 2);
-  const count = /(?:[ыио]й|ую|[ое]му|[ыи]х|ого)$/i.test(words[0] ?? '') ? 2 : 1;
-  const isGenitive = preposition || /(?:ов|ей|[иыая]|ых|их)$/i.test(words[0] ?? '');
-  return fits && isGenitive && words.length >= count
-    ? [preposition, ...words.slice(0, count)].join(' ')
-    : '';
+  const [first = ''] = words;
+  const isAttached = preposition ? first : GENITIVE.test(first);
+  const complement = words.slice(0, DECLINED_ADJECTIVE.test(first) ? 2 : 1);
+  return fits && isAttached ? [preposition, ...complement].join(' ') : '';
 }
 
 /** "Going to Harwick Castle Museum" is a museum trip. */

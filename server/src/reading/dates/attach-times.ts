@@ -106,7 +106,8 @@ export function borrowTimes(dates: readonly FoundDate[], page: Page): FoundDate[
     }
     const following = sentencesAfter(found, page, dated);
     const lenders = following.filter((sentence) => mayLendTime(sentence, found, page));
-    const times = [found.clause, ...lenders].flatMap((area) => timesIn(page, area));
+    const own = timesIn(page, found.clause).filter(({ time }) => time === found.startTime);
+    const times = [...own, ...lenders.flatMap((sentence) => timesIn(page, sentence))];
     const isAbove = found === firstEvent && lineAbove && mayLendTime(lineAbove, found, page);
     const lastResort = forAll ?? (isAbove ? lineAbove : undefined);
     if (times.length > 0 || !lastResort || found.endDate) return withTimes(found, times, page);

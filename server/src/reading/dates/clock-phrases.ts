@@ -73,7 +73,9 @@ const hourOfHalf: Parser<ClockParts> = {
     const { text, parts, before } = phrase;
     if (parts.half?.length === 1 && !AT_BEFORE.test(before)) return undefined;
     const mayBeCount = /дня|ночи/.test(text) && !text.includes('час');
-    return mayBeCount && !RUSSIAN_CUE_BEFORE.test(before) ? undefined : toClock(phrase);
+    return mayBeCount && (before.endsWith('на ') || !RUSSIAN_CUE_BEFORE.test(before))
+      ? undefined
+      : toClock(phrase);
   },
 };
 

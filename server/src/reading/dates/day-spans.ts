@@ -3,7 +3,6 @@ import { firstOfWeekdays } from '@pencilled/core/series';
 
 import { anyOf, pattern } from '../text/patterns';
 import { cover, joinNeighbours, surroundingsOf, textBetween, textOf } from '../text/spans';
-import { TIME_LABEL } from './attach-times';
 import { nextOccurrence, partsOf } from './calendar-days';
 import { RANGE_WORD } from './calendar-words';
 import { type FoundDate, isCounted, type Page } from './found-date';
@@ -15,6 +14,8 @@ const LONGEST_STAY = 92;
 const TIME_OF_FIRST_DAY = /,? (?:at |в )?\(?\d\d?(?:[:.]\d\d ?(?:[ap]m)?| ?[ap]m)\)?/;
 const RANGE = pattern`^\.?${TIME_OF_FIRST_DAY}?${RANGE_WORD}(?:[\d:.]+ ?[ap]m (?:on )?)?$`;
 const MOVED_TO = pattern`${MOVED} (?:to|until) $`;
+const COMES_OR_GOES = anyOf`
+  leav…, depart…, sets? off, return…, back, выез[дж]…, отъезд…, отправлени…, сбор, возвращ…`;
 
 /** The words before the two ends of a stay or a journey. */
 const ENDS = [
@@ -103,17 +104,31 @@ export function joinEnds(dates: readonly FoundDate[], { folded }: Page): FoundDa
   });
 }
 
+function withTimeOf(found: FoundDate, span: FoundDate, { folded }: Page): FoundDate | undefined {
+  if (!found.startTime || !COMES_OR_GOES.test(textOf(folded, found.clause))) return undefined;
+  const passage = cover(span.passage, found.passage);
+  if (found.date === span.date && !span.startTime) {
+    return {
+      ...span,
+      passage,
+      startTime: found.startTime,
+      endTime: found.endDate && found.endTime,
+    };
+  }
+  const endsIt = found.date === span.endDate && span.startTime;
+  return endsIt ? { ...span, passage, endTime: found.startTime } : undefined;
+}
+
 /** After "26–28 April", "The coach leaves at 5.45am on the 26th" gives the span its time. */
-export function timeSpans(dates: readonly FoundDate[], { folded }: Page): FoundDate[] {
-  return joinNeighbours(dates, (span, next) => {
-    if (!span.endDate || !next.startTime || !TIME_LABEL.test(textOf(folded, next.clause))) {
-      return undefined;
-    }
-    const passage = cover(span.passage, next.passage);
-    if (next.date === span.date) {
-      return { ...span, passage, startTime: next.startTime, endTime: next.endDate && next.endTime };
-    }
-    const endsIt = next.date === span.endDate && span.startTime;
-    return endsIt ? { ...span, passage, endTime: next.startTime } : undefined;
-  });
+export function timeSpans(dates: readonly FoundDate[], page: Page): FoundDate[] {
+  const timed: FoundDate[] = [];
+  let lastSpan = -1;
+  for (const found of dates) {
+    const span = timed[lastSpan];
+    const joined = span && withTimeOf(found, span, page);
+    if (joined) timed[lastSpan] = joined;
+    else timed.push(found);
+    if (!joined && found.endDate) lastSpan = timed.length - 1;
+  }
+  return timed;
 }

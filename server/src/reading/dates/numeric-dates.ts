@@ -7,7 +7,9 @@ const LAST_HOUR = 23;
 const MONTHS_IN_A_YEAR = 12;
 
 const SCORE_WORD = anyOf`scor…, got, marks?, won, spellings?, rat(?:ed|ing), 
-  диктант…, молодец, результат…, оценк…, балл…, счет…`;
+  диктант…, результат…, оценк…, балл…, счет…`;
+/** Marks out of ten or twenty, and a pair of Russian marks. */
+const SCORE = /\/[12]0$|^[2-5]\/[2-5]$/;
 const FRACTION = /^(?:1\/[234]|3\/4|24\/7)$/;
 const FRACTION_OF = pattern`^ ${anyOf`
   of, an?, day, term, hour, price, size, mile, inch, cup, violin, length, час…, ставки`}`;
@@ -29,7 +31,7 @@ function isScore(before: string): boolean {
 
 function isFraction({ text, before, after }: Phrase): boolean {
   if (FRACTION.test(text) && (text === '24/7' || FRACTION_OF.test(after))) return true;
-  return /\/(?:5|10|20)$/.test(text) && isScore(before);
+  return SCORE.test(text) && isScore(before);
 }
 
 /** «10.05» is a day or a time by the words around it. In English it is nearly always a time. */

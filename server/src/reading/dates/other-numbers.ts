@@ -1,7 +1,7 @@
 import { anyOf, pattern } from '../text/patterns';
 import type { Surroundings } from '../text/spans';
 
-export const CURRENCY_BEFORE = /[£$€₽№#] ?(?:\d+-)?$/;
+export const CURRENCY_BEFORE = /[£$€₽№#] ?(?:\d+-|[\d.]+ и )?$/;
 
 const NUMBERED_THING = anyOf`
   rooms?, rm, section, pages?, chapters?, version, level, stage, sizes?, seats?, ages?, aged, ref,
