@@ -1,7 +1,7 @@
 import type { Day } from '@pencilled/core/days';
 
 import { fold } from '../text/patterns';
-import { findSentences, type Sentence } from '../text/sentences';
+import { findSentences } from '../text/sentences';
 import { blankOut, spansIn } from '../text/spans';
 import { tidy, type TidyText, toOriginal } from '../text/tidy';
 import { attachOwnTimes, borrowTimes } from './attach-times';
