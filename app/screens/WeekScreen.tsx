@@ -18,8 +18,16 @@ import { useChosenDay } from '@/hooks/use-chosen-day';
 import { useToday } from '@/hooks/use-days';
 import { useRecordTitle } from '@/hooks/use-record-title';
 import { useScheduleFilter } from '@/hooks/use-schedule-filter';
-import { useTwoPages } from '@/hooks/use-two-pages';
+import { type Pages, useTwoPages } from '@/hooks/use-two-pages';
 import { useWeekHeader } from '@/hooks/use-week-header';
+
+const RINGS_OVERHANG = 8;
+
+/** The week takes both pages until an event is chosen. */
+function widthForWeek({ isSplit, selectedId, listWidth, detailWidth }: Pages): number {
+  if (!isSplit) return listWidth;
+  return selectedId ? listWidth - RINGS_OVERHANG : listWidth + PAGE_GAP + detailWidth;
+}
 
 export function WeekScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,8 +40,6 @@ export function WeekScreen(): ReactNode {
   const detailTitle = useRecordTitle(selectedId);
   const [sheet, setSheet] = useState<'month' | 'search'>();
 
-  const hasBothPages = pages.isSplit && selectedId === null;
-  const width = pages.listWidth + (hasBothPages ? PAGE_GAP + pages.detailWidth : 0);
   const closeSheet = (): void => setSheet(undefined);
 
   return (
@@ -71,7 +77,12 @@ export function WeekScreen(): ReactNode {
         }
         list={
           <>
-            <TurningWeeks day={day} width={width} passes={passes} onChoose={chooseDay} />
+            <TurningWeeks
+              day={day}
+              width={widthForWeek(pages)}
+              passes={passes}
+              onChoose={chooseDay}
+            />
             <AddEventButton initial={{ date: day, childIds }} />
           </>
         }

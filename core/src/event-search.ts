@@ -5,7 +5,7 @@ import type { CalendarEvent } from './events';
 import { lineSchema } from './fields';
 import { byStart, type Occurrence, occurrenceNear } from './occurrences';
 
-export const MAX_SEARCH_RESULTS = 50;
+const MAX_SEARCH_RESULTS = 50;
 
 export const eventSearchSchema = z.object({ text: lineSchema.min(1) });
 

@@ -87,7 +87,7 @@ test('a clash warns without blocking', async () => {
   await startEvent(parent);
   await tap('Leo', 'checkbox');
   await pick('Starts', '16:00');
-  await screen.findByText(/Leo: clashes with “Piano”/);
+  await screen.findByText(/For Leo, this clashes with “Piano”/);
 
   await tap('Save');
 

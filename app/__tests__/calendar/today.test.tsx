@@ -79,7 +79,7 @@ test('a detail names the event that it clashes with', async () => {
   await tap(/^Dentist.*clashes with another event/);
 
   expect(
-    await screen.findByText('Leo: clashes with “Piano”, Thu 7 Jan, 15:30–16:15.'),
+    await screen.findByText('For Leo, this clashes with “Piano” on Thu 7 Jan, 15:30–16:15.'),
   ).toBeOnTheScreen();
 });
 

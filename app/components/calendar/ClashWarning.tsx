@@ -37,7 +37,7 @@ export function ClashWarning({ event, exceptId }: Props): ReactNode {
       .filter(({ id }) => memberIds.includes(id))
       .map((each) => each.displayName);
     return t('calendar.clash.line', {
-      who: names.join(', ') || t('common.wholeFamily'),
+      who: names.join(', ') || t('calendar.clash.everyone'),
       title: other.event.title,
       day: formatDay(other.date, 'short'),
       hours: words.hours(other.event),

@@ -1,6 +1,7 @@
 import type { Day } from '@pencilled/core/days';
-import { touchesDay } from '@pencilled/core/occurrences';
-import type { ReactNode } from 'react';
+import { type Occurrence, touchesDay } from '@pencilled/core/occurrences';
+import type { ReactNode, Ref } from 'react';
+import type { FlatList } from 'react-native';
 
 import { RuledList } from '@/components/ui/RuledList';
 import type { Schedule } from '@/hooks/use-schedule';
@@ -9,6 +10,7 @@ import { FreeDayRow } from './FreeDayRow';
 import { ScheduleRow } from './ScheduleRow';
 
 interface Props {
+  readonly ref?: Ref<FlatList<Occurrence>>;
   readonly schedule: Schedule;
   readonly day: Day;
   readonly header: ReactNode;
@@ -18,10 +20,11 @@ interface Props {
 }
 
 /** A page that lists one day's events. */
-export function DayList({ schedule, day, header, footer, rowsInView }: Props): ReactNode {
+export function DayList({ ref, schedule, day, header, footer, rowsInView }: Props): ReactNode {
   const rows = schedule.occurrences.filter((occurrence) => touchesDay(occurrence, day));
   return (
     <RuledList
+      ref={ref}
       data={rows}
       initialNumToRender={rowsInView}
       windowSize={3}

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { useAudience } from '@/hooks/use-audience';
 import { useFormatDay } from '@/hooks/use-days';
 import { useEventWords } from '@/hooks/use-event-words';
-import { useMember, useSnapshot } from '@/hooks/use-snapshot';
+import { useTaker } from '@/hooks/use-taker';
 import { joinDetails } from '@/utils/names';
 
 import { AudienceAvatars } from './AudienceAvatars';
@@ -23,8 +23,7 @@ export function EventFacts({ occurrence }: { readonly occurrence: Occurrence }):
   const formatDay = useFormatDay();
   const words = useEventWords();
   const audienceOf = useAudience();
-  const taker = useMember(event.takerId);
-  const isMyPickup = useSnapshot(({ me }) => me.id === event.takerId);
+  const taker = useTaker(event.takerId);
 
   const audience = audienceOf(event);
   const skipped = event.skippedDates
@@ -67,13 +66,7 @@ export function EventFacts({ occurrence }: { readonly occurrence: Occurrence }):
         trailing={<AudienceAvatars audience={audience} />}
       />
       {taker && (
-        <Row
-          icon="car-outline"
-          title={
-            isMyPickup ? t('calendar.youTake') : t('calendar.takes', { name: taker.displayName })
-          }
-          trailing={<Avatar member={taker} />}
-        />
+        <Row icon="car-outline" title={taker.words} trailing={<Avatar member={taker.member} />} />
       )}
     </>
   );

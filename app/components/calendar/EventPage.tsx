@@ -2,17 +2,18 @@ import { addDays } from '@pencilled/core/days';
 import { fieldsOfOccurrence, nextStartDay, type Occurrence } from '@pencilled/core/occurrences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DeviceCalendarNote } from '@/components/device-calendar/DeviceCalendarNote';
 import { Field } from '@/components/form/Field';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { Quote } from '@/components/ui/Quote';
 import { RuledScroll } from '@/components/ui/RuledScroll';
 import { Text } from '@/components/ui/Text';
+import { useIsWaitingToSync } from '@/hooks/use-outbox';
 import { useCan } from '@/hooks/use-snapshot';
 import { goTo } from '@/stores/navigation-store';
 
@@ -30,11 +31,28 @@ export function EventPage({ occurrence, onEdit, onDelete }: Props): ReactNode {
   const { event, lastDate } = occurrence;
   const { t } = useTranslation();
   const mayEdit = useCan('editSchedule');
+  const isWaiting = useIsWaitingToSync(event.id);
   const nextDate = nextStartDay(event, addDays(lastDate, 1));
 
   return (
     <RuledScroll>
-      <PageHeading title={event.title} />
+      <PageHeading title={event.title} subtitle={isWaiting ? t('sync.waitingToSync') : undefined}>
+        {mayEdit && (
+          <View style={styles.actions}>
+            <IconButton
+              icon="pencil-outline"
+              tone="accent"
+              label={t('common.edit')}
+              onPress={onEdit}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              label={t('calendar.delete.button')}
+              onPress={onDelete}
+            />
+          </View>
+        )}
+      </PageHeading>
       <EventFacts occurrence={occurrence} />
       <DeviceCalendarNote event={event} />
       <Block>
@@ -42,11 +60,6 @@ export function EventPage({ occurrence, onEdit, onDelete }: Props): ReactNode {
         {event.note !== '' && (
           <Field label={t('calendar.form.note')}>
             <Text selectable>{event.note}</Text>
-          </Field>
-        )}
-        {nextDate && (
-          <Field label={t('calendar.detail.nextDates')}>
-            <SeriesPreview event={event} from={nextDate} />
           </Field>
         )}
         {event.sourcePhrase !== '' && (
@@ -63,25 +76,17 @@ export function EventPage({ occurrence, onEdit, onDelete }: Props): ReactNode {
             style={styles.link}
           />
         )}
-        {mayEdit && (
-          <ButtonRow>
-            <Button
-              kind="outline"
-              icon="pencil-outline"
-              label={t('common.edit')}
-              onPress={onEdit}
-            />
-            <Button
-              kind="quiet"
-              icon="trash-can-outline"
-              label={t('calendar.delete.button')}
-              onPress={onDelete}
-            />
-          </ButtonRow>
+        {nextDate && (
+          <Field label={t('calendar.detail.nextDates')}>
+            <SeriesPreview event={event} from={nextDate} />
+          </Field>
         )}
       </Block>
     </RuledScroll>
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', margin: -8 } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -8, marginVertical: -7 },
+  link: { alignSelf: 'flex-start', margin: -8 },
+});

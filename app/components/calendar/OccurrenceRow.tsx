@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { BAR_TEXT_SCALE } from '@/constants/theme';
 import { useAudience } from '@/hooks/use-audience';
-import { useMember, useSnapshot } from '@/hooks/use-snapshot';
+import { useTaker } from '@/hooks/use-taker';
 import { joinDetails } from '@/utils/names';
 
 import { AudienceAvatars } from './AudienceAvatars';
@@ -31,8 +31,7 @@ export function OccurrenceRow({ occurrence, day: given, hasClash, ...row }: Prop
   const { event, date, lastDate } = occurrence;
   const { t } = useTranslation();
   const audienceOf = useAudience();
-  const taker = useMember(event.takerId);
-  const isMyPickup = useSnapshot(({ me }) => me.id === event.takerId);
+  const taker = useTaker(event.takerId);
   const textScale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
 
   const audience = audienceOf(event);
@@ -47,8 +46,7 @@ export function OccurrenceRow({ occurrence, day: given, hasClash, ...row }: Prop
         days: daysBetween(date, lastDate) + 1,
       }),
     event.place,
-    taker &&
-      (isMyPickup ? t('calendar.youTake') : t('calendar.takes', { name: taker.displayName })),
+    taker?.words,
     !taker && event.rrule && t(`calendar.row.${repeatOf(event.rrule).every}`),
   );
   const names = audience.map(({ name }) => name);
@@ -77,10 +75,10 @@ export function OccurrenceRow({ occurrence, day: given, hasClash, ...row }: Prop
       }
       trailing={
         <>
-          {(hasClash || isMyPickup) && (
+          {(hasClash || taker?.isMe) && (
             <View>
               {hasClash && <Icon name="alert" size={20} tone="warning" />}
-              {isMyPickup && <Icon name="car" size={20} tone="accent" />}
+              {taker?.isMe && <Icon name="car" size={20} tone="accent" />}
             </View>
           )}
           <AudienceAvatars audience={audience} />

@@ -43,11 +43,11 @@ export function TodayPage({
         <>
           <WaitingCardsTeaser />
           <FirstLetterHint />
+          <RecoveryReminder />
+          <SubscriptionBanner />
           <SharedReminders />
           <ExpiringSoon />
           <BriefRows />
-          <RecoveryReminder />
-          <SubscriptionBanner />
           <NoticeBanners />
           <DeviceCalendarBanner />
         </>

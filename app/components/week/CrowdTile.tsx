@@ -34,7 +34,7 @@ export function CrowdTile({ tiles, occurrences, day, frame }: Props): ReactNode 
   return (
     <Touchable
       aria-label={tiles.describeCrowd(day, occurrences.length)}
-      onPress={() => tiles.chooseDay(day)}
+      onPress={() => tiles.listDay(day)}
       style={[styles.tile, edges, frame]}
     >
       <Text variant="smallStrong" allowFontScaling={false}>

@@ -24,7 +24,9 @@ interface Props {
 }
 
 const WIDTH_FOR_TIME = 36;
-const WIDTH_FOR_TITLE = 70;
+const WIDTH_FOR_TITLE = 54;
+/** From here the initials share a line with the time or the title. */
+const WIDE_TILE = 70;
 const PADDING = 4;
 /** A tile has the size of its hours. The rows beneath the week grow with the text instead. */
 const ON_TILE = { tone: 'onMember', allowFontScaling: false } as const;
@@ -37,6 +39,8 @@ export function EventTile({ tiles, occurrence, day, frame }: Props): ReactNode {
   const isSelected = tiles.isSelected(occurrence);
   const fill: ViewStyle | undefined = audience[0] && { backgroundColor: audience[0].colour };
   const lineCount = Math.floor((frame.height - 2 * PADDING) / TYPE.small.lineHeight);
+  const isWide = frame.width >= WIDE_TILE;
+  const isTall = lineCount > 2;
 
   const marks = (
     <Text {...ON_TILE} variant="smallStrong" style={styles.marks}>
@@ -53,11 +57,11 @@ export function EventTile({ tiles, occurrence, day, frame }: Props): ReactNode {
       {event.startTime}
     </Text>
   );
-  const title = frame.width >= WIDTH_FOR_TITLE && (
+  const title = (isWide || (isTall && frame.width >= WIDTH_FOR_TITLE)) && (
     <Text
       {...ON_TILE}
       variant="smallStrong"
-      numberOfLines={lineCount > 2 ? 2 : 1}
+      numberOfLines={isWide && isTall ? 2 : 1}
       style={styles.title}
     >
       {event.title}
@@ -70,10 +74,10 @@ export function EventTile({ tiles, occurrence, day, frame }: Props): ReactNode {
       aria-selected={isSelected}
       hitSlop={{ bottom: Math.max(0, TOUCH_TARGET - frame.height) }}
       onPress={() => tiles.open(occurrence, day)}
-      style={[styles.tile, title ? styles.titled : styles.bare, fill, frame]}
+      style={[styles.tile, isWide ? styles.wide : styles.narrow, fill, frame]}
     >
       {audience.length > 1 && <ColourBands audience={audience} style={styles.bands} />}
-      {title ? (
+      {isWide ? (
         <View style={styles.firstLine}>
           {time || title}
           {marks}
@@ -85,8 +89,8 @@ export function EventTile({ tiles, occurrence, day, frame }: Props): ReactNode {
         </>
       )}
       {time && title}
-      {title && lineCount > 3 && (
-        <Text {...ON_TILE} variant="small" numberOfLines={lineCount - 3}>
+      {isWide && lineCount > 3 && (
+        <Text {...ON_TILE} variant="small" numberOfLines={1}>
           {event.place}
         </Text>
       )}
@@ -103,12 +107,12 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS.note,
     backgroundColor: colours.outline,
   },
-  titled: { paddingHorizontal: PADDING + 2 },
-  bare: { alignItems: 'center' },
+  wide: { paddingHorizontal: PADDING + 2 },
+  narrow: { alignItems: 'center', paddingHorizontal: 2 },
   bands: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
   firstLine: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
   marks: { textAlign: 'center' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   selection: {
     ...StyleSheet.absoluteFill,
     borderWidth: 2,

@@ -14,7 +14,7 @@ import { themedStyles } from '@/hooks/use-theme';
 /** A step is 1 for forwards, -1 for back, or 0 for neither. */
 interface Props extends PropsWithChildren {
   readonly width: number;
-  /** A higher leaf covers a lower one. */
+  /** A higher leaf covers a lower one. At 0 it is out of sight. */
   readonly level: number;
   /** Whether this is the page to read and touch, even while another still turns above it. */
   readonly isOpen: boolean;
@@ -79,7 +79,10 @@ export function Leaf(props: Props): ReactNode {
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View aria-hidden={!isOpen} style={[styles.leaf, { zIndex: level }, turning]}>
+      <Animated.View
+        aria-hidden={!isOpen}
+        style={[StyleSheet.absoluteFill, { zIndex: level }, level > 0 && styles.paper, turning]}
+      >
         {children}
       </Animated.View>
     </GestureDetector>
@@ -87,9 +90,5 @@ export function Leaf(props: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  leaf: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: colours.page,
-    boxShadow: `0 0 16px ${colours.shadow}`,
-  },
+  paper: { backgroundColor: colours.page, boxShadow: `0 0 16px ${colours.shadow}` },
 }));

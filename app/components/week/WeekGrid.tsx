@@ -19,14 +19,14 @@ interface Props {
   readonly monday: Day;
   readonly occurrences: readonly Occurrence[];
   readonly geometry: Geometry;
-  readonly onChoose: (day: Day) => void;
+  /** Asks for a day's rows, which lie at least `offset` down the page. */
+  readonly onListDay: (day: Day, offset: number) => void;
 }
 
 /** The seven columns. */
-export function WeekGrid({ monday, occurrences, geometry, onChoose }: Props): ReactNode {
+export function WeekGrid({ monday, occurrences, geometry, onListDay }: Props): ReactNode {
   const { isRoomy, place, columnWidth, hourHeight } = geometry;
   const styles = useStyles();
-  const tiles = useTiles(onChoose);
   const today = useToday();
 
   const timed = occurrences.filter(isWithinADay);
@@ -37,6 +37,7 @@ export function WeekGrid({ monday, occurrences, geometry, onChoose }: Props): Re
   });
   const bottoms = columns.flatMap(({ blocks }) => blocks.map(({ bottom }) => bottom));
   const height = Math.max((scale.lastHour - scale.firstHour) * hourHeight, ...bottoms);
+  const tiles = useTiles((day) => onListDay(day, height));
 
   return (
     <View style={[styles.grid, place]}>

@@ -1,6 +1,8 @@
 import { addDays, type Day, mondayOf } from '@pencilled/core/days';
 import type { EventFields } from '@pencilled/core/events';
-import type { ReactNode } from 'react';
+import type { Occurrence } from '@pencilled/core/occurrences';
+import { type ReactNode, useRef } from 'react';
+import type { FlatList } from 'react-native';
 
 import { DayList } from '@/components/calendar/DayList';
 import { Pending } from '@/components/ui/Pending';
@@ -28,12 +30,20 @@ export function WeekPage({ day, width, passes, onChoose }: WeekPageProps): React
   const sunday = addDays(monday, 6);
   const schedule = useSchedule({ from: monday, to: sunday }, passes);
   const geometry = geometryFor(width);
+  const list = useRef<FlatList<Occurrence>>(null);
+
+  function listDay(crowded: Day, offset: number): void {
+    onChoose(crowded);
+    // The page is long enough to scroll that far only once the day's rows are in it.
+    requestAnimationFrame(() => list.current?.scrollToOffset({ offset }));
+  }
 
   return (
     <>
       <DayStrip days={daysOfWeek(monday)} chosen={day} geometry={geometry} onChoose={onChoose} />
       {schedule.query.events ? (
         <DayList
+          ref={list}
           schedule={schedule}
           day={day}
           rowsInView={4}
@@ -43,7 +53,7 @@ export function WeekPage({ day, width, passes, onChoose }: WeekPageProps): React
                 monday={monday}
                 occurrences={schedule.occurrences}
                 geometry={geometry}
-                onChoose={onChoose}
+                onListDay={listDay}
               />
               <SectionLabel label={formatDay(day, 'long')} />
             </>

@@ -19,11 +19,11 @@ export interface Tiles {
   describeCrowd(day: Day, count: number): string;
   isSelected(occurrence: Occurrence): boolean;
   open(occurrence: Occurrence, day: Day): void;
-  chooseDay(day: Day): void;
+  listDay(day: Day): void;
 }
 
 /** What every tile needs, read once for the whole week so that a turn subscribes to little. */
-export function useTiles(chooseDay: (day: Day) => void): Tiles {
+export function useTiles(listDay: (day: Day) => void): Tiles {
   const { t } = useTranslation();
   const audienceOf = useAudience();
   const formatDay = useFormatDay();
@@ -35,7 +35,7 @@ export function useTiles(chooseDay: (day: Day) => void): Tiles {
   return {
     audienceOf,
     isMyPickup,
-    chooseDay,
+    listDay,
     describe: (occurrence) =>
       joinDetails(
         words.when(fieldsOfOccurrence(occurrence)),
