@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { NARROW, openApp, resize, WIDE } from '../support/app';
 import { createFamily } from '../support/server';
@@ -168,4 +168,21 @@ test("a form that was open during the other parent's edit does not overwrite it"
 
   expect(await screen.findByText(/1 change was not saved/)).toBeOnTheScreen();
   await expectSaved(parent, [{ title: 'Piano', place: 'Room 4' }]);
+});
+
+test("a child's event becomes a card for the parents", async () => {
+  const { parent, child } = await createFamily();
+  await openApp(child);
+  await tap('Masha', 'tab');
+  await tap('Suggest an event');
+  await type('Title', 'Sleepover');
+
+  await tap('Send for approval');
+
+  await waitFor(async () =>
+    expect(await parent.snapshot()).toMatchObject({
+      events: [],
+      proposals: [{ change: { event: { title: 'Sleepover', childIds: [child.id] } } }],
+    }),
+  );
 });
