@@ -5,7 +5,7 @@ import { MAX_LINE_CHARACTERS, MAX_NAME_CHARACTERS } from './limits';
 export const idSchema = z.uuid();
 export const idParams = z.object({ id: idSchema });
 
-export const daySchema = z.iso.date().regex(/^(19|20|21)/);
+export const daySchema = z.iso.date().refine((day) => day >= '1900' && day < '2200');
 export const timeSchema = z.iso.time({ precision: -1 });
 export const instantSchema = z.iso.datetime();
 
