@@ -7,7 +7,7 @@ import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Pending';
 import { Row } from '@/components/ui/Row';
-import { useDevices } from '@/hooks/use-account';
+import { useDevices } from '@/hooks/use-devices';
 import { useFormatInstant } from '@/hooks/use-format-instant';
 import { signOutDevice } from '@/stores/account';
 

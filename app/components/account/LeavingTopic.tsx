@@ -6,13 +6,13 @@ import { Block } from '@/components/ui/Block';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { RuledScroll } from '@/components/ui/RuledScroll';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { usePossibleOwners } from '@/hooks/use-family';
 import { useCan } from '@/hooks/use-snapshot';
 import { deleteAccount, deleteHousehold } from '@/stores/account';
 
 import { DeletionSheet } from './DeletionSheet';
 import { HandOverSheet } from './HandOverSheet';
-import { SheetRow } from './SheetRow';
 import { SignOutSheet } from './SignOutSheet';
 
 function OwnerWaysOut(): ReactNode {

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { Pending } from '@/components/ui/Pending';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDevices } from '@/hooks/use-account';
+import { useDevices } from '@/hooks/use-devices';
 import { useUnsentCount } from '@/hooks/use-outbox';
 import { markRecoveryCodeSaved, signOut } from '@/stores/account';
 import { useUploads } from '@/stores/uploads-store';

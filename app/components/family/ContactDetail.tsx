@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SheetRow } from '@/components/account/SheetRow';
 import { Block } from '@/components/ui/Block';
 import { Button } from '@/components/ui/Button';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { GoneNotice } from '@/components/ui/GoneNotice';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { RuledScroll } from '@/components/ui/RuledScroll';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
 import { useCan, useSnapshot } from '@/hooks/use-snapshot';
 import { call } from '@/stores/calls';

@@ -2,11 +2,11 @@ import type { IssuedCode } from '@pencilled/core/invites';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SheetRow } from '@/components/account/SheetRow';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { useIssuedCodes } from '@/hooks/use-family';
 import { useFormatInstant } from '@/hooks/use-format-instant';
 import { useMember } from '@/hooks/use-snapshot';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DeletionSheet } from '@/components/account/DeletionSheet';
 import { HandOverSheet } from '@/components/account/HandOverSheet';
-import { SheetRow } from '@/components/account/SheetRow';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { usePossibleOwners } from '@/hooks/use-family';
 import { useSnapshot } from '@/hooks/use-snapshot';
 import { removeMember, signOutChild } from '@/stores/family';

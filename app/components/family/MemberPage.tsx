@@ -2,15 +2,15 @@ import { isChild, type Member } from '@pencilled/core/members';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SheetRow } from '@/components/account/SheetRow';
 import { ChildReminders } from '@/components/reminders/ChildReminders';
 import { Avatar } from '@/components/ui/Avatar';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { Row } from '@/components/ui/Row';
 import { RuledScroll } from '@/components/ui/RuledScroll';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { useFormatDay } from '@/hooks/use-days';
 import { useFormatInstant } from '@/hooks/use-format-instant';
-import { useStanding } from '@/hooks/use-member-words';
+import { useStanding } from '@/hooks/use-standing';
 import { useCan, useSnapshot } from '@/hooks/use-snapshot';
 
 import { ChildNotes } from './ChildNotes';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
-import { useStanding } from '@/hooks/use-member-words';
+import { useStanding } from '@/hooks/use-standing';
 import { useSnapshot } from '@/hooks/use-snapshot';
 import { joinDetails } from '@/utils/names';
 

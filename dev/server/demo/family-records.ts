@@ -22,7 +22,7 @@ const CONTACTS: Record<Language, ContactFields[]> = {
     { name: 'Mrs Hughes', phone: '07700 900752', relation: 'Piano teacher' },
   ],
   ru: [
-    { name: 'Бабушка Нина', phone: '+7 000 555-01-42', relation: 'Бабушка' },
+    { name: 'Бабушка Нина', phone: '+7 000 555-01-42', relation: 'Мама Ольги' },
     { name: 'Ирина Павловна', phone: '+7 000 555-01-17', relation: 'Классный руководитель 2А' },
     { name: 'Марина Сергеевна', phone: '+7 000 555-01-63', relation: 'Педиатр' },
     { name: 'Школа', phone: '+7 000 555-01-08', relation: 'Канцелярия' },

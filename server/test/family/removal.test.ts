@@ -6,6 +6,7 @@ import { postLetter, sendLetter } from '../inbox/steps';
 import { propose } from '../proposals/steps';
 import { controls, createFamily } from '../support/server';
 import { openSocket } from '../support/sockets';
+import { PASSPORT_TEXT } from '../vault/samples';
 import { ALLERGY, remove } from './steps';
 import { tablesNaming } from './stored';
 import { leaveTraces } from './traces';
@@ -117,4 +118,13 @@ test("a letter is no longer read on a removed member's consent", async () => {
   await remove(parent, nanny);
 
   expect((await parent.get(`/inbox/${id}`)).status).toBe('new');
+});
+
+test('a passport that a removed member sent to the Inbox goes with them', async () => {
+  const { parent, nanny } = await createFamily();
+  const { id } = await sendLetter(controls, nanny, PASSPORT_TEXT);
+
+  await remove(parent, nanny);
+
+  expect(await tablesNaming(id)).not.toContain('inbox_items');
 });

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { Icon } from '@/components/ui/Icon';
-import type { MenuItem } from '@/components/ui/MenuSheet';
-import { Row } from '@/components/ui/Row';
+import { Icon } from './Icon';
+import type { MenuItem } from './MenuSheet';
+import { Row } from './Row';
 
 interface Props extends Omit<MenuItem, 'onPress'> {
   readonly sheet: (close: () => void) => ReactNode;
