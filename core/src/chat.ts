@@ -21,7 +21,7 @@ export const citationSchema = z.object({
   label: z.string(),
   /** Which occurrence of an event, or when a document expires. */
   day: daySchema.nullable(),
-  /** The one member whom the record is about. */
+  /** The one member whom it is about. A remembered note is the whole family's. */
   memberId: idSchema.nullable(),
 });
 export type Citation = z.infer<typeof citationSchema>;

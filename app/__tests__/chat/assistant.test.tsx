@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
+
+import { queryClient } from '@/services/queries';
 
 import { addEvent, SWIMMING } from '../../../server/test/calendar/steps';
 import { familyChat } from '../../../server/test/chat/steps';
@@ -70,6 +72,19 @@ test("yesterday's messages stand under their day", async () => {
   await openAssistant(parent);
 
   expect(await screen.findByRole('heading', { name: 'Yesterday' })).toBeVisible();
+});
+
+test('earlier messages load a page at a time', async () => {
+  const { parent } = await createFamily();
+  const chat = familyChat(server.controls, parent);
+  for (let number = 1; number <= 26; number += 1) await chat.send(`Note ${number}`);
+  await openAssistant(parent);
+  const newest = await screen.findByText('Note 26');
+
+  await waitFor(() => {
+    fireEvent(newest, 'endReached');
+    expect(JSON.stringify(queryClient.getQueryData(['chat', 'family']))).toContain('"Note 1"');
+  });
 });
 
 test('the assistant shows that it is working', async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -98,6 +100,24 @@ test('a child approves their own card onto their list', async () => {
   await tap('Reminders', 'tab');
 
   expect(await screen.findByRole('checkbox', { name: 'Feed the zebra' })).toBeVisible();
+});
+
+test('an adult child reads their own documents', async () => {
+  const { parent, sibling } = await createFamily();
+  const passport = {
+    type: 'passport',
+    title: '',
+    number: '',
+    country: '',
+    expiresOn: '2040-01-01',
+  };
+  await parent.unlocked.put(`/documents/${randomUUID()}`, { ...passport, memberId: sibling.id });
+  await server.controls.setClock('2035-01-07T09:00:00Z');
+  await visit(sibling);
+
+  await tap('Documents', 'tab');
+
+  expect(await screen.findByText('Passport')).toBeVisible();
 });
 
 test('the chat comes back after a lock with its draft', async () => {

@@ -31,7 +31,12 @@ beforeAll(async () => {
     const { parent, child, sibling, nanny } = families[cast];
     const weekly = { rrule: 'FREQ=WEEKLY;BYDAY=TU,TH', startTime: '17:00', endTime: '18:00' };
     const tomorrow = { date: '2027-01-08', startTime: '15:30', takerId: nanny.id };
-    await addEvent(parent, { ...words.swimming, ...weekly, childIds: [child.id] });
+    await addEvent(parent, {
+      ...words.swimming,
+      ...weekly,
+      date: '2027-01-05',
+      childIds: [child.id],
+    });
     await addEvent(parent, { ...words.piano, ...tomorrow, childIds: [sibling.id] });
     await parent.put(`/contacts/${randomUUID()}`, words.school);
     await parent.put(`/contacts/${randomUUID()}`, words.teacher);
@@ -71,6 +76,8 @@ test.each([
   ['en', 'What’s the school’s number?', 'Alderbrook (School office): 020 7946 0321'],
   ['en', 'Who is the piano teacher?', 'Mrs Hughes (Piano teacher): 07700 900752'],
   ['en', 'does masha have any allergies', 'Masha: Allergic to peanuts'],
+  ['en', 'what do the kids have on friday', 'Tomorrow:\n15:30 Piano lesson (Leo)'],
+  ['en', 'when did Masha last swim?', 'Tuesday 5 January at 17:00, at Riverside pool.'],
   ['en', 'What class is Leo in?', 'Leo: Year 6'],
   ['en', 'any reminders today?', 'Take goggles: today at 16:15'],
   ['ru', 'когда у сони плавание', 'Сегодня в 17:00, Волна.'],

@@ -1,5 +1,6 @@
 import { capitalise } from '@pencilled/core/day-words';
 import type { Day } from '@pencilled/core/days';
+import { PAST_TENSE } from '@pencilled/server/chat/briefing/asked-days';
 import { type ChatReply, replyWith } from '@pencilled/server/chat/chat-model';
 import { anyOf } from '@pencilled/server/reading/text/patterns';
 
@@ -38,11 +39,13 @@ function titleOf({ event }: Entry, { people }: Question): string {
   return needsNames ? `${event.title} (${event.children.join(', ')})` : event.title;
 }
 
-/** Each matching event's next occurrence. If none is to come, the last one that was. */
-function nextOfEach(entries: readonly Entry[], { input }: Question): Entry[] {
+/** Each matching event's next occurrence. If none is to come, or the past is asked, the last one. */
+function nextOfEach(entries: readonly Entry[], { input, folded }: Question): Entry[] {
+  const last = entries.filter((entry) => !isToCome(entry, input)).slice(-1);
+  if (last.length > 0 && PAST_TENSE.test(folded)) return last;
   const coming = entries.filter((entry) => isToCome(entry, input));
   const firsts = coming.filter((entry) => coming.find((it) => it.event === entry.event) === entry);
-  return firsts.length > 0 ? firsts : entries.slice(-1);
+  return firsts.length > 0 ? firsts : last;
 }
 
 function linesAboutEvent(entries: readonly Entry[], question: Question): Line[] {

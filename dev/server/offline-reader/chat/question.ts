@@ -16,6 +16,7 @@ const FRAME = pattern`^(?:${MONTH}|${anyOf`
   going, coming, plans?, planned, schedule, agenda, calendar, events?, free, busy, number, phone,
   call, ring, contact, tak(?:es?|ing), driv(?:es|ing), pick…, expir…, valid, runs?, out, until, bring,
   need, move, reschedule, postpone, shift, change, cancel, remove, delete, skip, off, kept, again,
+  last, kids, children, everyone, family, дет(?:и|ей|ям|ьми), семь[яие], всех?, прошл…,
   что, чего, чем, когда, где, куда, кто, кого, как(?:ой|ая|ое|ие|ом|ого)?, с?колько, есть, был[аои]?,
   буд[еу]т, нас, нам, меня, мне, мо[йяие], наш[аие]?, его, нее, него, он[аои], там, это…, эту, еще,
   про, нибудь, (?:под|рас)?скажи…, покажи…, дай…, знаешь, помнишь, напомни, пожалуйста, привет,

@@ -26,6 +26,7 @@ function reminderLines(question: Question): Line[] {
   if (!ASKS_FOR_REMINDERS.test(folded)) return [];
   return input.reminders
     .filter(({ done, date }) => !done && touches(question, date))
+    .sort((first, second) => (first.date + first.time).localeCompare(second.date + second.time))
     .map(({ ref, text, date, time }) => ({
       ref,
       text: `${text}: ${dayInWords(date, input)} ${PHRASES[input.language].at(time)}`,

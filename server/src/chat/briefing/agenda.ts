@@ -13,7 +13,7 @@ const MONTHS_AHEAD = 60;
 const NEAR_DAYS = 14;
 const MAX_IN_A_RANGE = 60;
 const MAX_NAMED_EVENTS = 15;
-const MAX_OF_A_NAMED_SERIES = 4;
+const NEXT_OF_A_SERIES = 3;
 const MAX_LATER_EVENTS = 40;
 
 /** The part of the calendar that a model is given. */
@@ -23,10 +23,13 @@ export interface Agenda {
   readonly covers: (days: DayRange) => boolean;
 }
 
-function nextOccurrences(event: CalendarEvent, today: Day): Occurrence[] {
+/** Of a series, the one just past and the next few. */
+function nearestOccurrences(event: CalendarEvent, today: Day): Occurrence[] {
   if (!event.rrule) return [occurrenceOn(event, event.date)];
   const from = event.date > today ? event.date : today;
-  return occurrencesIn([event], { from, to: addMonths(from, 12) }).slice(0, MAX_OF_A_NAMED_SERIES);
+  const past = occurrencesIn([event], { from: addDays(today, -NEAR_DAYS), to: addDays(today, -1) });
+  const coming = occurrencesIn([event], { from, to: addMonths(from, 12) });
+  return [...past.slice(-1), ...coming.slice(0, NEXT_OF_A_SERIES)];
 }
 
 /** Coming events stand before past ones, so that a common title does not crowd them out. */
@@ -35,7 +38,7 @@ function namedOccurrences(events: CalendarEvent[], topic: Topic, today: Day): Oc
   const inOrder = [...events.filter((event) => !isPast(event)), ...events.filter(isPast).reverse()];
   return namedIn(topic, inOrder, ({ title, place }) => `${title} ${place}`)
     .slice(0, MAX_NAMED_EVENTS)
-    .flatMap((event) => nextOccurrences(event, today));
+    .flatMap((event) => nearestOccurrences(event, today));
 }
 
 /** A range of any length is expanded for a year at most, which bounds the work. */

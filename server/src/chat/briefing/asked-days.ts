@@ -3,9 +3,13 @@ import type { DayRange } from '@pencilled/core/fields';
 
 import { MONTH, monthNumberOf } from '../../reading/dates/calendar-words';
 import { type DateSettings, findDates } from '../../reading/dates/find-dates';
-import { fold, pattern } from '../../reading/text/patterns';
+import type { FoundDate } from '../../reading/dates/found-date';
+import { anyOf, fold, pattern } from '../../reading/text/patterns';
 
 const MAX_RANGES = 4;
+export const PAST_TENSE = anyOf`
+  (?:what|when|where|time) (?:was|were|did|happened), (?:was|were) there, был[аои]?(?! бы)`;
+const LAST = pattern`last|прошл…`;
 const NEXT = pattern`next|след…\.?|будущ…`;
 const WEEKEND = pattern`weekend|выходны[хе]`;
 const WEEK = pattern`week|недел[еюя]`;
@@ -35,8 +39,10 @@ function periodIn(folded: string, today: Day): DayRange | undefined {
 
   const periods: [RegExp, DayRange][] = [
     [pattern`\<${NEXT} ${WEEKEND}\>`, weekendOf(addDays(today, 7))],
+    [pattern`\<${LAST} ${WEEKEND}\>`, weekendOf(addDays(today, -7))],
     [pattern`\<${WEEKEND}\>`, weekendOf(today)],
     [pattern`\<${NEXT} ${WEEK}\>`, weekOf(addDays(today, 7))],
+    [pattern`\<${LAST} ${WEEK}\>`, weekOf(addDays(today, -7))],
     [pattern`\<${THIS} ${WEEK}\>`, { ...weekOf(today), from: today }],
     [pattern`\<${NEXT} ${A_MONTH}\>`, monthOf(addMonths(today, 1))],
     [pattern`\<${THIS} ${A_MONTH}\>`, { ...monthOf(today), from: today }],
@@ -44,11 +50,22 @@ function periodIn(folded: string, today: Day): DayRange | undefined {
   return periods.find(([words]) => words.test(folded))?.[1];
 }
 
+/** The date finder takes "Monday" and "4 January" to be the next ones. */
+function lastTimeItWas(day: Day, basis: FoundDate['basis']): Day {
+  if (basis === 'weekday') return addDays(day, -7);
+  return basis === 'dayAndMonth' ? addMonths(day, -12) : day;
+}
+
 /** The days that a message names: its dates, or else a week, a weekend or a month. */
 export function daysAskedAbout(text: string, settings: DateSettings): DayRange[] {
+  const folded = fold(text).replace(/\s+/g, ' ');
   const dates = findDates(text, settings).slice(0, MAX_RANGES);
-  if (dates.length > 0)
-    return dates.map(({ date, endDate }) => ({ from: date, to: endDate ?? date }));
-  const period = periodIn(fold(text).replace(/\s+/g, ' '), settings.today);
-  return period ? [period] : [];
+  const period = periodIn(folded, settings.today);
+  if (period && dates.length === 0) return [period];
+
+  return dates.map(({ date, endDate, basis }) => {
+    const to = endDate ?? date;
+    if (date <= settings.today || !PAST_TENSE.test(folded)) return { from: date, to };
+    return { from: lastTimeItWas(date, basis), to: lastTimeItWas(to, basis) };
+  });
 }

@@ -105,8 +105,8 @@ export function describeRecords(
       const ref = refOf({ kind: isPrivate ? 'privateReminder' : 'reminder', id, label: text });
       return { ref, text, date, weekday: weekdayOf(date), time, done, isPrivate };
     }),
-    notes: notes.map(({ id, text, childId }) => {
-      const ref = refOf({ kind: 'note', id, label: text, memberId: childId });
+    notes: notes.map(({ id, text, childId, remembered }) => {
+      const ref = refOf({ kind: 'note', id, label: text, memberId: remembered ? null : childId });
       return { ref, text, about: nameOf(childId) };
     }),
     trips: trips.map(({ id, destination, startDate, endDate, travellerIds }) => {
