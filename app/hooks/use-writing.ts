@@ -4,7 +4,8 @@ import { useState } from 'react';
 
 import type { Chat } from '@/services/chats';
 import { services } from '@/services/device/services';
-import { Failure } from '@/utils/failure';
+import { sync } from '@/stores/sync-store';
+import { Failure, toFailure } from '@/utils/failure';
 
 import { type AssistantGate, useAssistantGate } from './use-assistant-gate';
 import { useSnapshot } from './use-snapshot';
@@ -56,7 +57,11 @@ export function useWriting(chat: Chat, sendLetter?: (text: string) => Promise<un
     const note = (sendingError: unknown): void =>
       setUnsent((all) => all.map((each) => (each.id === id ? { ...each, sendingError } : each)));
     note(undefined);
-    chat.send(id, text).catch(note);
+    chat.send(id, text).catch((error: unknown) => {
+      note(error);
+      // Learns what stands in the way, so that Retry can show it.
+      void sync();
+    });
   }
 
   async function sendDraft(): Promise<void> {
@@ -73,8 +78,10 @@ export function useWriting(chat: Chat, sendLetter?: (text: string) => Promise<un
   }
 
   function retry(message: ShownMessage): void {
-    if (message.sendingError) deliver(message);
-    else gate.attempt(() => chat.askAgain(message.id));
+    const { id, sendingError } = message;
+    // Only another try can tell whether the connection is back.
+    if (toFailure(sendingError).code === 'offline') return deliver(message);
+    gate.attempt(() => (sendingError ? deliver(message) : chat.askAgain(id)));
   }
 
   function forget(arrived: readonly Message[]): void {

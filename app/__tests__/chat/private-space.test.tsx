@@ -5,7 +5,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addPrivateReminder } from '../../../server/test/chat/steps';
 import { NARROW, openApp, resize, WIDE } from '../support/app';
-import { createFamily } from '../support/server';
+import { createFamily, server } from '../support/server';
 import { pick, tap, type } from '../support/user';
 import { leaveAndReturn, openPrivateSpace, say, unlock } from './steps';
 
