@@ -41,14 +41,15 @@ export function useCardWords(): CardWords {
   }
 
   function span(from: string, to: string | undefined): string {
-    const first = formatDay(from, 'full');
-    return !to || to === from ? first : `${first} – ${formatDay(to, 'full')}`;
+    if (!to || to === from) return formatDay(from, 'full');
+    const isInOneYear = from.slice(0, 4) === to.slice(0, 4);
+    return `${formatDay(from, isInOneYear ? 'short' : 'full')} – ${formatDay(to, 'full')}`;
   }
 
   function cancelledDays({ before, dates }: ChangeOf<'cancelEvent'>): string {
     const [first = before.date] = dates;
     if (dates.length === 1 && first === before.date) return eventWords.when(before);
-    return joinDetails(span(first, dates.at(-1)), eventWords.hours(before));
+    return span(first, dates.at(-1));
   }
 
   function when(change: Change): string {

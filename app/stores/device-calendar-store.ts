@@ -22,6 +22,8 @@ interface DeviceCalendarState {
   readonly obstacle?: Obstacle;
 }
 
+const MIRRORED_PARTS = ['events', 'window', 'members', 'household'] as const;
+
 const storedChoice = storedValue('deviceCalendar', choiceSchema);
 
 export const useDeviceCalendar = create<DeviceCalendarState>(() => ({ choice: 'unasked' }));
@@ -95,7 +97,7 @@ function forgetDeviceCalendar(): Promise<void> {
 
 /** The sync does not wait, since a first mirror can take minutes. */
 function followSync(snapshot: Snapshot): void {
-  synced = snapshot;
+  if (MIRRORED_PARTS.some((part) => snapshot[part] !== synced?.[part])) synced = snapshot;
   void updateDeviceCalendar();
 }
 

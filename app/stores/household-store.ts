@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { api } from '@/services/api';
 import { services } from '@/services/device/services';
 import type { OutboxEntry } from '@/services/outbox-entries';
+import { queryClient } from '@/services/queries';
 import { withQueued } from '@/services/queued-view';
 import { cacheSnapshot, loadCachedSnapshot, removeCachedSnapshot } from '@/services/snapshot-cache';
 import type { Stop } from '@/utils/emitter';
@@ -58,9 +59,11 @@ export async function replaceSnapshot(
   { served, tag }: Fetched,
   queued: readonly OutboxEntry[],
 ): Promise<void> {
-  const isNew = served !== useHousehold.getState().served;
+  const known = useHousehold.getState().served;
   useHousehold.setState({ served, tag, snapshot: queued.reduce(withQueued, served) });
-  if (!isNew) return;
+  if (served === known) return;
+  // What was loaded under another role may no longer be this member's to hold.
+  if (known && known.me.can !== served.me.can) void queryClient.resetQueries();
   // A phone with no room for the copy still syncs.
   await cacheSnapshot({ loginId, tag, snapshot: served }).catch(services().crashReports.report);
 }

@@ -31,7 +31,7 @@ export async function createRelayedDevice() {
       const { status, code } = relay.writeAnswer;
       return response.writeHead(status).end(JSON.stringify({ code, details: {} }));
     }
-    const onward = httpRequest(server.apiUrl + url, { method, headers }, (answer) => {
+    const onward = httpRequest(server.apiUrl + url, { method, headers, agent: false }, (answer) => {
       if (isWrite && relay.answersToLose-- > 0) return response.destroy();
       answer.pipe(response.writeHead(answer.statusCode, answer.headers));
     });

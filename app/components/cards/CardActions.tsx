@@ -24,21 +24,17 @@ export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Pro
 
   return (
     <View style={styles.actions}>
-      <Button
-        kind="quiet"
-        label={t('cards.reject')}
-        disabled={isBusy}
-        onPress={onReject}
-        style={styles.reject}
-      />
-      {canApply && hasFields && (
-        <Button
-          kind="plain"
-          label={t('common.edit')}
-          disabled={isBusy}
-          onPress={() => onEdit(change)}
-        />
-      )}
+      <View style={styles.lesser}>
+        <Button kind="quiet" label={t('cards.reject')} disabled={isBusy} onPress={onReject} />
+        {canApply && hasFields && (
+          <Button
+            kind="plain"
+            label={t('common.edit')}
+            disabled={isBusy}
+            onPress={() => onEdit(change)}
+          />
+        )}
+      </View>
       {canApply && (
         <Button
           kind={isDouble ? 'outline' : 'primary'}
@@ -46,13 +42,23 @@ export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Pro
           label={t(isDouble ? 'cards.addAnyway' : 'cards.approve')}
           disabled={isBusy || lacksAudience(change)}
           onPress={() => (isComplete(change) ? onApprove(change) : onEdit(change))}
+          style={styles.approve}
         />
       )}
     </View>
   );
 }
 
+/** The lesser buttons take the spare room, so Approve widens only on a line of its own. */
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 4 },
-  reject: { marginLeft: -8, marginRight: 'auto' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: 4 },
+  lesser: {
+    flexGrow: 1000,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginLeft: -8,
+  },
+  approve: { flexGrow: 1, paddingHorizontal: 12 },
 });

@@ -15,14 +15,18 @@ function ConnectionStrip(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useSync((state) => state.isOnline);
   const count = useWaitingCount();
-  if (isOnline && count === 0) return null;
+  const hasFailed = useSync(({ failure }) => failure !== undefined && failure.code !== 'offline');
+  if (isOnline && !hasFailed && count === 0) return null;
 
   const detail = count > 0 ? t('sync.waiting', { count }) : t('sync.showingSaved');
   return (
     <SyncStrip
       tone="accent"
       icon={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'}
-      text={joinDetails(!isOnline && t('sync.offline'), detail)}
+      text={joinDetails(
+        isOnline ? count === 0 && t('sync.notRefreshed') : t('sync.offline'),
+        detail,
+      )}
     />
   );
 }

@@ -13,8 +13,15 @@ import { findProposalRow, loadProposal, sealedProposalSchema, toProposal } from 
 
 interface Decision {
   readonly status: 'approved' | 'rejected';
-  /** The card with its approved fields. */
-  readonly sealed?: Buffer;
+  /** The card with the fields that were approved. */
+  readonly approved?: Proposal;
+}
+
+/** Once a document is in the vault, its card keeps neither its number nor any of its text. */
+function cardToKeep(card: Proposal): Proposal {
+  if (card.change.kind !== 'addDocument') return card;
+  const change = { ...card.change, document: { ...card.change.document, number: '' } };
+  return { ...card, change, sourcePhrase: '', phraseStart: null };
 }
 
 /** A replay of one's own decision is harmless. Anyone else is told who came first. */
@@ -37,16 +44,17 @@ async function settle(
   id: string,
   decision: Decision,
 ): Promise<Proposal> {
+  const { status, approved } = decision;
+  const sealed = approved && context.sealer.seal(sealedProposalSchema, cardToKeep(approved));
   const [row] = await context.db
     .update(proposals)
-    .set({ ...decision, decidedBy: caller.id, decidedAt: context.clock.now() })
+    .set({ status, sealed, decidedBy: caller.id, decidedAt: context.clock.now() })
     .where(and(eq(proposals.id, id), eq(proposals.status, 'pending')))
     .returning();
   if (!row) return answerLateDecision(context, caller, id, decision);
 
-  const proposal = toProposal(context, row);
-  if (proposal.status === 'approved') await makeRecord(context, caller, proposal);
-  return proposal;
+  if (approved) await makeRecord(context, caller, approved);
+  return toProposal(context, row);
 }
 
 /** Only the login's own phones hear of it, and the household's revision stays as it is. */
@@ -90,9 +98,7 @@ export async function approveProposal(
   requireMayDecide(caller, row);
   const proposal = toProposal(context, row);
   if (targetOf(change) !== targetOf(proposal.change)) throw new Refusal('invalidInput');
-
-  const sealed = context.sealer.seal(sealedProposalSchema, { ...proposal, change });
-  return decide(context, caller, row, { status: 'approved', sealed });
+  return decide(context, caller, row, { status: 'approved', approved: { ...proposal, change } });
 }
 
 export async function rejectProposal(

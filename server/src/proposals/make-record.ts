@@ -29,6 +29,8 @@ export async function makeRecord(
   proposal: Proposal,
 ): Promise<void> {
   const { id, change, authorId, isPrivate } = proposal;
+  if (isPrivate && change.kind !== 'addReminder') throw new Refusal('notAllowed');
+
   switch (change.kind) {
     case 'addEvent':
       return addEvent(context, caller, change.event, proposal);

@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { someEvent } from '../calendar/steps';
-import { createFamily } from '../support/server';
+import { sendLetter } from '../inbox/steps';
+import { controls, createFamily } from '../support/server';
 import { openSocket } from '../support/sockets';
+import { PASSPORT_TEXT } from '../vault/samples';
 import { assistantCard } from './assistant-cards';
 import { approve, eventsOf, proposeEvent, reject, statusOf } from './steps';
 
@@ -11,9 +13,9 @@ const REMINDER = {
   reminder: { text: 'Buy a present', date: '2027-01-09', time: '10:00' },
 };
 
-function privateCard(family) {
+function privateCard(family, change = REMINDER) {
   const { id, credentials } = family.child;
-  return assistantCard(family, REMINDER, { authorId: id, privateLoginId: credentials.loginId });
+  return assistantCard(family, change, { authorId: id, privateLoginId: credentials.loginId });
 }
 
 async function snapshotTagOf(person) {
@@ -161,4 +163,22 @@ test("a parent's socket hears nothing of a private approval", async () => {
   await approve(family.child.unlocked, await privateCard(family));
 
   expect(await socket.frames()).toEqual([]);
+});
+
+test("a private card is no way into the family's calendar", async () => {
+  const family = await createFamily();
+  const card = await privateCard(family, { kind: 'addEvent', event: someEvent() });
+
+  expect((await approve(family.child.unlocked, card)).body.code).toBe('notAllowed');
+});
+
+test("an approved document's card forgets its number", async () => {
+  const { parent, child } = await createFamily();
+  const { content } = await sendLetter(controls, parent.unlocked, PASSPORT_TEXT);
+  const [card] = content.proposals;
+  const document = { ...card.change.document, memberId: child.id };
+
+  const { body } = await approve(parent.unlocked, card, { kind: 'addDocument', document });
+
+  expect(body).toMatchObject({ sourcePhrase: '', change: { document: { number: '' } } });
 });
