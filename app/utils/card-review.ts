@@ -4,12 +4,13 @@ import { type EventAudience, hasAudience } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
-import { isSameChange, isSameEvent } from '@pencilled/core/same-event';
+import { isSameChange } from '@pencilled/core/same-event';
 import type { Snapshot } from '@pencilled/core/snapshot';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 import { validTripSchema } from '@pencilled/core/trips';
 
 import { withoutFormerMembers } from './event-form';
+import { findTwin } from './twin-event';
 
 /** The server's flags, and those that only the passing of time can raise. */
 export type CardFlag = Flag | { readonly kind: 'editedSince' | 'eventGone' };
@@ -31,9 +32,7 @@ function reviewAddition(change: ChangeOf<'addEvent'>, flags: Flag[], present: Pr
   const current = { ...change, event };
   if (!knowsDay(present, event.date)) return { change: current, flags };
 
-  const twin = present.events.find(
-    (known) => (known.rrule || known.date === event.date) && isSameEvent(known, event),
-  );
+  const twin = findTwin(present.events, event);
   const others = flags.filter(({ kind }) => kind !== 'alreadyInCalendar');
   if (!twin) return { change: current, flags: others };
   return { change: current, flags: [{ kind: 'alreadyInCalendar', eventId: twin.id }, ...others] };

@@ -20,14 +20,13 @@ interface Props {
   readonly proposals: readonly Proposal[];
   readonly mentions: readonly Mention[];
   readonly onShowQuote?: (quote: Pick<Card, 'sourcePhrase' | 'phraseStart'>) => void;
-  readonly header?: ReactNode;
   /** Shown when the letter has neither a card nor a mention. */
   readonly empty?: ReactElement;
 }
 
 /** A letter's cards, as a list that fills its page. */
 export function LetterCards(props: Props): ReactNode {
-  const { itemId, proposals, mentions, onShowQuote, header, empty } = props;
+  const { itemId, proposals, mentions, onShowQuote, empty } = props;
   const { t } = useTranslation();
   const [isUnfolded, setIsUnfolded] = useState(false);
 
@@ -62,7 +61,6 @@ export function LetterCards(props: Props): ReactNode {
       {...TALL_ROWS}
       data={letterLines(proposals, mentions, isUnfolded)}
       renderItem={({ item }) => renderLine(item)}
-      ListHeaderComponent={<>{header}</>}
       ListEmptyComponent={empty}
     />
   );
