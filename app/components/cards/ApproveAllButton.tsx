@@ -49,4 +49,4 @@ export function ApproveAllButton({
 }
 
 /** It overhangs its line, so that the cards stay where they are when it goes. */
-const styles = StyleSheet.create({ button: { marginVertical: -8, marginRight: -8 } });
+const styles = StyleSheet.create({ button: { margin: -8 } });

@@ -18,8 +18,12 @@ export function BeforeAndAfter({ before, after }: Props): ReactNode {
       <Text tone="muted" style={styles.before}>
         {before}
       </Text>
-      <Icon name="arrow-right" size={16} tone="text" />
-      <Text variant="strong">{after}</Text>
+      <View style={styles.after}>
+        <Icon name="arrow-right" size={16} tone="text" />
+        <Text variant="strong" style={styles.words}>
+          {after}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -27,4 +31,6 @@ export function BeforeAndAfter({ before, after }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   before: { textDecorationLine: 'line-through' },
+  after: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  words: { flexShrink: 1 },
 });

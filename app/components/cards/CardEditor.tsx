@@ -9,15 +9,17 @@ import { TripSheet } from '@/components/trips/TripSheet';
 import { DocumentSheet } from '@/components/vault/DocumentSheet';
 
 import { CancelledDatesSheet } from './CancelledDatesSheet';
+import { ParentsWillSee } from './ParentsWillSee';
 
 interface Props {
   readonly change: Change;
+  readonly isPrivate: boolean;
   readonly onSave: (change: Change) => Promise<unknown>;
   readonly onClose: () => void;
 }
 
 /** Opens a card in the form of the record that it would make. Saving approves it. */
-export function CardEditor({ change, onSave, onClose }: Props): ReactNode {
+export function CardEditor({ change, isPrivate, onSave, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const sheet = { title: t('cards.editor.title'), saveLabel: t('cards.editor.save'), onClose };
 
@@ -54,7 +56,9 @@ export function CardEditor({ change, onSave, onClose }: Props): ReactNode {
           {...sheet}
           initial={change.reminder}
           onSave={(reminder) => onSave({ ...change, reminder })}
-        />
+        >
+          {isPrivate && <ParentsWillSee />}
+        </ReminderSheet>
       );
     case 'addNote':
       return (

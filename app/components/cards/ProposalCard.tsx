@@ -47,7 +47,12 @@ export function ProposalCard({ proposal, onShowQuote }: Props): ReactNode {
         </Settling>
       )}
       {edited && (
-        <CardEditor change={edited} onSave={approve} onClose={() => setEdited(undefined)} />
+        <CardEditor
+          change={edited}
+          isPrivate={card.isPrivate}
+          onSave={approve}
+          onClose={() => setEdited(undefined)}
+        />
       )}
     </>
   );

@@ -18,6 +18,7 @@ import { lacksAudience, reviewCard, withAudience } from '@/utils/card-review';
 import { CardActions } from './CardActions';
 import { CardFace } from './CardFace';
 import { CardWarnings } from './CardWarnings';
+import { ParentsWillSee } from './ParentsWillSee';
 
 interface Props {
   readonly proposal: Proposal;
@@ -56,6 +57,7 @@ export function WaitingNote({ proposal, onShowQuote, ...actions }: Props): React
         face
       )}
       <CardWarnings review={review} />
+      {isPrivate && <ParentsWillSee />}
       {mayDecide && 'event' in change && lacksAudience(reviewed.change) && (
         <Field label={t('cards.whoFor')}>
           <AudienceChoices value={change.event} onChange={(chosen) => chooseAudience(id, chosen)} />

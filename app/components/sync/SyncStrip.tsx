@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     borderRadius: RADIUS.button,
   },
-  words: { flexGrow: 1, flexBasis: 150, paddingVertical: 8 },
+  words: { flexGrow: 1, flexBasis: 120, paddingVertical: 8 },
 });

@@ -3,16 +3,19 @@ import { eventWith } from '@pencilled/core/events';
 import { type ChosenMention, isCardOfMention } from '@pencilled/core/mention-cards';
 import type { Card, Proposal } from '@pencilled/core/proposals';
 import { type Mention, NO_REMARKS } from '@pencilled/core/remarks';
+import { and, eq } from 'drizzle-orm';
 
-import type { Caller } from '../access';
+import { type Caller, visibleFamilyProposals } from '../access';
 import type { Context } from '../context';
 import { onlyRow } from '../db/rows';
+import { proposals } from '../db/tables/proposals';
 import { changeHousehold } from '../household/changes';
-import { loadItemDetail } from '../inbox/read-items';
+import { loadItem, loadItemDetail } from '../inbox/read-items';
 import { findDates } from '../reading/dates/find-dates';
 import { flagDuplicates } from '../reading/duplicates';
 import { isMonthFirstIn } from '../reading/letter';
 import { createProposals } from './create-proposals';
+import { listProposals } from './read-proposals';
 
 const TITLE_CHARACTERS = 80;
 const LEAD_IN_TO_A_DATE = /(?:\s+(?:is|are|on|by|at|from|until|в|во|до|к|на|с))*[\s,:;(–—-]*$/iu;
@@ -34,18 +37,20 @@ function toCard({ date, time, sourcePhrase, phraseStart }: Mention, caller: Call
 }
 
 /** Gives a card to a date that a letter only mentions. A second tap finds the same card. */
-export function proposeMention(
+export async function proposeMention(
   outer: Context,
   caller: Caller,
   { itemId, date, phraseStart }: ChosenMention,
 ): Promise<Proposal> {
+  const { mentions = [] } = (await loadItemDetail(outer, caller, itemId)).content ?? {};
+  const mention = onlyRow(
+    mentions.filter((each) => each.date === date && each.phraseStart === phraseStart),
+  );
+  const ofItem = and(visibleFamilyProposals(caller), eq(proposals.sourceItemId, itemId));
+
   return changeHousehold(outer, caller.householdId, async (context) => {
-    const { title, submittedBy, content } = await loadItemDetail(context, caller, itemId);
-    const { mentions = [], proposals = [] } = content ?? {};
-    const mention = onlyRow(
-      mentions.filter((each) => each.date === date && each.phraseStart === phraseStart),
-    );
-    const made = proposals.find((proposal) => isCardOfMention(proposal, mention));
+    const { title, submittedBy } = await loadItem(context, caller, itemId);
+    const made = (await listProposals(context, ofItem)).find((it) => isCardOfMention(it, mention));
     if (made) return made;
 
     const origin = {
