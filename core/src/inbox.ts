@@ -43,12 +43,17 @@ export const inboxPageSchema = z.object({
 });
 export type InboxPage = z.infer<typeof inboxPageSchema>;
 
-const itemContentSchema = z.object({
+export const itemTextSchema = z.object({
   text: z.string(),
   writtenOn: daySchema.nullable(),
+  mentions: z.array(mentionSchema),
+  /** The pages, counted from 1, whose words could not be made out. */
+  unreadPages: z.array(z.int()),
+});
+
+const itemContentSchema = itemTextSchema.extend({
   pageCount: z.int(),
   proposals: z.array(proposalSchema),
-  mentions: z.array(mentionSchema),
 });
 export type ItemContent = z.infer<typeof itemContentSchema>;
 

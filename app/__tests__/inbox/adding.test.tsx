@@ -47,6 +47,16 @@ test('two pages from the camera are one letter', async () => {
   expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
 });
 
+test('a page that could not be read is named', async () => {
+  const device = await openApp((await createFamily()).parent);
+  await server.controls.scriptModel('transcribePicture', { failure: 'unreadablePhoto' });
+  device.pickers.willChoose([await pdfOf(TRIP_LETTER, await photoOf())]);
+
+  await addLetterBy('Choose a file');
+
+  expect(await screen.findByText(/^Page 2 could not be read/)).toBeOnTheScreen();
+});
+
 test('a sent file leaves no copy on the phone', async () => {
   const device = await openApp((await createFamily()).parent);
   device.pickers.willChoose([await pdfOf(TRIP_LETTER)]);
@@ -93,7 +103,7 @@ test('a sent voice note is played from the server', async () => {
   ]);
 });
 
-test('discarding a recording frees the microphone', async () => {
+test('leaving during a recording frees the microphone', async () => {
   const device = await openApp((await createFamily()).parent);
   await addLetterBy('Record a voice note');
   await tap('Start recording');

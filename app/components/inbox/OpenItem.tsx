@@ -13,6 +13,7 @@ import type { Sound } from '@/services/device/voice';
 import { ItemNotice } from './ItemNotice';
 import { LetterPane } from './LetterPane';
 import { NextItemBanner } from './NextItemBanner';
+import { UnreadPagesBanner } from './UnreadPagesBanner';
 import { VoicePlayer } from './VoicePlayer';
 
 interface Props {
@@ -56,6 +57,7 @@ export function OpenItem({ item, content, view, isSideBySide, caption, next }: P
             proposals={content.proposals}
             mentions={content.mentions}
             onShowQuote={view.showQuote}
+            header={<UnreadPagesBanner pages={content.unreadPages} />}
             empty={<ItemNotice item={item} />}
           />
           {next && <NextItemBanner next={next} />}

@@ -14,15 +14,20 @@ function isScan(page: Page): boolean {
   return page.text.trim().split(/\s+/, FEWEST_WORDS_OF_OWN_TEXT).length < FEWEST_WORDS_OF_OWN_TEXT;
 }
 
+function nullIfIllegible(error: unknown): null {
+  if (error instanceof Refusal && error.code === 'unreadablePhoto') return null;
+  throw error;
+}
+
 /**
  * The words of some material: its own text where it has any, else what the model sees or hears on
- * a member's behalf. Call it outside any transaction.
+ * a member's behalf. One illegible page does not spoil the others. Call it outside any transaction.
  */
 export async function readText(
   context: Context,
   memberId: string,
   { kind, text, pages, original }: Material,
-  onPageRead?: () => Promise<void>,
+  onPageSeen?: (pageNumber: number, isLegible: boolean) => Promise<void>,
 ): Promise<string> {
   if (kind === 'text') return text;
   if (kind === 'voice' && original) {
@@ -33,20 +38,19 @@ export async function readText(
     );
   }
 
-  async function readPage(page: Page): Promise<string> {
+  async function readPage(page: Page, index: number): Promise<string> {
     if (!isScan(page)) return page.text;
     const seen = await askModel(context, memberId, (model, signal) =>
       model.transcribePicture(page.picture, signal),
-    );
-    await onPageRead?.();
-    return seen;
+    ).catch(nullIfIllegible);
+    await onPageSeen?.(index + 1, seen !== null);
+    return seen ?? page.text;
   }
 
   const inTurn = limitConcurrency(PAGES_AT_ONCE);
-  const texts = await Promise.all(pages.map((page) => inTurn(readPage, page))).finally(
-    inTurn.clearQueue,
-  );
+  const readings = pages.map((page, index) => inTurn(readPage, page, index));
+  const texts = await Promise.all(readings).finally(inTurn.clearQueue);
   const whole = texts.map((each) => each.trim()).join('\n\n');
-  if (kind === 'photo' && !whole.trim()) throw new Refusal('unreadablePhoto');
+  if (!whole.trim()) throw new Refusal('unreadablePhoto');
   return checkText(whole);
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { idParams } from '@pencilled/core/fields';
-import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
@@ -15,6 +15,8 @@ import type { FileContent, Material, Page } from './upload';
 export type FileOwner = { readonly inboxItemId: string } | { readonly documentId: string };
 
 export const pageParams = idParams.extend({ page: z.coerce.number().pipe(z.int32().min(1)) });
+
+const SLICE_BYTES = 256 * 1024;
 
 function ownedBy(owner: FileOwner): SQL {
   return 'inboxItemId' in owner
@@ -56,9 +58,17 @@ export async function countPages({ db }: Context, owner: FileOwner): Promise<num
   return db.$count(files, pagesOf(owner));
 }
 
+/** Fetched in slices: decoding a large file as one value would hold up every other request. */
 async function loadFile({ db, sealer }: Context, filter: SQL | undefined): Promise<FileContent> {
-  const { sealed, mediaType } = onlyRow(await db.select().from(files).where(filter));
-  return { bytes: sealer.openBytes(sealed), mediaType };
+  const slice = sql<Buffer>`substr(${files.sealed}, start, ${SLICE_BYTES})`;
+  const rows = await db
+    .select({ slice, mediaType: files.mediaType })
+    .from(files)
+    .crossJoin(sql`generate_series(1, length(${files.sealed}), ${SLICE_BYTES}) as start`)
+    .where(filter)
+    .orderBy(sql`start`);
+  const { mediaType } = onlyRow(rows);
+  return { mediaType, bytes: sealer.openBytes(Buffer.concat(rows.map((row) => row.slice))) };
 }
 
 /** Pages count from 1. */

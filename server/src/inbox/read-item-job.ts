@@ -23,6 +23,11 @@ import { cancelReading, isBeingRead } from './attempts';
 import { changeItems } from './item-changes';
 import { openItemText, sealItem } from './sealed-item';
 
+interface Words {
+  readonly text: string;
+  readonly unreadPages: number[];
+}
+
 const attemptSchema = z.object({ id: idSchema, attempt: z.int() });
 
 function isOnAttempt({ id, attempt }: z.infer<typeof attemptSchema>): SQL | undefined {
@@ -44,6 +49,17 @@ async function loadMaterial(context: Context, item: InboxItemRow): Promise<Mater
   if (item.kind === 'text') return { ...empty, text: openItemText(context, item).text };
   if (item.kind === 'voice') return { ...empty, original: await loadOriginal(context, owner) };
   return { ...empty, pages: await loadPages(context, owner) };
+}
+
+async function readWords(context: Context, reader: Viewer, item: InboxItemRow): Promise<Words> {
+  const unreadPages: number[] = [];
+  const material = await loadMaterial(context, item);
+  const text = await readText(context, reader.id, material, (pageNumber, isLegible) => {
+    if (!isLegible) unreadPages.push(pageNumber);
+    return noteProgress(context, item);
+  });
+  await noteProgress(context, item);
+  return { text, unreadPages: unreadPages.sort((first, second) => first - second) };
 }
 
 async function readAsDocument(
@@ -81,7 +97,7 @@ function saveReading(
   outer: Context,
   reader: Viewer,
   item: InboxItemRow,
-  reading: Reading & { readonly text: string },
+  reading: Reading & Words,
 ): Promise<void> {
   return changeHousehold(outer, item.householdId, async (context) => {
     await requireAssistant(context, reader.id);
@@ -108,10 +124,9 @@ function saveReading(
 async function readItem(context: Context, item: InboxItemRow): Promise<void> {
   if (!item.readerId) throw new Refusal('needsConsent');
   const reader = await loadViewer(context, item.readerId);
-  const material = await loadMaterial(context, item);
-  const text = await readText(context, reader.id, material, () => noteProgress(context, item));
-  const reading = await findCards(context, reader, item, text);
-  await saveReading(context, reader, item, { ...reading, text });
+  const words = await readWords(context, reader, item);
+  const reading = await findCards(context, reader, item, words.text);
+  await saveReading(context, reader, item, { ...reading, ...words });
 }
 
 /** One attempt at an item. It saves nothing, not even a failure, once the item has moved on. */

@@ -45,13 +45,15 @@ function statusOf({ status, pendingCards }: Summary): InboxItem['status'] {
 
 function toItem(context: Context, viewer: Viewer, row: Summary): InboxItem {
   const mayOpen = mayOpenInboxItem(viewer, row);
+  // To a driver, a note that only a parent can listen to has not failed: it waits for one.
+  const awaitsListener = !mayOpen && row.error === 'cannotHear';
   return {
     id: row.id,
     kind: row.kind,
     subject: mayOpen ? row.subject : 'letter',
     title: mayOpen && row.subject !== 'identityDocument' ? openItemTitle(context, row) : '',
-    status: statusOf(row),
-    error: row.error,
+    status: awaitsListener ? 'new' : statusOf(row),
+    error: awaitsListener ? null : row.error,
     isAlreadySent: row.earlierCopyId !== null,
     pendingCards: mayOpen ? row.pendingCards : 0,
     mayOpen,

@@ -1,17 +1,12 @@
-import { daySchema } from '@pencilled/core/fields';
-import { mentionSchema } from '@pencilled/core/remarks';
+import { itemTextSchema } from '@pencilled/core/inbox';
 import { z } from 'zod';
 
 import type { Context } from '../context';
 import type { InboxItemRow } from '../db/tables/inbox';
 
-const sealedItemSchema = z.object({
-  text: z.string(),
-  writtenOn: daySchema.nullable(),
-  mentions: z.array(mentionSchema),
-});
-type ItemText = z.infer<typeof sealedItemSchema>;
+type ItemText = z.infer<typeof itemTextSchema>;
 
+const NO_TEXT: ItemText = { text: '', writtenOn: null, mentions: [], unreadPages: [] };
 const titleSchema = z.string();
 
 /** Seals what is known of an item's words, and leaves the rest empty. */
@@ -20,13 +15,13 @@ export function sealItem(
   { title = '', ...known }: Partial<ItemText> & { readonly title?: string },
 ): Pick<InboxItemRow, 'sealed' | 'sealedTitle'> {
   return {
-    sealed: sealer.seal(sealedItemSchema, { text: '', writtenOn: null, mentions: [], ...known }),
+    sealed: sealer.seal(itemTextSchema, { ...NO_TEXT, ...known }),
     sealedTitle: sealer.seal(titleSchema, title),
   };
 }
 
 export function openItemText({ sealer }: Context, row: InboxItemRow): ItemText {
-  return sealer.open(sealedItemSchema, row.sealed);
+  return sealer.open(itemTextSchema, row.sealed);
 }
 
 export function openItemTitle({ sealer }: Context, row: Pick<InboxItemRow, 'sealedTitle'>): string {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { controls, createFamily } from '../support/server';
-import { PASSPORT_TEXT, pdfOf, photoOf } from './samples';
+import { PASSPORT_TEXT, pdfOf, photoOf, recording } from './samples';
 import { postLetter, sendFiles, sendLetter, TRIP_LETTER } from './steps';
 
 const pdf = await pdfOf(TRIP_LETTER);
@@ -78,6 +78,14 @@ test('a driver sees only the status of his own item', async () => {
   const item = await sendLetter(controls, driver);
 
   expect(item).toMatchObject({ status: 'proposed', title: '', pendingCards: 0, content: null });
+});
+
+test("a driver's voice note that no model can hear waits for a parent", async () => {
+  const { driver } = await createFamily();
+
+  const item = await sendFiles(controls, driver, [recording()]);
+
+  expect(item).toMatchObject({ status: 'new', error: null });
 });
 
 test('a driver cannot open or delete his own item', async () => {

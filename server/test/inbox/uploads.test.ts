@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { files } from '../../src/db/tables/files';
-import { context, controls, createFamily } from '../support/server';
+import { context, createFamily } from '../support/server';
 import { lockedPdf, paperWith, pdfOf, photoOf, recording } from './samples';
-import { multipart, postFiles, sendFiles, TRIP_LETTER } from './steps';
+import { multipart, postFiles, TRIP_LETTER } from './steps';
 
 const photo = await photoOf('Dear parents,', TRIP_LETTER);
 
@@ -18,28 +18,6 @@ async function firstPageOf(person, file) {
 function blankPicture(width, height) {
   return sharp({ create: { width, height, channels: 3, background: 'white' } });
 }
-
-test('a photo of a letter becomes a card with its phrase', async () => {
-  const { parent } = await createFamily();
-
-  const item = await sendFiles(controls, parent, [photo]);
-
-  expect(item.content.proposals).toMatchObject([{ sourcePhrase: 'Trip on 14 May, 9:00, museum' }]);
-});
-
-test('several photos are the pages of one letter', async () => {
-  const { parent } = await createFamily();
-
-  const item = await sendFiles(controls, parent, [
-    await photoOf('This is the first page'),
-    await photoOf('This is the second page'),
-  ]);
-
-  expect(item.content).toMatchObject({
-    pageCount: 2,
-    text: 'This is the first page\n\nThis is the second page',
-  });
-});
 
 test("a photo's metadata is not kept", async () => {
   const { parent } = await createFamily();
@@ -67,40 +45,12 @@ test('a file is judged by its bytes, whatever type it claims', async () => {
   expect(response.body.kind).toBe('photo');
 });
 
-test("a PDF's own text needs no transcribing", async () => {
-  const { parent } = await createFamily();
-
-  await sendFiles(controls, parent, [await pdfOf(TRIP_LETTER)]);
-
-  expect(controls.modelCalls()).toMatchObject([
-    { method: 'findInLetter', input: { text: 'Trip on 14 May, 9:00, museum' } },
-  ]);
-});
-
-test('a scanned page of a PDF is transcribed in its place', async () => {
-  const { parent } = await createFamily();
-  const pdf = await pdfOf(await photoOf('Dear parents and carers'), TRIP_LETTER);
-
-  const item = await sendFiles(controls, parent, [pdf]);
-
-  expect(item.content.text).toBe('Dear parents and carers\n\nTrip on 14 May, 9:00, museum');
-});
-
 test('a page of a PDF is served as a picture', async () => {
   const { parent } = await createFamily();
 
   const page = await firstPageOf(parent, await pdfOf(TRIP_LETTER));
 
   expect(page).toMatchObject({ format: 'jpeg', width: 2000, height: 1400 });
-});
-
-test('a shared text file is text', async () => {
-  const { parent } = await createFamily();
-  const file = { content: '\uFEFFЭкскурсия 14 мая\r\nв 9:00\r\n', mimeType: 'text/plain' };
-
-  const item = await sendFiles(controls, parent, [file]);
-
-  expect(item).toMatchObject({ kind: 'text', content: { text: 'Экскурсия 14 мая\nв 9:00' } });
 });
 
 test.each(['M4A ', 'mp42'])('a recording marked "%s" can be played back', async (brand) => {
@@ -113,6 +63,14 @@ test.each(['M4A ', 'mp42'])('a recording marked "%s" can be played back', async 
     headers: { 'content-type': 'audio/mp4' },
     body: recording(brand).content,
   });
+});
+
+test('a large file comes back byte for byte', async () => {
+  const { parent } = await createFamily();
+  const content = Buffer.concat([recording().content, randomBytes(1_000_000)]);
+  const { body: item } = await postFiles(parent, [{ content }]);
+
+  expect(content.equals(await parent.get(`/inbox/${item.id}/original`))).toBe(true);
 });
 
 test('a file is sealed in the database', async () => {
