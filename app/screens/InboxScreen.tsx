@@ -6,11 +6,11 @@ import { InboxList } from '@/components/inbox/InboxList';
 import { InboxWelcome } from '@/components/inbox/InboxWelcome';
 import { ItemMenu } from '@/components/inbox/ItemMenu';
 import { ItemPage } from '@/components/inbox/ItemPage';
+import { ItemTabs } from '@/components/inbox/ItemTabs';
 import { QueuedPage } from '@/components/inbox/QueuedPage';
 import { PrivateSpaceButton } from '@/components/pages/PrivateSpaceButton';
 import { TwoPages } from '@/components/pages/TwoPages';
 import { AddButton } from '@/components/ui/AddButton';
-import { BinderTabs } from '@/components/ui/BinderTabs';
 import { Button } from '@/components/ui/Button';
 import { Pending } from '@/components/ui/Pending';
 import { useUndecided } from '@/hooks/use-cards';
@@ -19,7 +19,6 @@ import { useInboxItem } from '@/hooks/use-inbox-item';
 import { useItemView } from '@/hooks/use-item-view';
 import { useItemWords } from '@/hooks/use-item-words';
 import { useTwoPages } from '@/hooks/use-two-pages';
-import { joinDetails } from '@/utils/names';
 
 /** A page this wide holds a letter beside its cards. */
 const SIDE_BY_SIDE_WIDTH = 680;
@@ -36,12 +35,10 @@ export function InboxScreen(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
 
   const isSideBySide = pages.detailWidth >= SIDE_BY_SIDE_WIDTH;
+  // Beside the list the line stays even when blank, so that choosing an item moves no row.
+  const hasTabLine = !isSideBySide && (pages.isSplit || Boolean(item?.content));
   const waiting = inbox.waiting.find(({ id }) => id !== pages.selectedId);
   const add = { label: t('inbox.add'), onPress: () => setIsAdding(true) };
-  const tabs = [
-    { value: 'cards', label: joinDetails(t('inbox.tabs.cards'), cardsLeft > 0 && `${cardsLeft}`) },
-    { value: 'letter', label: t('inbox.tabs.letter') },
-  ] as const;
 
   function detail(): ReactNode {
     if (!pages.selectedId) return <InboxWelcome waiting={waiting} />;
@@ -77,8 +74,7 @@ export function InboxScreen(): ReactNode {
           item?.content && <ItemMenu key={item.id} item={item} onDeleted={pages.close} />
         }
         detailTabs={
-          item?.content &&
-          !isSideBySide && <BinderTabs tabs={tabs} value={view.tab} onChange={view.showTab} />
+          hasTabLine && <ItemTabs view={view} cardsLeft={cardsLeft} isBlank={!item?.content} />
         }
         detail={detail()}
       />

@@ -19,7 +19,7 @@ export interface Passage extends Stretch {
 }
 
 /** A few whole lines; else one long line; else as many words, or letters, as a screen holds. */
-const PASSAGE = /[^]{1,300}(?:\n|$)|[^\n]{1,3000}(?:\n|$)|[^]{1,3000}\s|[^]{1,3000}/g;
+const PASSAGE = /[^]{0,299}[^\n](?:\n|$)|\n*[^\n]{1,3000}(?:\n|$)|[^]{1,3000}\s|[^]{1,3000}/g;
 
 export function holds({ start, end }: Stretch, position: number): boolean {
   return start <= position && position < end;

@@ -1,4 +1,5 @@
 import { paperWith } from '../../server/test/inbox/samples';
+import { sendLetter } from '../../server/test/inbox/steps';
 import { expect, test } from '../support/fixtures';
 
 const MONDAY_BEFORE_THE_TRIP = '2027-05-10T08:00:00Z';
@@ -51,4 +52,21 @@ test("a new household's photo of a letter becomes an event", async ({ page, serv
   await press(page, /^Fri 14 May 2027 · 09:00 · Trip/);
 
   await expect(page.getByText('On device calendar', { exact: true })).toBeVisible();
+});
+
+test('tapping a card scrolls a long letter to its quote', async ({ page, server, openApp }) => {
+  const { parent } = await server.createFamily();
+  const news = 'The children have worked hard, and their teachers are proud of them.\n\n'.repeat(
+    40,
+  );
+  await sendLetter(server.controls, parent, `${news}Trip on 14 May, 9:00, museum\n\n${news}`);
+  await openApp(parent);
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await press(page, /1 to review/);
+
+  await press(page, /Fri 14 May 2027/);
+
+  await expect(page.getByRole('tab', { name: 'Letter', selected: true })).toBeVisible();
+  const quote = page.getByText('Trip on 14 May, 9:00, museum', { exact: true });
+  await expect(quote.filter({ visible: true })).toBeInViewport();
 });

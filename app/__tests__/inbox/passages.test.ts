@@ -40,6 +40,10 @@ test('passages break only where the letter does', () => {
   expect(textsOf(text).join('\n')).toBe(text);
 });
 
+test('an empty line opens a passage, since one that closed it would not be drawn', () => {
+  expect(textsOf(`${'a'.repeat(295)}\n\nSecond paragraph`)[1]).toBe('\nSecond paragraph');
+});
+
 test('a letter with no line break loses no word', () => {
   const text = 'word '.repeat(20_000).trim();
 

@@ -19,6 +19,11 @@ interface NewItem {
   readonly inChat: boolean;
 }
 
+/** A title to go by until the letter is read. */
+function firstWordsOf(text: string): string {
+  return /^.{1,60}(?=\s|$)/.exec(text)?.[0] ?? '';
+}
+
 /** A document that came with its own text is known at once, with no model. */
 function subjectOf({ text, pages }: Upload): InboxItem['subject'] {
   const texts = [text, ...pages.map((page) => page.text)];
@@ -65,7 +70,7 @@ export async function addItem(
     const [added] = await context.db
       .insert(inboxItems)
       .values({
-        ...sealItem(context, { text: upload.text }),
+        ...sealItem(context, { text: upload.text, title: firstWordsOf(upload.text) }),
         id,
         householdId,
         earlierCopyId,

@@ -68,7 +68,7 @@ test('nothing reaches the model from someone who has not consented', async () =>
   const { driver } = await createFamily();
   await driver.put('/consent', { agreed: false });
 
-  await sendFiles(controls, driver, [await photoOf(TRIP_LETTER)]);
+  await sendLetter(controls, driver);
 
   expect(controls.modelCalls()).toEqual([]);
 });
