@@ -17,7 +17,7 @@ async function shareLetterPhoto() {
 
   await device.shareSheet.share({ files: [photo] });
 
-  return { device, card: await screen.findByLabelText(/^Card: /, READING) };
+  return { device, card: await screen.findByLabelText(/^Card: /, {}, READING) };
 }
 
 async function approveForMasha() {

@@ -91,16 +91,17 @@ async function loadContent(
   caller: Caller,
   id: string,
 ): Promise<ItemContent | null> {
-  const [rows, pageCount, cards] = await Promise.all([
-    context.db.select().from(inboxItems).where(eq(inboxItems.id, id)),
-    countPages(context, { inboxItemId: id }),
-    listProposals(context, and(visibleProposals(caller), eq(proposals.sourceItemId, id))),
-  ]);
   // The row that holds the text also says who may read it, so the two cannot be out of step.
-  const row = onlyRow(rows);
+  const row = onlyRow(await context.db.select().from(inboxItems).where(eq(inboxItems.id, id)));
   const isLocked = row.subject === 'identityDocument' && !caller.isUnlocked;
   if (isLocked || !mayOpenInboxItem(caller, row)) return null;
-  return { ...openItemText(context, row), pageCount, proposals: cards };
+
+  const isItsCard = and(visibleProposals(caller), eq(proposals.sourceItemId, id));
+  return {
+    ...openItemText(context, row),
+    pageCount: await countPages(context, { inboxItemId: id }),
+    proposals: await listProposals(context, isItsCard),
+  };
 }
 
 export async function loadItemDetail(
