@@ -2,7 +2,7 @@ import type { Notice } from '@pencilled/core/notices';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** When each notice that was handed to the system shows, or showed, by key. */
-export type ShowTimes = Record<string, number>;
+type ShowTimes = Record<string, number>;
 
 interface Phone {
   readonly now: number;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { stopApp, syncInBackground } from '@/stores/start-app';
 import { sync } from '@/stores/sync-store';
@@ -140,6 +141,18 @@ test("with permission denied, Settings leads to the phone's own", async () => {
   await tap('Open settings');
 
   expect(device.system.requests).toContain('open settings');
+});
+
+test('only Android is told how to get notices on the minute', async () => {
+  const { parent } = await createFamily();
+  await openApp(parent);
+
+  await openTopic('Briefs and reminders');
+  await screen.findByRole('switch', { name: 'Morning brief' });
+
+  expect(screen.queryAllByText(/Alarms & reminders/)).toHaveLength(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });
 
 test('a child with notifications off still reads of a new sign-in on Today', async () => {

@@ -1,6 +1,7 @@
 import { MORNING_BRIEF_TIME, WEEKLY_REVIEW_TIME } from '@pencilled/core/notices';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Block } from '@/components/ui/Block';
@@ -12,6 +13,7 @@ import { useSubscription } from '@/hooks/use-subscription';
 import { services } from '@/services/device/services';
 import { chooseBriefs } from '@/stores/household-settings';
 import { allowNotices, useNotices } from '@/stores/notices-store';
+import { showFailure } from '@/stores/toast-store';
 
 import { SavedSwitch } from './SavedSwitch';
 import { TopicPage } from './TopicPage';
@@ -28,10 +30,11 @@ export function NoticesTopic(): ReactNode {
   const me = useSnapshot((snapshot) => snapshot.me);
   const permission = useNotices((notices) => notices.permission);
   const { isActive } = useSubscription();
-  const remedy =
-    permission === 'denied'
-      ? { label: t('common.openSettings'), onPress: () => services().system.openSettings() }
-      : { label: t('settings.notices.allow'), onPress: allowNotices };
+  const openSettings = {
+    label: t('common.openSettings'),
+    onPress: () => services().system.openSettings().catch(showFailure),
+  };
+  const allow = { label: t('settings.notices.allow'), onPress: allowNotices };
 
   return (
     <TopicPage name="notices">
@@ -41,7 +44,7 @@ export function NoticesTopic(): ReactNode {
             tone="warning"
             icon="bell-off-outline"
             text={t(`settings.notices.${permission}`)}
-            actions={[remedy]}
+            actions={[permission === 'denied' ? openSettings : allow]}
           />
         </Block>
       )}
@@ -75,6 +78,9 @@ export function NoticesTopic(): ReactNode {
         <Text variant="secondary" tone="muted">
           {t('settings.notices.limit')}
         </Text>
+        {Platform.OS === 'android' && permission === 'granted' && (
+          <Banner icon="alarm" text={t('settings.notices.exactTime')} actions={[openSettings]} />
+        )}
       </Block>
     </TopicPage>
   );
