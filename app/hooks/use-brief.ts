@@ -2,10 +2,7 @@ import { addDays } from '@pencilled/core/days';
 import type { DayRange } from '@pencilled/core/fields';
 import { weekAfter } from '@pencilled/core/notices';
 import { type Occurrence, occurrencesIn } from '@pencilled/core/occurrences';
-import { clashesAmong, type ClashingPair } from '@pencilled/core/week-clashes';
 import { useTranslation } from 'react-i18next';
-
-import { joinDetails } from '@/utils/names';
 
 import { useToday } from './use-days';
 import { useSnapshot } from './use-snapshot';
@@ -15,8 +12,6 @@ export type BriefKind = 'morning' | 'week';
 interface Brief {
   readonly days: DayRange;
   readonly occurrences: readonly Occurrence[];
-  readonly clashes: readonly ClashingPair[];
-  /** "9 events · 1 clash" */
   readonly summary: string;
 }
 
@@ -28,10 +23,5 @@ export function useBrief(kind: BriefKind): Brief {
   // Counted from yesterday, so that Sunday's review still shows its own week on Monday.
   const days = kind === 'week' ? weekAfter(addDays(today, -1)) : { from: today, to: today };
   const occurrences = occurrencesIn(events, days);
-  const clashes = clashesAmong(occurrences);
-  const summary = joinDetails(
-    t('settings.briefs.events', { count: occurrences.length }),
-    clashes.length > 0 && t('settings.briefs.clashes', { count: clashes.length }),
-  );
-  return { days, occurrences, clashes, summary };
+  return { days, occurrences, summary: t('settings.briefs.events', { count: occurrences.length }) };
 }

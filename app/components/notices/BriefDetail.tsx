@@ -1,13 +1,13 @@
 import { capitalise } from '@pencilled/core/day-words';
 import { eachDay } from '@pencilled/core/days';
 import { touchesDay } from '@pencilled/core/occurrences';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OccurrenceRow } from '@/components/calendar/OccurrenceRow';
 import { Notice } from '@/components/ui/Notice';
 import { PageHeading } from '@/components/ui/PageHeading';
-import { RuledScroll } from '@/components/ui/RuledScroll';
+import { RuledList } from '@/components/ui/RuledList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { type BriefKind, useBrief } from '@/hooks/use-brief';
 import { useFormatDay } from '@/hooks/use-days';
@@ -23,7 +23,7 @@ export function BriefDetail({ kind }: { readonly kind: BriefKind }): ReactNode {
   const { t } = useTranslation();
   const formatDay = useFormatDay();
   const { isActive } = useSubscription();
-  const { days, occurrences, clashes, summary } = useBrief(kind);
+  const { days, occurrences, summary } = useBrief(kind);
   const title = t(`settings.briefs.${kind}.title`);
 
   if (!isActive)
@@ -41,11 +41,17 @@ export function BriefDetail({ kind }: { readonly kind: BriefKind }): ReactNode {
     .filter(({ rows }) => rows.length > 0);
 
   return (
-    <RuledScroll>
-      <PageHeading title={title} subtitle={joinDetails(dates, summary)} />
-      <BriefWarnings clashes={clashes} />
-      {busyDays.map(({ day, rows }) => (
-        <Fragment key={day}>
+    <RuledList
+      data={busyDays}
+      keyExtractor={({ day }) => day}
+      ListHeaderComponent={
+        <>
+          <PageHeading title={title} subtitle={joinDetails(dates, summary)} />
+          <BriefWarnings occurrences={occurrences} />
+        </>
+      }
+      renderItem={({ item: { day, rows } }) => (
+        <>
           {kind === 'week' && <SectionLabel label={formatDay(day, 'heading')} />}
           {rows.map((occurrence) => (
             <OccurrenceRow
@@ -55,8 +61,8 @@ export function BriefDetail({ kind }: { readonly kind: BriefKind }): ReactNode {
               onPress={() => goTo('week', eventRecordId(occurrence.event.id, day))}
             />
           ))}
-        </Fragment>
-      ))}
-    </RuledScroll>
+        </>
+      )}
+    />
   );
 }

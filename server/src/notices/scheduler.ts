@@ -40,7 +40,12 @@ async function recordDue(context: Context, planner: Planner, span: Span): Promis
     .from(households)
     .where(and(eq(households.timeZone, span.timeZone), candidates))
     .orderBy(households.id);
-  while (due.length > 0) await recordBatch(context, planner, span, due.splice(0, BATCH_SIZE));
+
+  async function workThrough(): Promise<void> {
+    while (due.length > 0) await recordBatch(context, planner, span, due.splice(0, BATCH_SIZE));
+  }
+  // Two at a time, so that one batch is written while the other waits for the database.
+  await Promise.all([workThrough(), workThrough()]);
 }
 
 /** Any number of processes may run this at once, and a run that dies is made good by the next. */

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { addEvent, SWIMMING } from '../calendar/steps';
+import { addPrivateReminder } from '../chat/steps';
 import { controls, createFamily } from '../support/server';
 import { BRIEF_TIME, ofKind, runJobAt, savePassport } from './steps';
 
@@ -76,11 +75,6 @@ async function statusAfter(person, change) {
   const { etag } = (await person.request('GET', '/notices')).headers;
   await change();
   return (await person.request('GET', '/notices', undefined, { 'if-none-match': etag })).status;
-}
-
-function addPrivateReminder(person) {
-  const reminder = { text: 'Goggles', date: '2027-01-08', time: '16:15', done: false };
-  return person.unlocked.put(`/private/reminders/${randomUUID()}`, reminder);
 }
 
 test.each([

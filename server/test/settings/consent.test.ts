@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { familyChat } from '../chat/steps';
 import { postLetter } from '../inbox/steps';
 import { controls, createFamily } from '../support/server';
 
@@ -53,9 +54,12 @@ test('withdrawal returns a waiting letter to new', async () => {
   expect((await parent.get(`/inbox/${id}`)).status).toBe('new');
 });
 
-test('a letter cancelled by withdrawal is not read after consent returns', async () => {
+test.each([
+  ['letter', postLetter],
+  ['message', (person) => familyChat(controls, person).send('What is on today?')],
+])('a %s cancelled by withdrawal stays unread after consent returns', async (_name, send) => {
   const { parent } = await createFamily();
-  await postLetter(parent);
+  await send(parent);
   await withdraw(parent);
   await agree(parent);
 
