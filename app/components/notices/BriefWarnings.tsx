@@ -22,8 +22,7 @@ export function BriefWarnings({ occurrences }: Props): ReactNode {
   const { t } = useTranslation();
   const formatDay = useFormatDay();
   const mayDecide = useCan('decideProposals');
-  const proposals = useSnapshot((snapshot) => snapshot.proposals);
-  const cards = proposals.filter(({ status }) => status === 'pending');
+  const cards = useSnapshot(({ proposals }) => proposals);
 
   const clashes = clashesAmong(occurrences);
   const named = clashes.slice(0, CLASHES_NAMED).map(({ first, other }) =>
