@@ -148,7 +148,7 @@ test('only Android is told how to get notices on the minute', async () => {
   await openApp(parent);
 
   await openTopic('Briefs and reminders');
-  await screen.findByRole('switch', { name: 'Morning brief' });
+  await screen.findByLabelText('Morning brief');
 
   expect(screen.queryAllByText(/Alarms & reminders/)).toHaveLength(
     Platform.OS === 'android' ? 1 : 0,

@@ -7,8 +7,9 @@ export async function openTopic(title) {
   await tap(new RegExp(`^${title}`));
 }
 
+/** By label, since the testing library does not know Android's switch by its role. */
 export async function flip(name, value) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 export async function scheduledKeys(device) {
