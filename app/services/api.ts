@@ -30,8 +30,7 @@ export const reachability = createEmitter<boolean>();
 /** Each refusal of a request that was made with the present session. */
 export const refusals = createEmitter<Failure>();
 
-/** The headers that say who is asking, also for a picture or a sound that the system fetches. */
-export function sessionHeaders(): Record<string, string> {
+function sessionHeaders(): Record<string, string> {
   return tokens.session ? { authorization: `Bearer ${tokens.session}` } : {};
 }
 
