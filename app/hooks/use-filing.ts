@@ -75,8 +75,7 @@ export function useFiling(): Filing {
       setTask({ id, purpose, saved, step: { name } });
     },
     acceptReading(reading) {
-      const draft = draftAfterReading(reading.document, task?.saved);
-      fillIn({ ...toFormValues(draft), files: form.getValues('files') });
+      if (task) fillIn(draftAfterReading(task.purpose, form.getValues(), reading.document));
       goTo({ name: 'read', reading });
     },
     close() {

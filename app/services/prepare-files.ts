@@ -10,20 +10,24 @@ export async function removeFiles(files: readonly LocalFile[]): Promise<void> {
   await Promise.allSettled(files.map((file) => services().files.remove(file)));
 }
 
+/** A picture is not judged by its size, since compression brings any well under the limit. */
+async function copyForSending(original: LocalFile): Promise<LocalFile> {
+  const { files } = services();
+  if (isPicture(original)) return files.copyAsJpeg(original);
+  if ((await files.sizeOf(original)) > MAX_FILE_BYTES) throw new Failure('fileTooLarge');
+  return files.copy(original);
+}
+
 /**
  * Turns what a camera, a picker or another app handed over into passing copies that are fit to
  * send, and deletes the app's originals. If one file is refused, all are.
  */
 export async function prepareFiles(originals: readonly LocalFile[]): Promise<LocalFile[]> {
-  const { files } = services();
   const copies: LocalFile[] = [];
   try {
     if (originals.length > MAX_LETTER_PHOTOS) throw new Failure('tooManyPhotos');
     // One at a time, since a decoded photo takes tens of megabytes.
-    for (const original of originals) {
-      if ((await files.sizeOf(original)) > MAX_FILE_BYTES) throw new Failure('fileTooLarge');
-      copies.push(await (isPicture(original) ? files.copyAsJpeg(original) : files.copy(original)));
-    }
+    for (const original of originals) copies.push(await copyForSending(original));
     return copies;
   } catch (error) {
     await removeFiles(copies);

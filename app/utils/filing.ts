@@ -1,4 +1,4 @@
-import type { DocumentDraft, VaultDocument } from '@pencilled/core/documents';
+import type { DocumentDraft, DocumentFields, VaultDocument } from '@pencilled/core/documents';
 
 export type Purpose = 'add' | 'edit' | 'renew' | 'replacePages';
 
@@ -17,9 +17,22 @@ export function startingDraft(purpose: Purpose, saved?: VaultDocument): Document
   return purpose === 'renew' ? { ...saved, number: '', expiresOn: null } : saved;
 }
 
-/** Whatever was read, a renewal stays the same person's document of the same type. */
-export function draftAfterReading(read: DocumentDraft, saved?: VaultDocument): DocumentDraft {
-  if (!saved) return read;
-  const { memberId, type, title } = saved;
-  return { ...read, memberId, type, title, country: read.country || saved.country };
+/** Reading never empties a field, and a renewal stays the same person's same document. */
+export function draftAfterReading(
+  purpose: Purpose,
+  present: DocumentFields,
+  read: DocumentDraft,
+): DocumentFields {
+  const particulars = {
+    number: read.number || present.number,
+    country: read.country || present.country,
+    expiresOn: read.expiresOn ?? present.expiresOn,
+  };
+  if (purpose === 'renew') return { ...present, ...particulars };
+  return {
+    ...particulars,
+    memberId: read.memberId ?? present.memberId,
+    type: read.type,
+    title: read.title || present.title,
+  };
 }

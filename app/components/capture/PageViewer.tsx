@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { READABLE_WIDTH } from '@/constants/layout';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -28,7 +27,7 @@ export function PageViewer({ paths }: { readonly paths: readonly string[] }): Re
 
   const turner = <PageTurner index={index} count={paths.length} onTurn={setIndex} />;
   return (
-    <View style={styles.viewer}>
+    <View>
       {turner}
       <PagePicture
         key={path}
@@ -61,7 +60,6 @@ export function PageViewer({ paths }: { readonly paths: readonly string[] }): Re
 }
 
 const useStyles = themedStyles((colours) => ({
-  viewer: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   page: {
     overflow: 'hidden',
     borderWidth: 1,

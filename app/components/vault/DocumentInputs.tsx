@@ -16,8 +16,10 @@ interface Props {
 
 export function DocumentInputs({ control }: Props): ReactNode {
   const { t } = useTranslation();
-  const owners = useMembers().filter(mayOwnDocuments);
   const owner = useController({ control, name: 'memberId' });
+  const owners = useMembers().filter(
+    (each) => mayOwnDocuments(each) || each.id === owner.field.value,
+  );
   const type = useController({ control, name: 'type', rules: { deps: 'expiresOn' } }).field;
   const mayLastForEver = !mustExpire(type.value);
 

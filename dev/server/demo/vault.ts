@@ -25,16 +25,19 @@ const CASTS = {
 };
 type Relative = keyof typeof CASTS.en;
 
-const COUNTRY = { en: 'Utopia', ru: 'Утопия' };
+const COUNTRIES = {
+  passport: { en: 'Utopia', ru: 'Утопия' },
+  visa: { en: 'Erewhon', ru: 'Едгин' },
+};
 const POLICY_TITLE = { en: 'Travel insurance', ru: 'Страховка для поездок' };
 
 const DOCUMENTS = [
-  { owner: 'sibling', type: 'passport', number: '533812476', daysLeft: 88 },
-  { owner: 'sibling', type: 'insurance', number: 'TR-4471-2983', daysLeft: 20 },
-  { owner: 'child', type: 'passport', number: '547193628', daysLeft: 1334 },
-  { owner: 'child', type: 'visa', number: '281946375', daysLeft: 801 },
-  { owner: 'parent', type: 'passport', number: '512764839', daysLeft: 2480 },
-  { owner: 'otherParent', type: 'passport', number: '498325716', daysLeft: 300 },
+  { owner: 'sibling', type: 'passport', number: '533812476', years: 5, daysLeft: 88 },
+  { owner: 'sibling', type: 'insurance', number: 'TR-4471-2983', years: 1, daysLeft: 20 },
+  { owner: 'child', type: 'passport', number: '547193628', years: 5, daysLeft: 1334 },
+  { owner: 'child', type: 'visa', number: '281946375', years: 3, daysLeft: 801 },
+  { owner: 'parent', type: 'passport', number: '512764839', years: 10, daysLeft: 2480 },
+  { owner: 'otherParent', type: 'passport', number: '498325716', years: 10, daysLeft: 300 },
 ] as const;
 
 const EVERYONE: Relative[] = ['parent', 'otherParent', 'child', 'sibling'];
@@ -49,7 +52,7 @@ async function fileDocument(demo: Demo, filed: (typeof DOCUMENTS)[number]): Prom
   const { owner, type, number } = filed;
   const isPolicy = type === 'insurance';
   const expiresOn = addDays(demo.today, filed.daysLeft);
-  const issuedOn = addMonths(expiresOn, -12 * Math.ceil(filed.daysLeft / 365));
+  const issuedOn = addMonths(expiresOn, -12 * filed.years);
   const printed = { ...CASTS[language][owner], number, issuedOn, expiresOn };
   const picture = isPolicy
     ? await drawPolicy({ ...printed, holder: DEMO_LOGINS[language][owner].name }, language)
@@ -61,7 +64,7 @@ async function fileDocument(demo: Demo, filed: (typeof DOCUMENTS)[number]): Prom
     number,
     expiresOn,
     title: isPolicy ? POLICY_TITLE[language] : '',
-    country: isPolicy ? '' : COUNTRY[language],
+    country: isPolicy ? '' : COUNTRIES[type][language],
   };
   const form = new FormData();
   form.append('details', JSON.stringify(fields));

@@ -3,7 +3,7 @@ import { formatDay } from '@pencilled/core/day-words';
 
 import { escaped, lettering, MONO, toJpeg } from './drawing';
 
-/** A passport or a visa of Utopia, a state that does not exist. */
+/** A passport of Utopia or a visa of Erewhon. Neither state exists. */
 interface IdentitySpecimen {
   readonly type: 'passport' | 'visa';
   readonly surname: string;
@@ -18,9 +18,21 @@ const WIDTH = 1250;
 const HEIGHT = 880;
 const ZONE_WIDTH = 44;
 const CHECK_WEIGHTS = [7, 3, 1];
-const INKS = {
-  passport: { paper: '#f4eef0', ink: '#6d1f3a', tint: '#e6d5db' },
-  visa: { paper: '#edf4ee', ink: '#1f5c3d', tint: '#d3e5d8' },
+const DESIGNS = {
+  passport: {
+    state: 'REPUBLIC OF UTOPIA',
+    code: 'UTO',
+    paper: '#f4eef0',
+    ink: '#6d1f3a',
+    tint: '#e6d5db',
+  },
+  visa: {
+    state: 'KINGDOM OF EREWHON',
+    code: 'EWH',
+    paper: '#edf4ee',
+    ink: '#1f5c3d',
+    tint: '#d3e5d8',
+  },
 };
 
 function checkDigitOf(field: string): number {
@@ -40,14 +52,16 @@ function machineZoneOf(specimen: IdentitySpecimen): string[] {
   ].map((field) => field + checkDigitOf(field));
 
   return [
-    `${type.charAt(0)}<UTO${surname}<<${givenName}`.toUpperCase().padEnd(ZONE_WIDTH, '<'),
+    `${type.charAt(0)}<${DESIGNS[type].code}${surname}<<${givenName}`
+      .toUpperCase()
+      .padEnd(ZONE_WIDTH, '<'),
     `${number}UTO${birth}X${expiry}`.padEnd(ZONE_WIDTH - 1, '<') +
       checkDigitOf(`${number}${birth}${expiry}`),
   ];
 }
 
 export function drawIdentityPage(specimen: IdentitySpecimen): Promise<Buffer> {
-  const { paper, ink, tint } = INKS[specimen.type];
+  const { state, paper, ink, tint } = DESIGNS[specimen.type];
   const printed = (day: Day): string => formatDay(day, 'date', 'en');
   const facts = {
     Number: specimen.number,
@@ -61,7 +75,7 @@ export function drawIdentityPage(specimen: IdentitySpecimen): Promise<Buffer> {
   return toJpeg(WIDTH, HEIGHT, [
     `<rect width="${WIDTH}" height="${HEIGHT}" fill="${paper}"/>`,
     `<rect y="680" width="${WIDTH}" height="200" fill="#ffffff"/>`,
-    lettering('REPUBLIC OF UTOPIA', 60, 90, { size: 44, colour: ink, isBold: true }),
+    lettering(state, 60, 90, { size: 44, colour: ink, isBold: true }),
     lettering(`SPECIMEN ${specimen.type.toUpperCase()}`, 60, 145, { size: 34, colour: ink }),
     `<rect x="60" y="200" width="300" height="380" rx="12" fill="${tint}"/>`,
     `<circle cx="210" cy="345" r="78" fill="${paper}"/>`,

@@ -2,7 +2,7 @@ import type { Day } from '@pencilled/core/days';
 import type { DocumentType } from '@pencilled/core/documents';
 import { type FieldRecords, parse } from 'mrz';
 
-import { type Span, spanOf } from '../reading/text/spans';
+import type { Span } from '../reading/text/spans';
 import { dayOf } from './printed-dates';
 
 /** What the lines at the foot of a passport, a visa or an identity card say. */
@@ -54,6 +54,10 @@ function checked(value?: string | null, checkDigit?: string | null): string | nu
   return value && checkDigit ? value : null;
 }
 
+function withoutFillers({ index, 0: line }: RegExpExecArray): Span {
+  return { start: index, end: index + line.replace(/<{1,30}\d{0,2}$/, '').length };
+}
+
 function parseZone(text: string): ParsedZone | undefined {
   const matches = [...text.matchAll(/\S(?:.*\S)?/g)];
   const lines = matches.map(([line]) => tidy(line));
@@ -66,7 +70,7 @@ function parseZone(text: string): ParsedZone | undefined {
     const soundDate =
       checked(fields.expirationDate, fields.expirationDateCheckDigit) ??
       checked(fields.birthDate, fields.birthDateCheckDigit);
-    if (soundDate) return { firstLine, fields, datesLine: spanOf(match) };
+    if (soundDate) return { firstLine, fields, datesLine: withoutFillers(match) };
   }
   return undefined;
 }

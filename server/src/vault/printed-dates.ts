@@ -37,11 +37,11 @@ const MONTH = pattern`
 const YEAR = pattern`(?<year>\d{4}|\d\d)`;
 
 const FORMS = [
-  pattern`\<${DAY}${GAP}(?:of )?${MONTH},?${GAP}${YEAR}(?![\d:])`,
-  pattern`\<${MONTH}\.? ${DAY},? (?<year>\d{4})(?!\d)`,
+  pattern`\<${DAY}${GAP}(?:of\s+)?${MONTH},?${GAP}${YEAR}(?![\d:])`,
+  pattern`\<${MONTH}\.?\s+${DAY},?\s+(?<year>\d{4})(?!\d)`,
   pattern`\<(?<year>\d{4})[./-](?<month>\d\d)[./-](?<day>\d\d)(?!\d)`,
   pattern`\<(?<day>\d\d?)\.\s?(?<month>\d\d?)\.\s?${YEAR}(?!\d)`,
-  pattern`\<(?<day>\d\d) (?<month>\d\d) (?<year>\d{4})(?!\d)`,
+  pattern`\<(?<day>\d\d)\s+(?<month>\d\d)\s+(?<year>\d{4})(?!\d)`,
   pattern`\<(?<day>\d\d?)[/-](?<month>\d\d?)[/-]${YEAR}(?!\d)`,
   pattern`\<(?<month>\d\d?)[/-](?<day>\d\d?)[/-]${YEAR}(?!\d)`,
 ];

@@ -21,6 +21,18 @@ import { Refusal } from '../refusal';
 import { sealedDocumentSchema } from './list-documents';
 import { fieldsSentWith, type Scan } from './scans';
 
+/** A document stays with its owner even if they have since been given another role. */
+async function requireOwner(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  memberId: string,
+): Promise<void> {
+  const isTheirs = and(eq(documents.id, id), eq(documents.memberId, memberId));
+  if (await context.db.$count(documents, and(visibleDocuments(viewer), isTheirs))) return;
+  await requireMembers(context, viewer.householdId, [memberId], DOCUMENT_OWNER_ROLES);
+}
+
 /** Runs inside `changeHousehold`. A document that is there already is rewritten. */
 async function writeDocument(
   context: Context,
@@ -30,7 +42,7 @@ async function writeDocument(
 ): Promise<void> {
   const { db, sealer, clock } = context;
   const { memberId, type, expiresOn } = fields;
-  await requireMembers(context, viewer.householdId, [memberId], DOCUMENT_OWNER_ROLES);
+  await requireOwner(context, viewer, id, memberId);
 
   const values = { memberId, type, expiresOn, sealed: sealer.seal(sealedDocumentSchema, fields) };
   const saved = await db

@@ -20,19 +20,19 @@ interface Kind {
 /** The first that fits wins: a policy and a visa both mention a passport. */
 const KINDS: Kind[] = [
   {
-    words: pattern`travel insurance|страхован[а-я]* (?:путешеств|выезжающ)`,
+    words: pattern`travel\s+insurance|страхован[а-я]*\s+(?:путешеств|выезжающ)`,
     type: 'insurance',
     title: { en: 'Travel insurance', ru: 'Страховка для поездок' },
   },
   { words: pattern`\<(?:insurance|insured|полис\>|(?:за)?страхов)`, type: 'insurance' },
-  { words: pattern`\<(?:visa|виза|residence permit|вид на жительство)\>`, type: 'visa' },
+  { words: pattern`\<(?:visa|виза|residence\s+permit|вид\s+на\s+жительство)\>`, type: 'visa' },
   {
-    words: pattern`driv(?:ing|er's) licen[cs]e|водительское удостоверение`,
+    words: pattern`driv(?:ing|er's)\s+licen[cs]e|водительское\s+удостоверение`,
     type: 'other',
     title: { en: 'Driving licence', ru: 'Водительское удостоверение' },
   },
   {
-    words: pattern`birth certificate|свидетельство о рождении`,
+    words: pattern`birth\s+certificate|свидетельство\s+о\s+рождении`,
     type: 'other',
     title: { en: 'Birth certificate', ru: 'Свидетельство о рождении' },
   },
@@ -41,10 +41,10 @@ const KINDS: Kind[] = [
 
 const HEADING_CHARACTERS = 200;
 const VALUE_REACH_CHARACTERS = 80;
-const NUMBER_LABEL = pattern`\<(?:no\.|no:|number|номер)|(?:passport|policy|visa) no\>|№`;
+const NUMBER_LABEL = pattern`\<(?:no\.|no:|number|номер)|(?:passport|policy|visa)\s+no\>|№`;
 const NUMBER = /(?:\d\d )?(?:\p{Lu}+[/-]?)*\d[\p{Lu}\d/-]{4,}/u;
 const HOLDER_LABEL = pattern`
-  \<(?:(?:given |first )?names?|insured(?: person)?|policyholder|имя|застрахованн[а-я]*(?: лицо)?)\>`;
+  \<(?:(?:given\s+|first\s+)?names?|insured(?:\s+person)?|policyholder|имя|застрахованн[а-я]*(?:\s+лицо)?)\>`;
 const HOLDER = pattern`(?:${HOLDER_LABEL}[\s:/]*)+.*`;
 
 function findNumber(text: string): string {
@@ -64,7 +64,9 @@ function findHolder(text: string): string {
 function findExpiry(input: DocumentInput): Pick<DocumentAnswer, 'expiresOn' | 'expiryQuote'> {
   const expiries = findPossibleExpiries(input.text, input.today).flatMap(({ label, days, end }) => {
     const expiresOn = days.at(input.isMonthFirst ? -1 : 0);
-    return label && expiresOn ? { expiresOn, expiryQuote: input.text.slice(label.start, end) } : [];
+    if (!label || !expiresOn) return [];
+    const lineStart = input.text.lastIndexOf('\n', label.start) + 1;
+    return { expiresOn, expiryQuote: input.text.slice(lineStart, end) };
   });
   const [latest] = expiries.sort((a, b) => b.expiresOn.localeCompare(a.expiresOn));
   return latest ?? { expiresOn: '', expiryQuote: '' };

@@ -1,0 +1,20 @@
+/** Steps for server and app tests alike. */
+import { randomUUID } from 'node:crypto';
+
+/** Saves a trip to Portugal, or what `known` makes of it, and returns its id. */
+export async function planTrip(parent, travellers, { id = randomUUID(), ...known } = {}) {
+  await parent.put(`/trips/${id}`, {
+    destination: 'Portugal',
+    startDate: '2027-07-24',
+    endDate: '2027-08-07',
+    travellerIds: travellers.map((traveller) => traveller.id),
+    ...known,
+  });
+  return id;
+}
+
+/** A fresh one holds the passport, the visa and the insurance, in that order. */
+export async function checklistOf(parent, tripId, traveller) {
+  const { items } = await parent.get(`/trips/${tripId}`);
+  return items.filter(({ memberId }) => memberId === traveller.id);
+}

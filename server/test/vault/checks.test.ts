@@ -1,0 +1,213 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { readDocumentOffline } from '../../../dev/server/offline-reader/documents/offline-document-model';
+import { checkReading } from '../../src/vault/check-reading';
+import { hasMachineReadableZone } from '../../src/vault/machine-zone';
+import { DATES_LINE, PASSPORT_TEXT, PRINTED_PASSPORT } from './samples';
+
+const LEO = { id: 'leo', displayName: 'Leo', otherNames: ['Лев'], birthDate: '2016-06-02' };
+const MASHA = { id: 'masha', displayName: 'Masha', otherNames: [], birthDate: '2019-03-10' };
+
+/** The offline reader answers, except in the fields that `answer` gives. */
+function read(text, { answer = {}, owners = [LEO, MASHA], ...settings } = {}) {
+  const input = { text, today: '2027-01-07', language: 'en', isMonthFirst: false, ...settings };
+  return checkReading(input, { ...readDocumentOffline(input), ...answer }, owners);
+}
+
+test.each([
+  [
+    'passport',
+    'P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<<\nL898902C36UTO7408122F1204159ZE184226B<<<<<10',
+    { type: 'passport', number: 'L898902C3', expiresOn: '2012-04-15' },
+  ],
+  [
+    'large visa',
+    'V<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<<\nL8988901C4XXX4009078F96121096ZE184226B<<<<<<',
+    { type: 'visa', number: 'L8988901C', expiresOn: '1996-12-10' },
+  ],
+  [
+    'small visa',
+    'V<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<\nL8988901C4XXX4009078F9612109<<<<<<<<',
+    { type: 'visa', number: 'L8988901C', expiresOn: '1996-12-10' },
+  ],
+  [
+    'identity card',
+    'I<UTOD231458907<<<<<<<<<<<<<<<\n7408122F1204159UTO<<<<<<<<<<<6\nERIKSSON<<ANNA<MARIA<<<<<<<<<<',
+    { type: 'other', number: 'D23145890', expiresOn: '2012-04-15' },
+  ],
+])("the zone of ICAO's example %s is read", (_name, zone, document) => {
+  expect(read(zone).document).toMatchObject(document);
+});
+
+test.each([
+  ['spaces', '533812476 3 UTO 1606029 M 2704058 <<<<<<<< 0'],
+  ['lower case', DATES_LINE.toLowerCase()],
+  ['letters for digits', '5338124763UT016O6O29M27O4O58<<<<<<<<<<<<<<<0'],
+  ['too few fillers', '5338124763UTO1606029M2704058<<0'],
+  ['too many fillers', `5338124763UTO1606029M2704058${'«'.repeat(20)}0`],
+])('a zone transcribed with %s gives the same expiry', (_fault, line) => {
+  expect(read(`P<UTOVOLKOV<<LEO<<<\n\n${line}`).document.expiresOn).toBe('2027-04-05');
+});
+
+test('the zone wins over the model', () => {
+  const answer = { type: 'visa', expiresOn: '2031-01-01', expiryQuote: 'Expires 1 Jan 2031' };
+
+  const reading = read(`Expires 1 Jan 2031\n${PASSPORT_TEXT}`, { answer });
+
+  expect(reading).toMatchObject({
+    document: { type: 'passport', expiresOn: '2027-04-05' },
+    sourcePhrase: '5338124763UTO1606029M2704058',
+    isFromMachineZone: true,
+  });
+});
+
+test('an expiry that fails its check digit gives way to the printed one', () => {
+  const reading = read(PASSPORT_TEXT.replace('M2704058', 'M2904058'));
+
+  expect(reading).toMatchObject({
+    document: { expiresOn: '2027-04-05' },
+    sourcePhrase: 'Date of expiry 5 APR 2027',
+    isFromMachineZone: false,
+  });
+});
+
+test('a number that fails its check digit gives way to the printed one', () => {
+  expect(read(PASSPORT_TEXT.replace('5338124763', '5338124703')).document.number).toBe('533812476');
+});
+
+test.each([
+  [
+    true,
+    'PNRUSVOLKOV<<LEV<<<<<<<<<<<<<<<<<<<<<<<<<<<<\n5338124763RUS1606029M<<<<<<<7220405770001<12',
+  ],
+  [false, 'Trip on 14 May, 9:00, museum <<< please reply'],
+  [false, 'Reference\n5338124763000160602912704058'],
+])('whether a text has a zone is %s for %j', (hasZone, text) => {
+  expect(hasMachineReadableZone(text)).toBe(hasZone);
+});
+
+test.each([
+  'Date of expiry 05 APR 2027',
+  'Date of expiry / Date d’expiration\n05 APR /AVR 27',
+  'Expiration Date 05APR2027',
+  'expires: april 5th, 2027',
+  'Valid until 5th of April 2027',
+  'VALID UNTIL 2027-04-05',
+  'Expiry 05/04/2027',
+  'Date of expiry\n\n05  04  2027',
+  'FROM 06-10-26 UNTIL 05-04-27',
+  'Period of cover: 6 Apr 2026 – 5 Apr 2027',
+  'Date of issue    Date of expiry\n05 APR 2022    05 APR 2027',
+  'Date of expiry    Date of issue\n05 APR 2027    05 APR 2022',
+  'Date of birth\nDate of issue\nDate of expiry\n02.06.2016\n05.04.2022\n05.04.2027',
+  'Date of birth ▒▒▒\nDate of expiry 05.04.2027',
+  'Дата выдачи / Date of issue   Дата окончания срока действия / Date of expiry\n05.04.2022 05.04.2027',
+  'Срок страхования с 1 марта 2027 г. по 5 апреля 2027 г.',
+  'Действителен до «05» апреля 2027 года',
+])('%j expires on 5 April 2027', (text) => {
+  expect(read(text).document.expiresOn).toBe('2027-04-05');
+});
+
+test('a household in the Americas reads the month first', () => {
+  expect(read('Expiry 04/05/2027', { isMonthFirst: true }).document.expiresOn).toBe('2027-04-05');
+});
+
+test('an expiry in the past is still read', () => {
+  expect(read('Issued 5 Apr 2015\nExpires 5 Apr 2020').document.expiresOn).toBe('2020-04-05');
+});
+
+test.each([
+  ['a birth date', PRINTED_PASSPORT, '2 JUN 2016', '2016-06-02'],
+  ['an issue date', PRINTED_PASSPORT, 'Date of issue 5 APR 2022', '2022-04-05'],
+  ['a Russian issue date', 'Дата выдачи 05.04.2022', '05.04.2022', '2022-04-05'],
+  [
+    'an issue date under a row of labels',
+    'Issue  Expiry\n05.04.2022  ▒▒',
+    '05.04.2022',
+    '2022-04-05',
+  ],
+  [
+    'an issue date after a smudged expiry',
+    'Expiry ▒▒\nIssue 05.04.2022',
+    '05.04.2022',
+    '2022-04-05',
+  ],
+  ['a past date with a label in French', 'Délivré le 05.04.2022', '05.04.2022', '2022-04-05'],
+  ['a coming start date', 'Valid from 1 Mar 2027', '1 Mar 2027', '2027-03-01'],
+  ['a quote that is not in the text', PRINTED_PASSPORT, 'Expires 5 APR 2027', '2027-04-05'],
+  ['a day that its quote does not print', PRINTED_PASSPORT, '5 APR 2027', '2037-04-05'],
+])('%s from the model is not taken for the expiry', (_name, text, expiryQuote, expiresOn) => {
+  const reading = read(text, { answer: { expiryQuote, expiresOn } });
+
+  expect(reading).toMatchObject({ document: { expiresOn: null }, sourcePhrase: '' });
+});
+
+test("a coming date with a label in another language is taken on the model's word", () => {
+  const answer = { expiryQuote: 'Gültig bis 05.04.2027', expiresOn: '2027-04-05' };
+
+  expect(read('Gültig bis 05.04.2027', { answer }).document.expiresOn).toBe('2027-04-05');
+});
+
+test('a number that is not in the text is left empty', () => {
+  expect(read(PRINTED_PASSPORT, { answer: { number: '999999999' } }).document.number).toBe('');
+});
+
+test.each([
+  ['the birth date in the zone', [{ ...LEO, displayName: 'Lyova' }, MASHA], 'leo'],
+  ['the name, between twins', [{ ...MASHA, birthDate: '2016-06-02' }, LEO], 'leo'],
+  ['the birth date, between namesakes', [{ ...LEO, id: 'father', birthDate: null }, LEO], 'leo'],
+  ['nothing when only a namesake fits', [{ ...LEO, birthDate: '1985-11-23' }], null],
+])('the owner is told by %s', (_rule, owners, ownerId) => {
+  expect(read(PASSPORT_TEXT, { owners }).document.memberId).toBe(ownerId);
+});
+
+test('the offline reader reads a Russian policy', () => {
+  const text = `Полис страхования путешественников № ВЗР-4471-2983
+    Застрахованное лицо: Волков Лев
+    Дата рождения: 02.06.2016
+    Срок страхования с 28.01.2026 по 27.01.2027`;
+
+  expect(read(text, { language: 'ru' }).document).toEqual({
+    memberId: 'leo',
+    type: 'insurance',
+    title: 'Страховка для поездок',
+    number: 'ВЗР-4471-2983',
+    country: '',
+    expiresOn: '2027-01-27',
+  });
+});
+
+test.each([
+  ['GBR', 'en', 'United Kingdom'],
+  ['RUS', 'ru', 'Россия'],
+  ['NGA', 'en', 'Nigeria'],
+])("the offline reader names %s in the household's language", (code, language, country) => {
+  expect(read(`P<${code}VOLKOV<<LEO\n${DATES_LINE}`, { language }).document.country).toBe(country);
+});
+
+test('a quote is always a slice of the text, however that is damaged', () => {
+  const damage = fc.tuple(fc.nat(PASSPORT_TEXT.length), fc.nat(40), fc.string({ unit: 'binary' }));
+
+  fc.assert(
+    fc.property(damage, ([at, length, noise]) => {
+      const text = PASSPORT_TEXT.slice(0, at) + noise + PASSPORT_TEXT.slice(at + length);
+      const { sourcePhrase, phraseStart } = read(text);
+      expect(text.startsWith(sourcePhrase, phraseStart ?? 0)).toBe(true);
+    }),
+    { seed: 7 },
+  );
+});
+
+test('no smudged line turns a birth or issue date into the expiry', () => {
+  const lines = fc.shuffledSubarray(PASSPORT_TEXT.split('\n'));
+  const lengths = fc.array(fc.nat(50), { minLength: 10, maxLength: 10 });
+
+  fc.assert(
+    fc.property(lines, lengths, (kept, legible) => {
+      const text = kept.map((line, index) => line.slice(0, legible[index])).join('\n');
+      expect(['2016-06-02', '2022-04-05']).not.toContain(read(text).document.expiresOn);
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});
