@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { PASSPORT_TEXT, specimenPassport } from '../../server/test/vault/samples';
+import { PASSPORT_TEXT } from '../../server/test/vault/samples';
+import { specimenPassport } from '../../server/test/vault/specimens';
 
 async function openVault({ page, t }) {
   await page.getByRole('tab', { name: t('common.tabs.more') }).click();

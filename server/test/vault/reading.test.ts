@@ -9,7 +9,8 @@ import { tablesNaming } from '../family/stored';
 import { pdfOf } from '../inbox/samples';
 import { sendFiles } from '../inbox/steps';
 import { context, controls, createFamily } from '../support/server';
-import { PASSPORT_TEXT, specimenPassport, specimenPolicy } from './samples';
+import { PASSPORT_TEXT } from './samples';
+import { specimenPassport, specimenPolicy } from './specimens';
 import { documentsOf, readFiles } from './steps';
 
 async function sendPassport(sender) {

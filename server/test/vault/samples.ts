@@ -1,6 +1,3 @@
-import { drawIdentityPage } from '../../../dev/server/specimens/identity-page';
-import { drawPolicy } from '../../../dev/server/specimens/policy';
-
 /** Leo's: number 533812476, born on 2 June 2016, valid until 5 April 2027. */
 export const DATES_LINE = '5338124763UTO1606029M2704058<<<<<<<<<<<<<<<0';
 
@@ -17,26 +14,12 @@ export const PASSPORT_TEXT = `${PRINTED_PASSPORT}
 P<UTOVOLKOV<<LEO<<<<<<<<<<<<<<<<<<<<<<<<<<<<
 ${DATES_LINE}`;
 
-export async function specimenPassport() {
-  const content = await drawIdentityPage({
-    type: 'passport',
-    surname: 'Volkov',
-    givenName: 'Leo',
-    number: '533812476',
-    birthDate: '2016-06-02',
-    issuedOn: '2022-04-05',
-    expiresOn: '2027-04-05',
-  });
-  return { name: 'passport.jpg', mimeType: 'image/jpeg', content };
-}
-
-export async function specimenPolicy() {
-  const policy = {
-    holder: 'Masha Volkova',
-    number: 'TR-4471-2983',
-    birthDate: '2019-03-10',
-    issuedOn: '2026-01-28',
-    expiresOn: '2027-01-27',
-  };
-  return { name: 'policy.jpg', mimeType: 'image/jpeg', content: await drawPolicy(policy, 'en') };
-}
+/** Eight white pixels by eight, for app tests, which cannot draw. */
+export const SMALL_PHOTO = {
+  name: 'photo.png',
+  mimeType: 'image/png',
+  content: Buffer.from(
+    'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAICAIAAABLbSncAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAD0lEQVQImWP4jwMwDC0JALoev0GybL49AAAAAElFTkSuQmCC',
+    'base64',
+  ),
+};

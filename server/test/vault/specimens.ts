@@ -1,0 +1,26 @@
+import { drawIdentityPage } from '../../../dev/server/specimens/identity-page';
+import { drawPolicy } from '../../../dev/server/specimens/policy';
+
+export async function specimenPassport() {
+  const content = await drawIdentityPage({
+    type: 'passport',
+    surname: 'Volkov',
+    givenName: 'Leo',
+    number: '533812476',
+    birthDate: '2016-06-02',
+    issuedOn: '2022-04-05',
+    expiresOn: '2027-04-05',
+  });
+  return { name: 'passport.jpg', mimeType: 'image/jpeg', content };
+}
+
+export async function specimenPolicy() {
+  const policy = {
+    holder: 'Masha Volkova',
+    number: 'TR-4471-2983',
+    birthDate: '2019-03-10',
+    issuedOn: '2026-01-28',
+    expiresOn: '2027-01-27',
+  };
+  return { name: 'policy.jpg', mimeType: 'image/jpeg', content: await drawPolicy(policy, 'en') };
+}
