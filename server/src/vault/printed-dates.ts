@@ -1,6 +1,7 @@
 import type { Day } from '@pencilled/core/days';
 import { daySchema } from '@pencilled/core/fields';
 
+import { MONTH, monthNumberOf } from '../reading/dates/calendar-words';
 import { fold, matchesOf, pattern } from '../reading/text/patterns';
 import { type Span, spanOf } from '../reading/text/spans';
 
@@ -10,35 +11,19 @@ export interface PrintedDate extends Span {
   readonly days: readonly Day[];
 }
 
-const MONTHS = [
-  'jan|янв',
-  'feb|фев',
-  'mar|мар',
-  'apr|апр',
-  'may|ма[йя]',
-  'jun|июн',
-  'jul|июл',
-  'aug|авг',
-  'sep|сен',
-  'oct|окт',
-  'nov|ноя',
-  'dec|дек',
-];
-
 /** No document is issued for longer, so a two-digit year beyond this is of the last century. */
 const MAX_YEARS_AHEAD = 30;
 
 const GAP = pattern`[\s./-]{0,3}`;
 const DAY = pattern`(?<day>\d\d?)(?:st|nd|rd|th|»|")?`;
 const OTHER_LANGUAGE = pattern`[a-zа-яà-ü]{3,9}`;
-const MONTH = pattern`
-  (?:${OTHER_LANGUAGE}\s?/\s?)?(?<month>${MONTHS.join('|')})[a-zа-я]{0,6}
-  (?:\s?/\s?${OTHER_LANGUAGE})?`;
+const NAMED_MONTH = pattern`
+  (?:${OTHER_LANGUAGE}\s?/\s?)?(?<month>${MONTH})(?:\s?/\s?${OTHER_LANGUAGE})?`;
 const YEAR = pattern`(?<year>\d{4}|\d\d)`;
 
 const FORMS = [
-  pattern`\<${DAY}${GAP}(?:of\s+)?${MONTH},?${GAP}${YEAR}(?![\d:])`,
-  pattern`\<${MONTH}\.?\s+${DAY},?\s+(?<year>\d{4})(?!\d)`,
+  pattern`\<${DAY}${GAP}(?:of\s+)?${NAMED_MONTH},?${GAP}${YEAR}(?![\d:])`,
+  pattern`\<${NAMED_MONTH}\.?\s+${DAY},?\s+(?<year>\d{4})(?!\d)`,
   pattern`\<(?<year>\d{4})[./-](?<month>\d\d)[./-](?<day>\d\d)(?!\d)`,
   pattern`\<(?<day>\d\d?)\.\s?(?<month>\d\d?)\.\s?${YEAR}(?!\d)`,
   pattern`\<(?<day>\d\d)\s+(?<month>\d\d)\s+(?<year>\d{4})(?!\d)`,
@@ -55,7 +40,7 @@ function fullYearOf(year: string, today: Day): number {
 
 /** The month is a number or a name. Null for a day that no calendar has. */
 export function dayOf(year: string, month: string, day: string, today: Day): Day | null {
-  const monthNumber = Number(month) || MONTHS.findIndex((names) => month.match(names)) + 1;
+  const monthNumber = Number(month) || monthNumberOf(month);
   const parts = [fullYearOf(year, today), monthNumber, day];
   const written = parts.map((part) => String(part).padStart(2, '0')).join('-');
   return daySchema.safeParse(written).data ?? null;
