@@ -2,17 +2,19 @@ import { useEffect, useState } from 'react';
 
 import { services } from '@/services/device/services';
 
-type Permission = 'asking' | 'granted' | 'denied';
+type Permission = 'unknown' | 'granted' | 'denied';
 
-/** Asks once, then looks again whenever the user comes back, perhaps from the system's settings. */
+/** Looks again whenever the user comes back, perhaps from the system's settings. */
 export function useCameraPermission(): Permission {
-  const [permission, setPermission] = useState<Permission>('asking');
+  const [permission, setPermission] = useState<Permission>('unknown');
 
   useEffect(() => {
     const { camera, appEvents } = services();
-    const note = (isGranted: boolean): void => setPermission(isGranted ? 'granted' : 'denied');
-    void camera.requestPermission().then(note);
-    return appEvents.onAppState((state) => state === 'active' && camera.isPermitted().then(note));
+    async function look(): Promise<void> {
+      setPermission((await camera.isPermitted()) ? 'granted' : 'denied');
+    }
+    void look();
+    return appEvents.onAppState((state) => state === 'active' && look());
   }, []);
 
   return permission;

@@ -1,6 +1,6 @@
 import { MAX_LETTER_PHOTOS } from '@pencilled/core/limits';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { services } from '@/services/device/services';
 import { prepareFiles, removeFiles } from '@/services/prepare-files';
@@ -32,6 +32,7 @@ export interface Capture {
  */
 export function useCapture(onFiles: (files: LocalFile[]) => unknown): Capture {
   const [pages, setPages] = useState<LocalFile[] | null>(null);
+  const isCameraOpen = useRef(false);
   const handing = useMutation({
     async mutationFn(getFiles: () => Promise<LocalFile[]>) {
       const files = await getFiles();
@@ -39,26 +40,41 @@ export function useCapture(onFiles: (files: LocalFile[]) => unknown): Capture {
     },
   });
 
+  // Android's question locks the vault, so a sheet that asked whenever it appeared would never stay.
+  async function openCamera(): Promise<void> {
+    await services().camera.requestPermission();
+    isCameraOpen.current = true;
+    setPages([]);
+  }
+
+  function closeCamera(): void {
+    isCameraOpen.current = false;
+    setPages(null);
+  }
+
   const roll: CameraRoll | null = pages && {
     pages,
-    add: (added) => setPages((present) => present && [...present, ...added]),
+    add(added) {
+      if (!isCameraOpen.current) return void removeFiles(added);
+      setPages((present) => present && [...present, ...added]);
+    },
     remove(page) {
       setPages(pages.filter((each) => each !== page));
       void removeFiles([page]);
     },
     finish() {
-      setPages(null);
+      closeCamera();
       handing.mutate(async () => pages);
     },
     discard() {
-      setPages(null);
+      closeCamera();
       void removeFiles(pages);
     },
   };
 
   return {
     roll,
-    openCamera: () => setPages([]),
+    openCamera,
     pickPhotos: () =>
       handing.mutate(() => services().pickers.pickPhotos(MAX_LETTER_PHOTOS).then(prepareFiles)),
     pickFile: () => handing.mutate(() => services().pickers.pickFile().then(prepareFiles)),

@@ -174,3 +174,15 @@ test("the camera works once it is allowed in the phone's settings", async () => 
 
   expect(await screen.findByRole('button', { name: 'Photograph this page' })).toBeOnTheScreen();
 });
+
+test('a refused camera is not asked for again after the lock that its question caused', async () => {
+  const { device } = await startAdding();
+  device.camera.setPermitted(false);
+  await tap(/^Take a photo/);
+
+  await leaveAndReturn(device);
+  await tap('Unlock');
+
+  await screen.findByText('Pencilled may not use the camera');
+  expect(device.camera.timesAsked()).toBe(1);
+});

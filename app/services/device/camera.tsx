@@ -19,7 +19,7 @@ export interface ViewfinderProps {
 export interface Camera {
   isPermitted(): Promise<boolean>;
   /** Asks the user where the system still lets the app ask. */
-  requestPermission(): Promise<boolean>;
+  requestPermission(): Promise<void>;
   /** Fills its parent with what the camera sees. */
   readonly Viewfinder: (props: ViewfinderProps) => ReactNode;
 }
@@ -53,8 +53,9 @@ async function isPermitted(): Promise<boolean> {
 
 export const camera: Camera = {
   isPermitted,
-  // On Android even a needless request pauses the app, which would lock the vault.
-  requestPermission: async () =>
-    (await isPermitted()) || (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+  async requestPermission() {
+    // On Android even a needless request pauses the app, which would lock the vault.
+    if (!(await isPermitted())) await ExpoCamera.requestCameraPermissionsAsync();
+  },
   Viewfinder,
 };

@@ -11,11 +11,13 @@ export interface CameraStandIn extends Camera {
   /** What the next press of the shutter photographs. With nothing set, a browser asks. */
   willSee(picture: FileContent): void;
   setPermitted(isPermitted: boolean): void;
+  timesAsked(): number;
 }
 
 export function createCameraStandIn(files: FilesStandIn): CameraStandIn {
   const lens = createPickersStandIn(files);
   let isPermitted = true;
+  let timesAsked = 0;
 
   function Viewfinder({ ref, onReady }: ViewfinderProps): ReactNode {
     useImperativeHandle(ref, () => ({ press: () => lens.pickPhotos(1) }));
@@ -32,6 +34,9 @@ export function createCameraStandIn(files: FilesStandIn): CameraStandIn {
       isPermitted = value;
     },
     isPermitted: async () => isPermitted,
-    requestPermission: async () => isPermitted,
+    async requestPermission() {
+      timesAsked += 1;
+    },
+    timesAsked: () => timesAsked,
   };
 }
