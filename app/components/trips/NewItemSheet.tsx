@@ -1,11 +1,11 @@
 import { newItemSchema } from '@pencilled/core/trips';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/form/FormSheet';
 import { FormText } from '@/components/form/FormText';
+import { useNewId } from '@/hooks/use-new-id';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { services } from '@/services/device/services';
 import { addChecklistItem } from '@/services/trips';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 
 export function NewItemSheet({ tripId, memberId, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
-  const [id] = useState(services().phone.randomId);
+  const id = useNewId();
   const form = useZodForm(newItemSchema, { id, memberId, text: '' });
 
   return (

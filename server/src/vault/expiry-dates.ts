@@ -1,19 +1,17 @@
 import type { Day } from '@pencilled/core/days';
 
-import { fold, matchesOf, pattern } from '../reading/text/patterns';
+import { anyOf, fold, matchesOf, pattern } from '../reading/text/patterns';
 import { findPrintedDates, type PrintedDate } from './printed-dates';
 
 /** Short words count only right before their date, as in "from 1 May 2026 to 1 May 2027". */
-const THEN_THE_DATE = pattern`[\s:«"]*$`;
+const FROM = pattern`${anyOf`from, с, от`}[\s:«"]*$`;
+const TO = pattern`(?:${anyOf`to, through, до, по`}|^[\sг.]*-)[\s:«"]*$`;
 
 const LABEL_WORDS = {
-  birth: pattern`\<(?:birth|born|dob|рождения|родил[а-я]+)\>`,
-  issue: pattern`\<(?:issued?(?!\s+(?:by|to|in)\>)|выдачи|выдан[ао]?|оформления|заключения)\>`,
-  start: pattern`
-    \<(?:starts?|effective|valid\s+from|начал[ао])\>|\<(?:from|с|от)${THEN_THE_DATE}`,
-  expiry: pattern`
-    \<(?:expir[a-z]+|until|till|thru|ends?|окончани[а-я]|истекает)\>
-    |(?:\<(?:to|through|до|по)|^\s*(?:г\.?\s*)?-)${THEN_THE_DATE}`,
+  birth: anyOf`birth, born, dob, рождения, родил…`,
+  issue: anyOf`issued?(?! by| to| in), выдачи, выдан[ао]?, оформления, заключения`,
+  start: pattern`${anyOf`starts?, effective, valid from, начал[ао]`}|${FROM}`,
+  expiry: pattern`${anyOf`expir…, until, till, thru, ends?, окончани…, истекает`}|${TO}`,
 };
 
 const LABEL_REACH_CHARACTERS = 160;

@@ -1,6 +1,6 @@
 import type { DocumentType } from '@pencilled/core/documents';
 import type { Language } from '@pencilled/core/fields';
-import { fold, matchesOf, pattern } from '@pencilled/server/reading/text/patterns';
+import { anyOf, fold, matchesOf, pattern } from '@pencilled/server/reading/text/patterns';
 import type {
   DocumentAnswer,
   DocumentInput,
@@ -20,31 +20,31 @@ interface Kind {
 /** The first that fits wins: a policy and a visa both mention a passport. */
 const KINDS: Kind[] = [
   {
-    words: pattern`travel\s+insurance|страхован[а-я]*\s+(?:путешеств|выезжающ)`,
+    words: anyOf`travel insurance, страхован… путешеств…, страхован… выезжающ…`,
     type: 'insurance',
     title: { en: 'Travel insurance', ru: 'Страховка для поездок' },
   },
-  { words: pattern`\<(?:insurance|insured|полис\>|(?:за)?страхов)`, type: 'insurance' },
-  { words: pattern`\<(?:visa|виза|residence\s+permit|вид\s+на\s+жительство)\>`, type: 'visa' },
+  { words: anyOf`insurance, insured, полис, страхов…, застрахов…`, type: 'insurance' },
+  { words: anyOf`visa, виза, residence permit, вид на жительство`, type: 'visa' },
   {
-    words: pattern`driv(?:ing|er's)\s+licen[cs]e|водительское\s+удостоверение`,
+    words: anyOf`driving licen[cs]e, driver's licen[cs]e, водительское удостоверение`,
     type: 'other',
     title: { en: 'Driving licence', ru: 'Водительское удостоверение' },
   },
   {
-    words: pattern`birth\s+certificate|свидетельство\s+о\s+рождении`,
+    words: anyOf`birth certificate, свидетельство о рождении`,
     type: 'other',
     title: { en: 'Birth certificate', ru: 'Свидетельство о рождении' },
   },
-  { words: pattern`\<(?:passport|паспорт)\>`, type: 'passport' },
+  { words: anyOf`passport, паспорт`, type: 'passport' },
 ];
 
 const HEADING_CHARACTERS = 200;
 const VALUE_REACH_CHARACTERS = 80;
 const NUMBER_LABEL = pattern`\<(?:no\.|no:|number|номер)|(?:passport|policy|visa)\s+no\>|№`;
 const NUMBER = /(?:\d\d )?(?:\p{Lu}+[/-]?)*\d[\p{Lu}\d/-]{4,}/u;
-const HOLDER_LABEL = pattern`
-  \<(?:(?:given\s+|first\s+)?names?|insured(?:\s+person)?|policyholder|имя|застрахованн[а-я]*(?:\s+лицо)?)\>`;
+const HOLDER_LABEL = anyOf`
+  given names?, names?, insured person, insured, policyholder, имя, застрахованн…(?: лицо)?`;
 const HOLDER = pattern`(?:${HOLDER_LABEL}[\s:/]*)+.*`;
 
 function findNumber(text: string): string {
