@@ -43,7 +43,10 @@ export function DocumentInputs({ control }: Props): ReactNode {
       <Field label={t('vault.form.type')}>
         <Choices
           role="radio"
-          choices={DOCUMENT_TYPES.map((value) => ({ value, label: t(`vault.types.${value}`) }))}
+          choices={DOCUMENT_TYPES.map((value) => ({
+            value,
+            label: t(value === 'other' ? 'vault.form.otherType' : `vault.types.${value}`),
+          }))}
           chosen={[type.value]}
           onPress={type.onChange}
         />
