@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Block } from '@/components/ui/Block';
 import { PageHeading } from '@/components/ui/PageHeading';
 import { Pending } from '@/components/ui/Pending';
-import { RuledList } from '@/components/ui/RuledList';
+import { RuledScroll } from '@/components/ui/RuledScroll';
 import { useMembers } from '@/hooks/use-snapshot';
 import { useTripWords } from '@/hooks/use-trip-words';
 import { tripQuery } from '@/services/trips';
@@ -23,8 +23,8 @@ export function TripPage({ id }: { readonly id: string }): ReactNode {
   if (!trip) return <Pending query={query} />;
 
   const travellers = members.filter((member) => trip.travellerIds.includes(member.id));
-  const header = (
-    <>
+  return (
+    <RuledScroll>
       <PageHeading title={trip.destination} subtitle={words.dates(trip)}>
         <Countdown trip={trip} />
       </PageHeading>
@@ -34,15 +34,9 @@ export function TripPage({ id }: { readonly id: string }): ReactNode {
           <Banner tone="warning" icon="account-question-outline" text={t('trips.noTravellers')} />
         )}
       </Block>
-    </>
-  );
-
-  return (
-    <RuledList
-      data={travellers}
-      extraData={trip}
-      ListHeaderComponent={header}
-      renderItem={({ item }) => <Checklist trip={trip} traveller={item} />}
-    />
+      {travellers.map((traveller) => (
+        <Checklist key={traveller.id} trip={trip} traveller={traveller} />
+      ))}
+    </RuledScroll>
   );
 }

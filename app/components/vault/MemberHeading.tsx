@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     gap: 8,
     marginHorizontal: 16,
     marginTop: 16,
+    marginBottom: 4,
   },
   name: { flex: 1, fontWeight: '700' },
 });
