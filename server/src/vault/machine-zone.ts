@@ -1,5 +1,6 @@
 import type { Day } from '@pencilled/core/days';
 import type { DocumentType } from '@pencilled/core/documents';
+import { MAX_PDF_PAGES } from '@pencilled/core/limits';
 import { type FieldRecords, parse } from 'mrz';
 
 import type { Span } from '../reading/text/spans';
@@ -45,9 +46,16 @@ function parseAtWidth(lines: readonly string[], width: number): FieldRecords {
   return parse(fitted, { autocorrect: true }).fields;
 }
 
+/** A bank account's digits pass a check digit one time in ten, but come with no fillers. */
+function mayBeDatesLine(before: string, line: string): boolean {
+  const hasTheShape = CARD_DATES_LINE.test(line) || BOOKLET_DATES_LINE.test(line);
+  return hasTheShape && (before + line).includes('<');
+}
+
 function fieldsAround(before: string, line: string, after: string): FieldRecords {
-  if (CARD_DATES_LINE.test(line)) return parseAtWidth([before, line, after], CARD_WIDTH);
-  return BOOKLET_DATES_LINE.test(line) ? parseAtWidth([before, line], BOOKLET_WIDTH) : {};
+  return CARD_DATES_LINE.test(line)
+    ? parseAtWidth([before, line, after], CARD_WIDTH)
+    : parseAtWidth([before, line], BOOKLET_WIDTH);
 }
 
 function checked(value?: string | null, checkDigit?: string | null): string | null {
@@ -61,12 +69,15 @@ function withoutFillers({ index, 0: line }: RegExpExecArray): Span {
 function parseZone(text: string): ParsedZone | undefined {
   const matches = [...text.matchAll(/\S(?:.*\S)?/g)];
   const lines = matches.map(([line]) => tidy(line));
+  const lineAt = (index: number): string => lines[index] ?? '';
+  // Parsing is slow, and no page has more than one zone.
+  const candidates = [...matches.entries()]
+    .filter(([index]) => mayBeDatesLine(lineAt(index - 1), lineAt(index)))
+    .slice(0, MAX_PDF_PAGES);
 
-  for (const [index, match] of matches.entries()) {
-    const [firstLine = '', line = '', lastLine = ''] = [-1, 0, 1].map((by) => lines[index + by]);
-    // A bank account's digits pass a check digit one time in ten, but come with no fillers.
-    if (!(firstLine + line).includes('<')) continue;
-    const fields = fieldsAround(firstLine, line, lastLine);
+  for (const [index, match] of candidates) {
+    const firstLine = lineAt(index - 1);
+    const fields = fieldsAround(firstLine, lineAt(index), lineAt(index + 1));
     const soundDate =
       checked(fields.expirationDate, fields.expirationDateCheckDigit) ??
       checked(fields.birthDate, fields.birthDateCheckDigit);
