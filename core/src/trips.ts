@@ -17,7 +17,7 @@ export const validTripSchema = tripFieldsSchema
   .extend({ travellerIds: tripFieldsSchema.shape.travellerIds.min(1) })
   .refine(({ startDate, endDate }) => startDate <= endDate, { path: ['endDate'] });
 
-export const tripSchema = tripFieldsSchema.extend({ id: idSchema });
+const tripSchema = tripFieldsSchema.extend({ id: idSchema });
 export type Trip = z.infer<typeof tripSchema>;
 
 export const BUILT_ITEM_KINDS = [

@@ -1,7 +1,7 @@
 /** Steps for server and app tests alike. */
 import { randomUUID } from 'node:crypto';
 
-export function passportOf(owner, known = {}) {
+function passportOf(owner, known = {}) {
   return {
     memberId: owner.id,
     type: 'passport',
