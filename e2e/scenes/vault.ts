@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { PASSPORT_TEXT } from '../../server/test/vault/samples';
 import { specimenPassport } from '../../server/test/vault/specimens';
+import { fileDocument } from '../../server/test/vault/steps';
 
 async function openVault({ page, t }) {
   await page.getByRole('tab', { name: t('common.tabs.more') }).click();
@@ -49,6 +50,20 @@ export const scenes = [
       await openPassport({ page, t });
       await page.getByRole('button', { name: t('capture.pages.enlarge', { number: 1 }) }).click();
       await page.getByRole('button', { name: t('capture.pages.zoomIn') }).click();
+    },
+  },
+  {
+    name: 'vault-own',
+    who: 'sibling',
+    hasOwnFamily: {},
+    async open({ page, t, family: { parent, sibling } }) {
+      const profile = (await parent.snapshot()).members.find(({ id }) => id === sibling.id);
+      await parent.put(`/children/${sibling.id}`, { ...profile, birthDate: '2008-06-02' });
+      await fileDocument(parent, sibling, { files: [await specimenPassport()] });
+      await page.getByRole('button', { name: t('common.openPrivateSpace') }).click();
+      await page.getByRole('button', { name: t('common.lock.unlock'), exact: true }).click();
+      await page.getByRole('tab', { name: t('chat.private.tabs.documents') }).click();
+      await page.getByRole('button', { name: t('vault.types.passport') }).click();
     },
   },
   { name: 'vault-add', who: 'parent', open: startAdding },

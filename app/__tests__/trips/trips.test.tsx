@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { checklistOf, planTrip } from '../../../server/test/trips/steps';
+import { BOOKING, checklistOf, planTrip } from '../../../server/test/trips/steps';
 import { fileDocument } from '../../../server/test/vault/steps';
+import { findCard, openLetter } from '../cards/steps';
 import { openApp, WIDE } from '../support/app';
 import { createFamily } from '../support/server';
 import { openSection, pick, tap, type } from '../support/user';
@@ -142,4 +143,18 @@ test('a deleted trip leaves the list', async () => {
   await tap('Delete');
 
   expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+});
+
+test("a booking's trip card takes another traveller before approval", async () => {
+  const { parent, child, sibling } = await createFamily();
+  await openLetter(parent, BOOKING);
+
+  fireEvent.press((await findCard('Trip')).getByRole('button', { name: 'Edit' }));
+  await tap('Masha', 'checkbox');
+  await tap('Save and approve');
+
+  await waitFor(async () => {
+    const travellerIds = [parent.id, child.id, sibling.id];
+    expect(await parent.get('/trips')).toMatchObject([{ destination: 'Lisbon', travellerIds }]);
+  });
 });

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { SMALL_PHOTO } from '../../../server/test/vault/samples';
+import { PASSPORT_TEXT, SMALL_PHOTO } from '../../../server/test/vault/samples';
 import { documentsOf, fileDocument } from '../../../server/test/vault/steps';
+import { openLetter } from '../cards/steps';
 import { createDevice, openApp } from '../support/app';
 import { createFamily, server } from '../support/server';
 import { openSection, tap, type } from '../support/user';
@@ -134,8 +135,25 @@ test('an adult child reads their own passport in their private space', async () 
 
   await openSection('Private space');
   await tap('Unlock');
+  await tap('Documents', 'tab');
   await tap(/^Passport/);
   await tap('Show the number');
 
   expect(await screen.findByText('533812476')).toBeOnTheScreen();
+});
+
+test("a passport's card in the Inbox is corrected on its way to the vault", async () => {
+  const { parent, child } = await createFamily();
+  const sender = { ...parent.unlocked, credentials: parent.credentials };
+  await openLetter(sender, PASSPORT_TEXT);
+  await tap('Unlock');
+
+  await tap('Edit');
+  await tap('Masha', 'radio');
+  await tap('Save and approve');
+
+  await waitFor(async () => {
+    const { expiries } = await parent.snapshot();
+    expect(expiries).toMatchObject([{ memberId: child.id, expiresOn: '2027-04-05' }]);
+  });
 });

@@ -9,13 +9,13 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SheetFrame } from '@/components/ui/SheetFrame';
 import { Text } from '@/components/ui/Text';
 import { useDocumentWords } from '@/hooks/use-document-words';
-import { useCan } from '@/hooks/use-snapshot';
 import { documentsQuery } from '@/services/documents';
 
 import { DocumentRow } from './DocumentRow';
 import { DocumentView } from './DocumentView';
 
-function OwnDocumentGroup(): ReactNode {
+/** For an adult child's unlocked private space. Parents have the vault itself. */
+export function OwnDocuments(): ReactNode {
   const { t } = useTranslation();
   const words = useDocumentWords();
   const query = useQuery(documentsQuery);
@@ -43,11 +43,4 @@ function OwnDocumentGroup(): ReactNode {
       )}
     </>
   );
-}
-
-/** A group in an unlocked private space, for an adult child. Parents have the vault itself. */
-export function OwnDocuments(): ReactNode {
-  const mayRead = useCan('readDocuments');
-  const hasVault = useCan('manageDocuments');
-  return mayRead && !hasVault ? <OwnDocumentGroup /> : null;
 }

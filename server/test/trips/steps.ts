@@ -1,6 +1,11 @@
 /** Steps for server and app tests alike. */
 import { randomUUID } from 'node:crypto';
 
+export const BOOKING = `Booking confirmation ABC123
+Passengers: Elena Volkova, Leo Volkov
+Outbound flight UT101, London to Lisbon, 24 July 2027, departs 09:40
+Return flight UT102, Lisbon to London, 7 August 2027, departs 18:15`;
+
 /** Saves a trip to Portugal, or what `known` makes of it, and returns its id. */
 export async function planTrip(parent, travellers, { id = randomUUID(), ...known } = {}) {
   await parent.put(`/trips/${id}`, {

@@ -7,15 +7,10 @@ import { remove } from '../family/steps';
 import { tablesNaming } from '../family/stored';
 import { sendLetter } from '../inbox/steps';
 import { controls, createFamily } from '../support/server';
-import { checklistOf, planTrip } from './steps';
+import { BOOKING, checklistOf, planTrip } from './steps';
 
 const FOR_EVERYONE = ['Passport', 'Check whether a visa is needed', 'Travel insurance'];
 const FOR_A_LONE_CHILD = [...FOR_EVERYONE, 'Parental consent letter', 'Birth certificate'];
-
-const BOOKING = `Booking confirmation ABC123
-Passengers: Elena Volkova, Leo Volkov
-Outbound flight UT101, London to Lisbon, 24 July 2027, departs 09:40
-Return flight UT102, Lisbon to London, 7 August 2027, departs 18:15`;
 
 async function wordsOf(parent, tripId, traveller) {
   return (await checklistOf(parent, tripId, traveller)).map(({ text }) => text);
