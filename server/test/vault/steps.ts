@@ -1,7 +1,7 @@
 /** Steps for server and app tests alike. */
 import { randomUUID } from 'node:crypto';
 
-function passportOf(owner, known = {}) {
+export function passportOf(owner, known = {}) {
   return {
     memberId: owner.id,
     type: 'passport',
