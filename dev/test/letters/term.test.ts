@@ -65,6 +65,12 @@ test('a new series skips the break that its own letter announces', async () => {
   expect(await changesFrom(text)).toMatchObject([{ event: { skippedDates: ['2027-02-16'] } }]);
 });
 
+test("another event's cancellation is no break in a new series", async () => {
+  const text = 'Chess is every Tuesday at 3.30pm. The disco on 16 February is cancelled.';
+
+  expect(await changesFrom(text)).toMatchObject([{ event: { skippedDates: [] } }]);
+});
+
 test("a timetable's rows for one lesson are one series", async () => {
   expect(await changesFrom('Пн 15:00 — хор\nПт 15:00 — хор')).toMatchObject([
     { event: { date: '2027-01-08', rrule: 'FREQ=WEEKLY;BYDAY=MO,FR;UNTIL=20270329' } },

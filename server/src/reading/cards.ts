@@ -38,7 +38,10 @@ function hasTime({ change }: Card): boolean {
   return change.kind === 'addEvent' && change.event.startTime !== null;
 }
 
-/** A letter often names an event twice. The first mention stands, unless a later one has the time. */
+/**
+ * A letter often names an event twice. The first mention stands, unless a later one has
+ * the time.
+ */
 function withoutRepeats(cards: readonly Card[]): Card[] {
   const kept: Card[] = [];
   for (const card of cards) {
@@ -49,7 +52,10 @@ function withoutRepeats(cards: readonly Card[]): Card[] {
   return kept;
 }
 
-/** Passes a model's findings through the checks. One whose quote is not in the text gets no card. */
+/**
+ * Passes a model's findings through the checks. One whose quote is not in the text gets no
+ * card.
+ */
 export function toCards(
   letter: Letter,
   findings: readonly Finding[],

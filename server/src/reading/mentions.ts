@@ -1,4 +1,5 @@
 import type { Day } from '@pencilled/core/days';
+import type { EventFields } from '@pencilled/core/events';
 import { MAX_LETTER_CARDS } from '@pencilled/core/limits';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Card, Change } from '@pencilled/core/proposals';
@@ -12,10 +13,8 @@ import type { Letter } from './letter';
 import { overlap } from './text/spans';
 import { toOriginal } from './text/tidy';
 
-function daysOf(change: Change): (Day | null)[] {
+function daysOf(change: Change): Day[] {
   switch (change.kind) {
-    case 'addEvent':
-      return [change.event.date, change.event.endDate];
     case 'moveEvent':
       return [change.before.date, change.event.date];
     case 'cancelEvent':
@@ -27,32 +26,32 @@ function daysOf(change: Change): (Day | null)[] {
   }
 }
 
-/** Another event on a card's day is not covered by it: the card must quote it or share its name. */
-function covers(
-  { change, remarks, sourcePhrase, phraseStart }: Card,
-  found: FoundDate,
-  scan: Scan,
-): boolean {
-  const start = phraseStart ?? 0;
-  const isQuoted = overlap(toOriginal(scan, found.clause), {
-    start,
-    end: start + sourcePhrase.length,
-  });
-  const isInFlag = remarks.flags.some(
-    (flag) => flag.kind === 'dateDisagrees' && flag.foundDate === found.date,
-  );
-  const isOnDay = daysOf(change).includes(found.date);
-  if (change.kind !== 'addEvent')
-    return isOnDay || (isQuoted && (isInFlag || change.kind === 'cancelEvent'));
+function quotes(card: Card, found: FoundDate, scan: Scan): boolean {
+  const start = card.phraseStart ?? 0;
+  return overlap(toOriginal(scan, found.clause), { start, end: start + card.sourcePhrase.length });
+}
 
-  const { event } = change;
+/** Another event on the same day is not covered: the card must quote it or share its name. */
+function eventCovers(event: EventFields, found: FoundDate, isQuoted: boolean): boolean {
   if (found.repeat && !event.rrule) return false;
   const lastDay = found.endDate ?? found.date;
   if (event.skippedDates.some((day) => found.date <= day && day <= lastDay)) return true;
-  if (isQuoted) return isOnDay || isInFlag || Boolean(event.rrule && found.repeat);
-  if (!isOnDay && !startsOn(event, found.date)) return false;
+
+  const isOnDay = found.repeat || found.date === event.endDate || startsOn(event, found.date);
+  if (!isOnDay) return false;
   const words = keyWordsOf(found.sentence.text);
-  return keyWordsOf(event.title).some((word) => words.includes(word));
+  return isQuoted || keyWordsOf(event.title).some((word) => words.includes(word));
+}
+
+function covers(card: Card, found: FoundDate, scan: Scan): boolean {
+  const { change, remarks } = card;
+  const isQuoted = quotes(card, found, scan);
+  const isInFlag = remarks.flags.some(
+    (flag) => 'foundDate' in flag && flag.foundDate === found.date,
+  );
+  if (isQuoted && (isInFlag || change.kind === 'cancelEvent')) return true;
+  if (change.kind === 'addEvent') return eventCovers(change.event, found, isQuoted);
+  return daysOf(change).includes(found.date);
 }
 
 /** A bare "today" is small talk far more often than it is a date. */

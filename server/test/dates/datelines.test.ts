@@ -26,6 +26,10 @@ test("a poster's coming date is not taken for its own", () => {
   expect(whensIn('Spring fair\n14 May 2027\nAll welcome')).toEqual(['2027-05-14']);
 });
 
+test("a reminder for today is not taken for a letter's own date", () => {
+  expect(whensIn('Dentist\n7 January 2027, 15:00\nSmile Clinic')).toEqual(['2027-01-07 15:00']);
+});
+
 test("a chat's later correction of the day wins", () => {
   const text = `[05/01/2027, 18:02] Kate: Quiz on 14 May at 6pm
 [05/01/2027, 18:09] Kate: Sorry, I meant 15 May`;

@@ -73,6 +73,15 @@ test('each of two dates in a sentence keeps its own time', () => {
   ]);
 });
 
+test.each([
+  ['The quiz has moved to 14 May, from 6pm to 8pm', '18:00-20:00'],
+  ['The quiz on 14 May has moved from 6pm to 8pm', '20:00'],
+  ['Викторина переносится на 14 мая, с 18:00 до 20:00', '18:00-20:00'],
+  ['Викторина 14 мая переносится с 18:00 на 20:00', '20:00'],
+])('after "%s" its time is %s', (text, times) => {
+  expect(whensIn(text)).toEqual([`2027-05-14 ${times}`]);
+});
+
 test('two sittings on one day are two events', () => {
   expect(whensIn('Shows are on 14 May at 10am and 2pm.')).toEqual([
     '2027-05-14 10:00',

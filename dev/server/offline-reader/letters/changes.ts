@@ -21,12 +21,13 @@ const IT = anyOf`it, он[аио]?, его, ее`;
 const CLOSED = anyOf`closed, закрыт…, не работает`;
 /** These are events of their own, though they are worded like cancellations. */
 const DAY_OFF = anyOf`
-  no (?:school|pupils|students|uniform|children), inset, training days?, (?:уроков|занятий) (?:нет|не будет),
-  не учимся, выходн…`;
+  no (?:school|pupils|students|uniform|children), inset, training days?,
+  (?:уроков|занятий) (?:нет|не будет), не учимся, выходн…`;
 const ANY_LESSON = anyOf`
   lessons?, class(?:es)?, sessions?, training, practice, match, game, appointment, kick[ -]off,
   прием, заняти…, урок…, трениров…, игр[аыу]`;
-const NONE_OF_IT = pattern`\<no (?:\S+ )?(?:${ENGLISH_EVENT}|${ANY_LESSON})|${ANY_LESSON} нет|except|кроме`;
+const NONE_OF_IT = pattern`
+  \<no (?:\S+ )?(?:${ENGLISH_EVENT}|${ANY_LESSON})|${ANY_LESSON} нет|except|кроме`;
 
 function occursOn(event: KnownEvent, { date, endDate }: FoundDate): boolean {
   return (

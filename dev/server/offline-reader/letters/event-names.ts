@@ -5,7 +5,9 @@ import { CUT, wordsEnding, wordsStarting } from './passages';
 import { placeIn } from './places';
 import { ENGLISH_EVENT, ENGLISH_VENUE, RUSSIAN_EVENTS } from './vocabulary';
 
-const OUTING = anyOf`going to(?! be| have| hold), go to, (?<!field |ski )(?:trip|visit) to, visiting, will visit, off to, travelling to`;
+const OUTING = anyOf`
+  going to(?! be| have| hold), go to, (?<!field |ski )(?:trip|visit) to, visiting, will visit,
+  off to, travelling to`;
 const RUSSIAN_OUTING = anyOf`(?:по)?ед(?:ем|ет|ут), (?:пой|и)д(?:ем|ет|ут), отправ(?:ится|ляется)`;
 const VERB = /\b(?:we|you|they|will|please|(?:not|have|had|going|like|need|want) to) \S+/gi;
 const OWNER = /(?<!children|mother|father|valentine)['’]s$|^grade$|[а-я]/i;

@@ -28,7 +28,8 @@ const DESTINATION_LEADS = [
 /** "Denver (DEN) | - Orlando", "| London Paddington → Penzance". */
 const ORIGIN =
   /(?<!\p{L})(?!from |flight |train )\p{L}{3,}(?:[ -]\p{L}+){0,2}(?: \([^)]{1,20}\))?(?=[\s|]+(?:→|->|[-–—]|to) )/iu;
-const LODGING = anyOf`hotel, lodge, resort, inn, cottage, villa, apartments?, отель, гостиница, гостевой дом`;
+const LODGING = anyOf`
+  hotel, lodge, resort, inn, cottage, villa, apartments?, отель, гостиница, гостевой дом`;
 
 const WORDS = {
   en: { air: 'Flight', rail: 'Train', other: 'Journey', to: ' to ', back: ' home', trip: 'Trip' },
@@ -71,7 +72,10 @@ function meansOf(folded: string): 'air' | 'rail' | 'other' {
   return BY_RAIL.test(folded) ? 'rail' : 'other';
 }
 
-/** On a ticket, the place beside the first time is where it leaves and the next time is the arrival. */
+/**
+ * On a ticket, the place beside the first time is where it leaves and the next time is the
+ * arrival.
+ */
 function withRoute({ found, finding }: Reading, scan: Scan): Finding {
   const lines = [found.sentence, ...sentencesBelow(scan, found)].filter(
     ({ paragraph }) => paragraph === found.sentence.paragraph,

@@ -10,17 +10,23 @@ import { ENGLISH_EVENT, ENGLISH_VENUE, RUSSIAN_VENUE } from './vocabulary';
 const MOST_WORDS = 4;
 
 const LABEL = pattern`${anyOf`
-  where, venue, location, place, address, где, адрес…, (?:место|пункт)(?: проведения| сбора| встречи)?`}(?::| -|\t)\s?`;
+  where, venue, location, place, address, где, адрес…,
+  (?:место|пункт)(?: проведения| сбора| встречи)?`}(?::| -|\t)\s?`;
 const LEADS_TO_PLACE = pattern`
   ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|visit…|в|на) )(?:the |our |a |their )?$`;
 const NAMES_EVENT = pattern`^ (?:${ENGLISH_EVENT}|(?:day|week|notice|books?|is|will)\>)`;
 const NUMBER_OR_NAME = /^\.? ?(?:№ ?)?\d+[a-zа-я]?(?![\d\p{L}-])|^ [«"][^»"]{1,40}[»"]/iu;
 const ADJECTIVE = /(?:[ыио]й|[ая]я|[ое]е|[ое]м|ей|ую)$/i;
 const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на) (?:наш[а-я]+ )?$/i;
-const AT = pattern`(?:\<at|@|\<(?:trip|visit|outing|travel…) to|will visit|\<visiting) (?:the )?(?!approx|around|least|home|end|start|same|latest|moment|time|school)`;
+const NO_PLACE = anyOf`approx, around, least, home, end, start, same, latest, moment, time, school`;
+const AT = pattern`
+  (?:@|${anyOf`
+    at, (?:trip|visit|outing|travel…) to, will visit, visiting`}) (?:the )?(?!${NO_PLACE})`;
 const RUSSIAN_DESTINATION = pattern`${anyOf`
-  поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет, идем`} (?=(?:во?|на) )`;
-const DEPARTURE = pattern`${anyOf`departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?`;
+  поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет,
+  идем`} (?=(?:во?|на) )`;
+const DEPARTURE = pattern`${anyOf`
+  departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?`;
 const ADDRESS =
   /(?<!\p{L})(?:ул\.|улица|пр-т|проспект) [\p{L}\d -]{3,30}(?:, (?:д\. ?)?\d+)?|\b\d+ (?:\p{L}+ ){1,2}(?:road|street|lane|avenue|drive)\b/iu;
 const BARE_START = /^(?:on |во? )?$/;
@@ -86,7 +92,10 @@ export function placeIn(words: string): string | undefined {
   );
 }
 
-/** Looks in the date's own clause, then in the sentences round it that have no date of their own. */
+/**
+ * Looks in the date's own clause, then in the sentences round it that have no date of
+ * their own.
+ */
 export function placeOf(found: FoundDate, scan: Scan): string | null {
   const { role, clause, sentence, repeat, replaces } = found;
   if (role === 'deadline') return null;

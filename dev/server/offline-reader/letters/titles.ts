@@ -16,7 +16,10 @@ const SCHOOL_CLOSED = anyOf`
   no school, school (?:is |will be )?closed, школа (?:не работает|закрыта), не уч[иа](?:м|т)ся,
   (?:уроков|занятий) (?:нет|не будет)`;
 const LETTERHEAD = pattern`
-  ${anyOf`school, academy, primary, elementary`}$|${anyOf`ref, tel, road, street, lane, ул`}|№|^(?:from|to):`;
+  ${anyOf`
+    school, academy, primary,
+    elementary`}$|${anyOf`
+    ref, tel, road, street, lane, ул`}|№|^(?:from|to):`;
 
 const WORDS = {
   en: { event: 'Event', closed: 'No school' },

@@ -3,8 +3,12 @@ import type { Card } from '@pencilled/core/proposals';
 import { keyWordsOf } from '@pencilled/core/same-event';
 
 import type { Letter } from '../letter';
+import { anyOf, fold } from '../text/patterns';
 import { checkDays } from './days';
 import type { Evidence } from './evidence';
+
+const GENERAL_BREAK = anyOf`
+  clubs?, class(?:es)?, lessons?, sessions?, half[ -]term, except, заняти…, тренировок, кроме`;
 
 function isNamedIn(quote: string, { change }: Card): boolean {
   if (change.kind !== 'addEvent' || !change.event.rrule) return false;
@@ -14,12 +18,13 @@ function isNamedIn(quote: string, { change }: Card): boolean {
 
 /**
  * "No club on 16 February", in the letter that announces the club, is a day that its series skips.
- * A break that names none of the letter's series is a break in them all.
+ * "No sessions", which names none of the letter's series, is a break in them all.
  */
 export function applyBreak(cards: readonly Card[], evidence: Evidence, letter: Letter): Card[] {
   const { date, endDate, flags } = checkDays(evidence, letter);
   if (flags.length > 0) return [...cards];
   const named = cards.filter((card) => isNamedIn(evidence.finding.quote, card));
+  if (named.length === 0 && !GENERAL_BREAK.test(fold(evidence.finding.quote))) return [...cards];
 
   return cards.map((card) => {
     const { change } = card;

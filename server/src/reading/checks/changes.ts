@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { addDays, type Day } from '@pencilled/core/days';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
 import {
@@ -54,15 +56,9 @@ export function checkMove(
     place: toLine(finding.place) || before.place,
   });
 
-  const isAlreadyMoved =
-    event.date === before.date &&
-    event.startTime === before.startTime &&
-    event.endDate === before.endDate &&
-    event.endTime === before.endTime &&
-    event.place === before.place;
   return {
-    // As an addition it is recognised as a duplicate, which tells the parent that nothing is to do.
-    change: isAlreadyMoved
+    // A move that was already made is offered as an addition, which is then marked a duplicate.
+    change: isDeepStrictEqual(event, before)
       ? { kind: 'addEvent', event }
       : { kind: 'moveEvent', eventId: known.id, before, event },
     flags: [...(keepsDay ? [] : flags), ...checkTimes(evidence, scan)],

@@ -39,7 +39,10 @@ export function gatherEvidence(finding: Finding, quote: Span, scan: Scan): Evide
   return { finding, quote, found };
 }
 
-/** The letter's own slice for a passage. One that is too long is cut to whole words round `focus`. */
+/**
+ * The letter's own slice for a passage. One that is too long is cut to whole words round
+ * `focus`.
+ */
 export function sourcePhraseOf(text: string, scan: Scan, passage: Span, focus: Span): LocatedQuote {
   const whole = toOriginal(scan, passage);
   if (whole.end - whole.start <= MAX_QUOTE_CHARACTERS) return quoteAt(text, whole);

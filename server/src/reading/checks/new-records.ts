@@ -19,7 +19,8 @@ import { checkTimes } from './times';
 const END_OF_NIGHT = '06:00';
 
 const WHOLE_FAMILY = anyOf`
-  all (?:\S+ )?of us, (?:whole|entire) family, we all, всей семьей, вся семья, все вместе, вчетвером, впятером`;
+  all (?:\S+ )?of us, (?:whole|entire) family, we all, всей семьей, вся семья, все вместе,
+  вчетвером, впятером`;
 
 /** What a card would do, and what a parent should know first. */
 export interface Checked {

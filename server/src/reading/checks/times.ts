@@ -5,7 +5,10 @@ import type { Scan } from '../dates/find-dates';
 import { cover, spansIn } from '../text/spans';
 import type { Evidence } from './evidence';
 
-/** Flags a time that the letter does not have near the quote, and a quoted time that was left out. */
+/**
+ * Flags a time that the letter does not have near the quote, and a quoted time that was
+ * left out.
+ */
 export function checkTimes({ finding, quote, found }: Evidence, scan: Scan): Flag[] {
   const nearby = spansIn(scan.times, cover(quote, found?.passage ?? quote)).filter(
     (time) => time.role !== 'former',

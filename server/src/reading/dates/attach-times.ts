@@ -8,15 +8,18 @@ import type { FoundTime } from './times';
 const REACH = 8;
 
 const DOORS_BEFORE = pattern`${anyOf`
-  doors?, gates?, check-in (?:opens|closes), boarding, bag drop, двери, вход, регистраци…, посадка`}[^\d\n]*$`;
+  doors?, gates?, check-in (?:opens|closes), boarding, bag drop, двери, вход, регистраци…,
+  посадка`}[^\d\n]*$`;
 const OFFICE_HOURS = anyOf`
   office (?:is|hours|opens|closes), opening hours, lines are, phone, call us, normally, usually,
   режим работы, часы работы, звон(?:ите|ить|ки), телефон…, (?<!как )обычно`;
 /** Says what a time is to an event: its start, its meeting time, its return. */
 export const TIME_LABEL = anyOf`
-  time, start…, begin…, leav…, depart…, sets? off, meet, arrive, kick[ -]off, doors?, runs?, back, return…,
-  время, начал…, начн…, начина…, сбор…, собира…, встречаемся, выезд…, отправлени…, вылет…, отъезд…, возвращ…`;
-const FOR_ALL = pattern`^(?:all|both|each|все|оба|обе) (?:\S+ ){0,3}(?:start|begin|kick|начина|начн)|^начало всех`;
+  time, start…, begin…, leav…, depart…, sets? off, meet, arrive, kick[ -]off, doors?, runs?, back,
+  return…, время, начал…, начн…, начина…, сбор…, собира…, встречаемся, выезд…, отправлени…, вылет…,
+  отъезд…, возвращ…`;
+const FOR_ALL = pattern`
+  ^(?:all|both|each|все|оба|обе) (?:\S+ ){0,3}(?:start|begin|kick|начина|начн)|^начало всех`;
 const STARTS_WITH_TIME = /^(?:at |[вк] )?\d/;
 const FULL_SENTENCE = /^(?=.*[a-zа-я]{4}).*\.$/;
 const ANOTHER_SITTING = /^ (?:and|и) (?:again )?(?:at |в )?$/;

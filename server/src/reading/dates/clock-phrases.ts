@@ -32,7 +32,8 @@ const HALF = pattern`\x20?(?<half>[ap]\.m\.?|(?:[ap]m|(?<=\d)[ap]|noon|утра|
 const RUSSIAN_HOURS = pattern`\x20?(?:час(?:а|ов|ам)?|ч)\>`;
 
 const AT_BEFORE = pattern`(?:\<(?:at|around|from|в|к)|@) ?$`;
-const RUSSIAN_CUE_BEFORE = pattern`(?:\<(?:в|к|с|до|около|начало)|\d{4}|\d\d ?-|, на|перенос… на) ?$`;
+const RUSSIAN_CUE_BEFORE = pattern`
+  (?:\<(?:в|к|с|до|около|начало)|\d{4}|\d\d ?-|, на|перенос… на) ?$`;
 const DAY_AFTER = pattern`^ ${anyOf`tonight, tomorrow, this (?:morning|afternoon|evening)`}`;
 const PAUSE_AFTER = pattern`^(?:$|[\n,;!?)]|\.(?!\d)| ?- ?\d| ${anyOf`
   on, in, at, sharp, and, to, until, till, for, instead, в, на, у, возле, около, вместо`})`;
@@ -59,7 +60,8 @@ function minutesBefore(phrase: Phrase, minutes: number): ClockParts {
 /** 9:00, 3.15pm, 19h30, «10.15 утра». */
 const hourAndMinute: Parser<ClockParts> = {
   pattern: pattern`
-    ${HOUR_IN_DIGITS}(?<mark>[:.h])(?<minute>[0-5]\d)(?::\d\d)?(?!\.?\d)(?:${HALF}|${RUSSIAN_HOURS})?`,
+    ${HOUR_IN_DIGITS}(?<mark>[:.h])(?<minute>[0-5]\d)
+    (?::\d\d)?(?!\.?\d)(?:${HALF}|${RUSSIAN_HOURS})?`,
   read: (phrase) =>
     phrase.parts.mark === '.' && !phrase.parts.half && isOtherNumber(phrase)
       ? undefined

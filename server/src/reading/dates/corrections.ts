@@ -18,11 +18,13 @@ const CORRECTION = anyOf`
   change of plan, wrong (?:date|day|time),
   ой, поправка, ошиб…, перепутал…, опечат…, точнее, вернее, уточнени…, исправл…, стоп`;
 const APOLOGY = anyOf`sorry, apologies, извин…, простите, прошу прощения`;
-const EXCUSE = anyOf`(?:i|we)(?:'ll|'re| can| can't| won't| will| have| are), не (?:смо[гж]|усп)…, опозда…, мы буд…`;
+const EXCUSE = anyOf`
+  (?:i|we)(?:'ll|'re| can| can't| won't| will| have| are), не (?:смо[гж]|усп)…, опозда…, мы буд…`;
 /** A sentence that names nothing of its own speaks of the event before it. */
 const REFERS_BACK = anyOf`
-  it, this (?:will|has|is), they, new (?:date|time), instead, он[аио]?, его, ее, нов(?:ая дата|ое время),
-  (?<=^|[,:-] )(?:moved|changed|now), время, вместо (?:этого|него|нее), (?<=^|мы |[,:-] )перен[ео]с…`;
+  it, this (?:will|has|is), they, new (?:date|time), instead, он[аио]?, его, ее,
+  нов(?:ая дата|ое время), (?<=^|[,:-] )(?:moved|changed|now), время, вместо (?:этого|него|нее),
+  (?<=^|мы |[,:-] )перен[ео]с…`;
 const CALENDAR_WORD = new RegExp(
   pattern`${MONTH}|${WEEKDAY}|${MOVED}|\<(?:will|held|будет)\>`,
   'g',

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '@pencilled/core/days';
 
 import { anyOf, matchesOf, pattern } from '../text/patterns';
-import { type Span, spanOf, spansIn } from '../text/spans';
+import { type Span, spanOf, spansIn, type Surroundings } from '../text/spans';
 import { dayFrom, nextOccurrence } from './calendar-days';
 import type { WrittenDay } from './parsers';
 
@@ -23,13 +23,22 @@ const WROTE = anyOf`wrote:?, пишет, написал…`;
 const OWN_DATE_LEAD = pattern`
   ^$|\t$|^(?:date|dated|дата):? $|^г\. [а-я-]+, $|(?:№|исх).* от $|
   ${anyOf`newsletter, bulletin, news, issue, week ending, ref, выпуск, новости, вестник`}.{0,30}$`;
-const OWN_DATE_TAIL = pattern`^(?:\.?,? (?:at |в )?${CLOCK}(?: [+-]\d{4})?)?[.)]?(?:$|\s(?:[-|] )?(?:№|issue))`;
+const OWN_DATE_TAIL = pattern`
+  ^(?:\.?,? (?:at |в )?${CLOCK}(?: [+-]\d{4})?)?[.)]?(?:$|\s(?:[-|] )?(?:№|issue))`;
+const PROSE = /\.$/m;
 const EVENT_DETAIL = /^(?:time|where|venue|время|начало|место):/m;
 
 /** Says when the text after it was written: a letter's own date, or a chat message's timestamp. */
 export interface Dateline extends Span {
   readonly day: Day;
   readonly isMessage: boolean;
+}
+
+/** A line's first date, with the rest of the line on either side of it. */
+interface DatedLine extends Surroundings {
+  readonly written: WrittenDay;
+  readonly line: Span;
+  readonly index: number;
 }
 
 function dayOfWriting({ year, month, day }: WrittenDay, today: Day): Day | undefined {
@@ -40,37 +49,54 @@ function dayOfWriting({ year, month, day }: WrittenDay, today: Day): Day | undef
   return date && date <= today ? date : undefined;
 }
 
-/** A phone may write its stamps in another order than the household's, and none is in the future. */
+/**
+ * A phone may write its stamps in another order than the household's, and none is in the
+ * future.
+ */
 function dayOfStamp(written: WrittenDay, today: Day): Day | undefined {
   const swapped = { ...written, month: written.day, day: written.month };
   return dayOfWriting(written, today) ?? dayOfWriting(swapped, today);
 }
 
+function asStamp({ written, line, before, after }: DatedLine, today: Day): Dateline | undefined {
+  const rest = BEFORE_STAMP.test(before) && AFTER_STAMP.exec(after);
+  const isInBrackets = before.includes('[');
+  if (!rest || !(written.year || isInBrackets)) return undefined;
+  const day = isInBrackets ? dayOfStamp(written, today) : dayOfWriting(written, today);
+  const end = written.end + rest[0].length;
+  return day ? { start: line.start, end, day, isMessage: true } : undefined;
+}
+
+/** A short notice's only date is its event's, even when that is today or just past. */
+function isNotice(folded: string, days: readonly WrittenDay[], lineCount: number): boolean {
+  if (days.length > 1) return false;
+  return !days[0]?.year || lineCount <= 2 || EVENT_DETAIL.test(folded) || !PROSE.test(folded);
+}
+
+function isMailHeader({ before, after }: DatedLine): boolean {
+  return MAIL_HEADER.test(before) || (after.endsWith(':') && WROTE.test(after));
+}
+
+function standsAsOwnDate({ written, index, before, after }: DatedLine, lineCount: number): boolean {
+  if (index < LINES_OF_A_TITLE && written.year && !after) return true;
+  const isAtEdge = index < LINES_OF_A_HEAD || index >= lineCount - LINES_OF_A_SIGNATURE;
+  return isAtEdge && OWN_DATE_LEAD.test(before) && OWN_DATE_TAIL.test(after);
+}
+
 export function findDatelines(folded: string, days: readonly WrittenDay[], today: Day): Dateline[] {
   const lines = matchesOf(LINE, folded).map(spanOf);
-  const isSoleEventDate = (written: WrittenDay): boolean =>
-    days.length === 1 && (!written.year || lines.length <= 2 || EVENT_DETAIL.test(folded));
+  const mayHaveOwnDate = !isNotice(folded, days, lines.length);
 
   return lines.flatMap((line, index): Dateline | [] => {
     const [written] = spansIn(days, line);
     if (!written || written.start - line.start > LONGEST_LEAD) return [];
     const before = folded.slice(line.start, written.start);
-    const after = folded.slice(written.end, line.end);
+    const dated = { written, line, index, before, after: folded.slice(written.end, line.end) };
+    const stamp = asStamp(dated, today);
+    if (stamp) return stamp;
 
-    const stamp = BEFORE_STAMP.test(before) && AFTER_STAMP.exec(after);
-    if (stamp && (written.year || before.includes('['))) {
-      const day = before ? dayOfStamp(written, today) : dayOfWriting(written, today);
-      const end = written.end + stamp[0].length;
-      return day ? { start: line.start, end, day, isMessage: true } : [];
-    }
-
-    const isAtEdge = index < LINES_OF_A_HEAD || index >= lines.length - LINES_OF_A_SIGNATURE;
-    const endsTitle = index < LINES_OF_A_TITLE && written.year && !after && days.length > 1;
-    const standsAlone = endsTitle || (OWN_DATE_LEAD.test(before) && OWN_DATE_TAIL.test(after));
     const isOwnDate =
-      MAIL_HEADER.test(before) ||
-      (after.endsWith(':') && WROTE.test(after)) ||
-      (isAtEdge && standsAlone && !isSoleEventDate(written));
+      isMailHeader(dated) || (mayHaveOwnDate && standsAsOwnDate(dated, lines.length));
     const day = isOwnDate && dayOfWriting(written, today);
     return day ? { start: written.start, end: line.end, day, isMessage: false } : [];
   });

@@ -19,25 +19,29 @@ const COMES_OR_GOES = anyOf`
 
 /** The words before the two ends of a stay or a journey. */
 const ENDS = [
-  [
-    anyOf`check[ -]?in, arrival, arrive, заезд…, заселение`,
-    anyOf`check[ -]?out, departure, depart, выезд…`,
-  ],
-  [
-    anyOf`depart…, dep, leaves?, отправлени…, отпр, вылет…`,
-    anyOf`arriv…, arr, lands?, прибыти…, приб, прилет…`,
-  ],
-  [
-    anyOf`leaves?, leaving, set off, drop[ -]off, fly(?: out)?, выез[дж]…, уезжа…, отъезд, летим`,
-    anyOf`(?:and|,) (?:we |will |they )*(?:return|(?:come|coming|be|get|fly) (?:back|home))…, returning, (?<=, )back, возвраща…, возвращение, вернемся`,
-  ],
-  [
-    anyOf`begins?, starts?, нач(?:ина|н)[еюу]тся`,
-    anyOf`ends?, finish(?:es)?, за(?:канчива|конч)…, продл[ия]тся`,
-  ],
-] as const;
+  {
+    opens: anyOf`check[ -]?in, arrival, arrive, заезд…, заселение`,
+    closes: anyOf`check[ -]?out, departure, depart, выезд…`,
+  },
+  {
+    opens: anyOf`depart…, dep, leaves?, отправлени…, отпр, вылет…`,
+    closes: anyOf`arriv…, arr, lands?, прибыти…, приб, прилет…`,
+  },
+  {
+    opens: anyOf`leaves?, leaving, set off, drop[ -]off, fly, выез[дж]…, уезжа…, отъезд, летим`,
+    closes: anyOf`
+      (?:and|we|will|they) return, returning, back, home, возвраща…, возвращение, вернемся`,
+  },
+  {
+    opens: anyOf`begins?, starts?, нач(?:ина|н)[еюу]тся`,
+    closes: anyOf`(?:and|it) (?:end|finish)…, и (?:заканчива|законч|продл)…`,
+  },
+];
 
-/** With no year written, it comes from the last day, so a span that is under way stays where it is. */
+/**
+ * With no year written, it comes from the last day, so a span that is under way stays
+ * where it is.
+ */
 function firstDayOf(first: FoundDate, last: FoundDate): Day | undefined {
   if (first.basis !== 'dayAndMonth' || isCounted(last)) return first.date;
   return nextOccurrence(partsOf(first.date), addDays(last.date, 1 - DAYS_IN_A_YEAR));
@@ -70,7 +74,10 @@ function areRange(first: FoundDate, second: FoundDate, { folded }: Page): boolea
   return RANGE.test(gap) && !isMove;
 }
 
-/** "25–29 October" and «с 30 декабря по 9 января» are one span; "Mondays to Fridays" is a series. */
+/**
+ * "25–29 October" and «с 30 декабря по 9 января» are one span; "Mondays to Fridays" is a
+ * series.
+ */
 export function joinRanges(dates: readonly FoundDate[], page: Page): FoundDate[] {
   return joinNeighbours(dates, (first, second) => {
     if (first.endDate || !areRange(first, second, page)) return undefined;
@@ -92,7 +99,7 @@ export function joinEnds(dates: readonly FoundDate[], { folded }: Page): FoundDa
     const nights = daysBetween(first.date, second.date);
     if (nights < 0 || nights > LONGEST_STAY) return undefined;
     const areEnds = ENDS.some(
-      ([opens, closes]) => opens.test(wordsBefore(first)) && closes.test(wordsBefore(second)),
+      ({ opens, closes }) => opens.test(wordsBefore(first)) && closes.test(wordsBefore(second)),
     );
     if (!areEnds) return undefined;
     return {

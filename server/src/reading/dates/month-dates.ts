@@ -27,9 +27,10 @@ const NAME_BEFORE = pattern`${anyOf`
   ул, улиц…, проспект…, площад…, посвященн…(?: празднику| дню)?, честь, праздник[ау], наступающим,
   (?:утренник|концерт|праздник|подар|открытк|поделк|выставк)… к`}\.? «?$`;
 const COUNTED_THING = pattern`^[ -](?:(?:and|&|to|или|и) \S+ |\d\S* )?${anyOf`
-  grade…, floor, birthday, place, prize, anniversary, century, year(?! \d), time, class, form, period, week,
-  annual, edition, round, half, term, team, xi, street, avenue, day(?! of), quarter, semester, child,
-  instal…, payment, session, lesson, класс…, кл, этаж…, урок…, мест…, корпус…, полугоди…, подъезд…`}`;
+  grade…, floor, birthday, place, prize, anniversary, century, year(?! \d), time, class, form,
+  period, week, annual, edition, round, half, term, team, xi, street, avenue, day(?! of), quarter,
+  semester, child, instal…, payment, session, lesson, класс…, кл, этаж…, урок…, мест…, корпус…,
+  полугоди…, подъезд…`}`;
 const DAY_WORD_BEFORE = pattern`(?:(?:\<the|${WEEKDAY},?) |\n)$`;
 const WEEKDAY_STARTS_LINE = pattern`\n\W*${WEEKDAY} $`;
 

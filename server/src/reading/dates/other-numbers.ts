@@ -13,9 +13,9 @@ const LIST_LABEL_BEFORE = pattern`\<(?:years|grades|ages|rooms) (?:\d+(?:, | and
 
 const UNIT_AFTER = pattern`^ ?(?:[%°₽]|${anyOf`
   mm, cm, km, kg, miles?, metres?, minutes?, mins?, hours?, days, weeks?, months?, years? old,
-  years, nights?, each(?! week), per, pounds?, dollars?, euros?, points?, children, pupils, students,
-  adults, people, places, out of, руб…, р, коп…, км, кг, см, мм, минут…, балл…, лет, человек…, чел,
-  дн(?:я|ей), недел[иь], ноч(?:и|ей), класс(?:ы|ов|ах|е|а)?, кл, из`})`;
+  years, nights?, each(?! week), per, pounds?, dollars?, euros?, points?, children, pupils,
+  students, adults, people, places, out of, руб…, р, коп…, км, кг, см, мм, минут…, балл…, лет,
+  человек…, чел, дн(?:я|ей), недел[иь], ноч(?:и|ей), класс(?:ы|ов|ах|е|а)?, кл, из`})`;
 
 /** A price, a room, a page, a school year or a quantity: a number that is no day and no time. */
 export function isOtherNumber({ before, after }: Surroundings): boolean {

@@ -15,9 +15,9 @@ const DAYS_OF_DELAY = 14;
 
 const LAST_YEAR = anyOf`last year, прошлом году`;
 const ISSUED_BEFORE = pattern`${anyOf`
-  (?<!be )(?:issued|purchased|printed|dated|paid|booked on|made on), (?:booking|order|issue|invoice) date,
-  (?:letter|e-?mail) of, date of (?:issue|booking),
-  от, дата (?:заказа|покупки|оформления|выдачи|бронирования)`}:?\s(?:on )?$`;
+  (?<!be )(?:issued|purchased|printed|dated|paid|booked on|made on),
+  (?:booking|order|issue|invoice) date, (?:letter|e-?mail) of, date of (?:issue|booking), от,
+  дата (?:заказа|покупки|оформления|выдачи|бронирования)`}:?\s(?:on )?$`;
 const DEADLINE_AFTER = pattern`^[^.]{0,30}${anyOf`
   deadline, last day to, due(?! to), крайний срок, последний день (?:сдачи|оплаты|записи|приема)`}`;
 const NEW_DAY_BEFORE = pattern`${anyOf`to, until, now, new date, на, теперь`}[^,;]{0,24}$`;
@@ -65,7 +65,10 @@ function roleOf(found: FoundDate, page: Page): FoundDate['role'] {
   return DEADLINE_BEFORE.test(before) || DEADLINE_AFTER.test(after) ? 'deadline' : 'event';
 }
 
-/** In "moved from 23 June to 1 July" and "on Friday instead of Thursday", which day is the old one. */
+/**
+ * In "moved from 23 June to 1 July" and "on Friday instead of Thursday", which day is the
+ * old one.
+ */
 function formerOf(dates: readonly FoundDate[], { folded }: Page): FoundDate | undefined {
   const marked = dates.find((found) => found.role === 'former');
   const [first, second] = dates;

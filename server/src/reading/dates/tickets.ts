@@ -4,7 +4,8 @@ import { anyOf, pattern } from '../text/patterns';
 export const HEAD_CHARACTERS = 2_000;
 
 export const BY_AIR = anyOf`
-  flights?, fly, flying, air, airlines?, airways, рейс…, авиа…, вылет…, летим, маршрутная квитанция`;
+  flights?, fly, flying, air, airlines?, airways, рейс…, авиа…, вылет…, летим,
+  маршрутная квитанция`;
 export const BY_RAIL = anyOf`trains?, rail…, поезда?`;
 export const STAY = anyOf`check[ -]?out, \d+ nights, заезд`;
 
@@ -14,7 +15,10 @@ const BOOKED = anyOf`
   брон[ьи]…, билет…, маршрутная квитанция, пассажир…`;
 const FROM_A_SCHOOL = anyOf`parents?, school, pupils, родител…, школ…, класса`;
 
-/** Whether folded text is a family's ticket or booking, as against a school's letter about a trip. */
+/**
+ * Whether folded text is a family's ticket or booking, as against a school's letter about
+ * a trip.
+ */
 export function isTicket(folded: string): boolean {
   const head = folded.slice(0, HEAD_CHARACTERS);
   return BOOKED.test(head) && TRAVEL.test(head) && !FROM_A_SCHOOL.test(head);

@@ -4,7 +4,7 @@ import { anyOf, pattern } from '../text/patterns';
 import { cover, type Span, spansIn, surroundingsOf, textBetween } from '../text/spans';
 import { RANGE_WORD } from './calendar-words';
 import { type ClockParts, findWrittenTimes, type WrittenTime } from './clock-phrases';
-import { FORMER_BEFORE, MOVED } from './wording';
+import { FORMER_BEFORE } from './wording';
 
 /** With nothing else to go by, 1 to 6 o'clock is after lunch. */
 const LAST_AFTERNOON_HOUR = 6;
@@ -12,7 +12,9 @@ const LAST_AFTERNOON_HOUR = 6;
 const RANGE = pattern`^${RANGE_WORD}$`;
 const LATE_WORD = anyOf`afternoon, evenings?, tonight, night, disco, вечер…`;
 const EARLY_WORD = anyOf`mornings?, breakfast, утр…`;
-const MOVED_FROM = pattern`${MOVED}[^.\n]* (?:from|с) $`;
+const MOVED_FROM = pattern`${anyOf`
+  mov…, chang…, switch…, back, forward`} (?:(?!to )\S+ ){0,4}from $`;
+const MOVED_TO_AFTER = /^ на \d\d?[:.-]\d\d/;
 const END_WORD_BEFORE = pattern`${anyOf`
   back, return…, finish…, ends?, ending, over, until, till, collect…, pick(?:ed)?[ -]?up,
   pick \S+ up, home, arrives, arrival, arriving, arr, lands?,
@@ -43,7 +45,8 @@ function likelyHalf(written: WrittenTime, folded: string): ClockParts['half'] {
 }
 
 function roleOf(span: Span, folded: string): FoundTime['role'] {
-  const { before } = surroundingsOf(folded, span);
+  const { before, after } = surroundingsOf(folded, span);
+  if (MOVED_TO_AFTER.test(after) && before.endsWith(' с ')) return 'former';
   if (FORMER_BEFORE.test(before) || MOVED_FROM.test(before)) return 'former';
   return END_WORD_BEFORE.test(before) ? 'end' : 'start';
 }

@@ -12,7 +12,9 @@ const PLURAL = /(?:days|[ая]м)$/;
 
 /** These are also everyday words, so they are weekdays only beside a date or another weekday. */
 const EVERYDAY_WORD = /^(?:sat|sun|wed|mon)$/;
-const DATE_AFTER = pattern`^\W{0,3}(?:(?:at|and|to) )?(?:\d|${MONTH}|${WEEKDAY})|^\?|^ (?:morning|afternoon|evening|night)`;
+const PART_OF_DAY = anyOf`morning, afternoon, evening, night`;
+const DATE_AFTER = pattern`
+  ^\W{0,3}(?:(?:at|and|to) )?(?:\d|${MONTH}|${WEEKDAY}|${PART_OF_DAY})|^\?`;
 const DATE_BEFORE = pattern`(?:${WEEKDAY}(?:\W{1,3}| and | to )|\(|\<(?:on|by) )$`;
 
 function everyOf({ parts: { lead = '', name = '' }, before, after }: Phrase): DayParts['every'] {

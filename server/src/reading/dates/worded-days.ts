@@ -12,7 +12,8 @@ const ANY_LEAP_DAY = '2028-02-29';
 
 const ORDINAL = pattern`(?:(?:twenty|thirty|двадцать|тридцать)[ -])?${anyOf`
   first, second, third, (?:four|fif|six|seven|eigh|nin|ten|eleven|twelf|[a-z]+teen|[a-z]+tie)th,
-  (?:перв|втор|четверт|пят|шест|седьм|восьм|девят|десят|[а-я]+дцат)(?:ое|ого|ому), треть(?:е|его|ему)`}`;
+  (?:перв|втор|четверт|пят|шест|седьм|восьм|девят|десят|[а-я]+дцат)(?:ое|ого|ому),
+  треть(?:е|его|ему)`}`;
 const COUNT = anyOf`
   \d\d?, an?, one, two, three, four, five, six, seven, ten, одну, один, дв[ае], три, четыре, пять`;
 const NTH = ['first', 'second', 'third', 'fourth'];
@@ -35,7 +36,8 @@ function countWithChrono(phrase: string, from: Day): Day | undefined {
 /** "The second of March", "March first", «восемнадцатого февраля». */
 const spelledOutDate: Parser<DayParts> = {
   pattern: pattern`
-    (?:${ORDINAL} (?:(?:day )?of |(?=[а-я]))${MONTH}|(?!may first)${MONTH} (?:the )?(?=[a-z])${ORDINAL}(?! grade))
+    (?:${ORDINAL} (?:(?:day )?of |(?=[а-я]))${MONTH}|
+    (?!may first)${MONTH} (?:the )?(?=[a-z])${ORDINAL}(?! grade))
     (?:,? 20\d\d)?`,
   read({ text }) {
     const plain = text.replace(/ (?:day|the) /, ' ').replace(/му /, 'го ');

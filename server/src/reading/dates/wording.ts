@@ -1,18 +1,19 @@
 import { anyOf, pattern } from '../text/patterns';
 
 export const MOVED = anyOf`
-  mov(?:ed|es|ing), (?:^|to |we |will |please )(?:move|shift|change(?! of| into)), change of (?:date|time),
-  postpon…, reschedul…, rearrang…, re-?booked, switch…,
-  (?:put|pushed) back, push (?:\S+ ){0,5}back, (?:bring|brought) (?:\S+ ){0,5}forward, shift(?:ed|ing),
-  changed, will now, (?:is|are|'s) now(?! open| available| on sale),
+  mov(?:ed|es|ing), (?:^|to |we |will |please )(?:move|shift|change(?! of| into)),
+  change of (?:date|time), postpon…, reschedul…, rearrang…, re-?booked, switch…,
+  (?:put|pushed) back, push (?:\S+ ){0,5}back, (?:bring|brought) (?:\S+ ){0,5}forward,
+  shift(?:ed|ing), changed, will now, (?:is|are|'s) now(?! open| available| on sale),
   now (?:on|at|starts?|takes?), instead, new (?:date|time)(?=:| is| of| for| will be (?!\S+ed)),
   (?:hour|minutes) (?:later|earlier), (?<!не )(?:по)?(?:позже|раньше), время (?:прежнее|то же),
-  перен[ео]с…, изменен[ао], измени(?:л…)?, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время), теперь`;
+  перен[ео]с…, изменен[ао], измени(?:л…)?, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время),
+  теперь`;
 
 export const CANCELLED = pattern`${anyOf`
   cancell?ed, cancell?ing, (?:had|have|has|need|decided|having) to cancel, call(?:ed|ing)? off,
-  (?:is|are) off(?! to), отмен(?:ен[аоы]?|я…|ил[аи]?|ить)(?! запис| брон), отмена(?! запис| брон| до),
-  не будет, не состо…, не провод…, не занима…`}|
+  (?:is|are) off(?! to), отмен(?:ен[аоы]?|я…|ил[аи]?|ить)(?! запис| брон),
+  отмена(?! запис| брон| до), не будет, не состо…, не провод…, не занима…`}|
   ${anyOf`not, cannot, can't, unable to, won't, isn't, no longer`}(?: be)? ${anyOf`
   run, running, tak(?:e|ing) place, go(?:ing)? ahead, meet, meeting, held, happening`}`;
 
@@ -23,15 +24,18 @@ export const CALLED_OFF = pattern`${CANCELLED}|${anyOf`
 
 /** Just before a day or a time that no longer holds. */
 export const FORMER_BEFORE = pattern`${anyOf`
-  instead of, rather than, not, originally(?: \S+ for)?, previously, (?<=\()was, вместо, а не, не(?= в| \d| $),
-  ранее`}:? (?:(?:on|at|the|usual|в|во) )*$`;
+  instead of, rather than, not, originally(?: \S+ for)?, previously, (?<=\()was, вместо, а не,
+  не(?= в| \d| $), ранее`}:? (?:(?:on|at|the|usual|в|во) )*$`;
+
+const DUE = anyOf`
+  by, before, (?:no|not) later than, due(?: back| in)?, deadline[^.\n]*, closing date[^.\n]*,
+  closes?, (?:order|accept|open|available)…(?: online)? (?:until|through), до, к, не поз(?:днее|же),
+  (?:крайний )?срок[^.\n]*, дедлайн`;
+const TIME_WORD = anyOf`
+  the, on, at, end of, school, day, noon, midday, midnight, конца дня, вечера, [\d:.]+(?: ?[ap]m)?`;
 
 /** Just before a day that something is due by. A time may come between: "by 5pm on". */
-export const DEADLINE_BEFORE = pattern`(?:${anyOf`
-  by, before, (?:no|not) later than, due(?: back| in)?, deadline[^.\n]*, closing date[^.\n]*, closes?,
-  (?:order|accept|open|available)…(?: online)? (?:until|through),
-  до, к, не поз(?:днее|же), (?:крайний )?срок[^.\n]*, дедлайн`}):?
-  (?: (?:the|on|at|end of(?: the)?(?: school)?(?: day)?|noon|midday|midnight|конца дня|вечера|[\d:.]+ ?(?:[ap]m)?))*,? $`;
+export const DEADLINE_BEFORE = pattern`${DUE}:?(?: ${TIME_WORD})*,? $`;
 
 /** "Stayed for", "visited the" and "Booked:", but not "a packed lunch" or "closed on". */
 const REGULAR_PAST = pattern`
@@ -40,13 +44,13 @@ const REGULAR_PAST = pattern`
 
 export const PAST_TENSE = pattern`${REGULAR_PAST}|${anyOf`
   was, were, had, did, took, went, came, won, lost, beat, ran, sang, met, made, began, gave, saw,
-  raised, absent, held, paid, sent, since, thank(?:s| you)[^.]* (?:who|for), well done, congratulations,
-  был[аио]?, (?:про|при)ш(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо, благодарим,
-  поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли,
+  raised, absent, held, paid, sent, since, thank(?:s| you)[^.]* (?:who|for), well done,
+  congratulations, был[аио]?, (?:про|при)ш(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо,
+  благодарим, поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли,
   (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|получи|выигра|участвова)л[ао]?,
   (?:оплачен|получен|оформлен|выдан|утвержден|создан)[аоы]?`}`;
 
 export const STILL_TO_COME = pattern`${MOVED}|${anyOf`
   will, (?<=')ll, be, is, are, please, next, cancel…, due, planned, scheduled, booking, invit…,
-  буд(?:ет|ут|ем), состо[ия]тся, пройд[еу]т, начн[еу]тся, приглаша…, ждем, просим, отмен…, назначен…,
-  запланирован…, планировал…, договорились`}`;
+  буд(?:ет|ут|ем), состо[ия]тся, пройд[еу]т, начн[еу]тся, приглаша…, ждем, просим, отмен…,
+  назначен…, запланирован…, планировал…, договорились`}`;

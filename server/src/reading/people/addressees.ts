@@ -16,14 +16,15 @@ const REACH = 40;
 const LONGEST_HEADING = 80;
 
 const WHOLE_SCHOOL = anyOf`
-  whole[ -]school, all (?:pupils|students|classes|grades|year groups), school (?:is |will be )?closed,
-  inset, ^half[ -]term, каникулы, вс(?:я|ей|ю) школ…, все(?:х|м)? класс…, общешкольн…`;
+  whole[ -]school, all (?:pupils|students|classes|grades|year groups),
+  school (?:is |will be )?closed, inset, ^half[ -]term, каникулы, вс(?:я|ей|ю) школ…,
+  все(?:х|м)? класс…, общешкольн…`;
 const GREETING = pattern`^\W*${anyOf`
   dear, hi, hello, (?:to|for) (?:the |all )?(?:parents?|famil…),
   уважаем…, дорог…, родителям, вниманию, здравствуйте, добр… (?:день|вечер|утро)`}`;
 const ADDRESS_LINE = pattern`${anyOf`
-  ^to, ^re, ^who, ^name, subject, passengers?, travell?ers?, guests?, patient, child, student, pupil,
-  тема, пассажиры?, гости, пациент`}:`;
+  ^to, ^re, ^who, ^name, subject, passengers?, travell?ers?, guests?, patient, child, student,
+  pupil, тема, пассажиры?, гости, пациент`}:`;
 const SAME_PEOPLE = anyOf`
   ^the, ^this, it, they, their, them, also, children, они, их, им, них, также, дети, ребят…`;
 

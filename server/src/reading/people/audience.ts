@@ -10,16 +10,18 @@ export type Audience = Pick<Remarks, 'concerns' | 'reasons'>;
 
 export const EVERYONE: Audience = { concerns: 'everyone', reasons: [] };
 
+/** Not a bare «5А», which may as well be a house or a seat. */
+const OWN_NAME = /[a-z]|[а-я]{2}/;
 const GENERAL_WORD = /(?:^| )(?:class|group|класс|группа)(?= |$)/g;
 
 function wordsOf(folded: string): string {
   return folded.replace(/[^\p{L}\d]+/gu, ' ').trim();
 }
 
-/** For a class with a name of its own, such as "Owls" or «Солнышко». */
+/** For a class with a name of its own, such as "Owls", "3JS" or «Солнышко». */
 function namesClass(folded: string, className: string): boolean {
   const name = wordsOf(fold(className).replace(GENERAL_WORD, ''));
-  return /\p{L}/u.test(name) && ` ${wordsOf(folded)} `.includes(` ${name} `);
+  return OWN_NAME.test(name) && ` ${wordsOf(folded)} `.includes(` ${name} `);
 }
 
 /** Gives a reader of passages, which answers undefined for one that names no child and no class. */
@@ -30,7 +32,7 @@ export function audienceReaderFor(
   const classes = children.flatMap(({ id, classes: names }) =>
     names.map((className) => ({ childId: id, className, own: readClassName(className) })),
   );
-  // While any child's year is unknown, another class's date may be theirs, so it is not folded away.
+  // While a child has no class, any class's date may be theirs, so none is folded away.
   const knowsEveryYear =
     children.length > 0 &&
     children.every((child) => child.classes.length > 0) &&
@@ -42,8 +44,7 @@ export function audienceReaderFor(
     const written = findClasses(folded);
     const matching = classes.filter(
       ({ className, own }) =>
-        (own && written.some((each) => holdsClass(each, own))) ||
-        ((!own || /[a-z]$/i.test(own.form ? className : '')) && namesClass(folded, className)),
+        (own && written.some((each) => holdsClass(each, own))) || namesClass(folded, className),
     );
 
     const reasons = children.flatMap((child): Reason | [] => {

@@ -1,6 +1,6 @@
+import { MONTH } from '../dates/calendar-words';
 import { anyOf, fold, matchesOf, pattern } from '../text/patterns';
 import { spanOf, surroundingsOf } from '../text/spans';
-import { MONTH } from '../dates/calendar-words';
 
 /** Some school years, or one form of a year: 5Б is `{ years: [5], form: 'б' }`. */
 export interface SchoolClass {
@@ -10,13 +10,14 @@ export interface SchoolClass {
 
 const LAST_YEAR = 13;
 
-const STAGES: readonly (readonly [RegExp, string])[] = [
-  [
-    anyOf`
-      (?<!(?:at|into|from|via|main|school) (?:the )?)reception(?! desk| area)(?<!to reception(?! [a-z])),
-      yr? ?r, eyfs, kindergart…, kinders`,
-    '0',
-  ],
+/** The class, and not the desk that forms are handed in at. */
+const RECEPTION = pattern`
+  \<(?<!(?:at|into|from|via|main|school) (?:the )?)
+  reception\>(?! desk| area)(?<!to reception(?! [a-z]))`;
+
+const STAGES: readonly (readonly [words: RegExp, years: string])[] = [
+  [RECEPTION, '0'],
+  [anyOf`eyfs, kindergart…, kinders`, '0'],
   [anyOf`ks ?1, key stage (?:1|one)`, '1-2'],
   [anyOf`ks ?2, key stage (?:2|two)`, '3-6'],
   [anyOf`ks ?3, key stage (?:3|three)`, '7-9'],
@@ -44,13 +45,19 @@ const NOT_A_DAY = pattern`(?![:.]\d|/\d\d|(?:-\d+| and \d+)? ${MONTH}(?! [a-z])|
 const YEAR = pattern`(?:1[0-3]|[1-9]|k|${ORDINAL})\>`;
 const NTH = pattern`\<(?:(?:1[0-3]|[1-9])(?:st|nd|rd|th|-?(?:[ыи]?[хемй]|го|ого))?\>|${ORDINAL})`;
 
-/** "Years 3–6", "Y5/6", "grades K–2", "4th and 5th grade", «1–4 классы», «пятиклассники». */
-const YEARS = pattern`
-  \<(?:years|yrs|grades) ${YEAR}(?:${LINK}${YEAR}${NOT_A_DAY}){0,12}|
+/** "Years 3, 4 and 5", "grades K–2". */
+const SEVERAL_YEARS = pattern`\<(?:years|yrs|grades) ${YEAR}(?:${LINK}${YEAR}${NOT_A_DAY}){0,12}`;
+/** "Year 3", "Y5/6". A comma or a spaced dash after it starts the next cell. */
+const ONE_YEAR = pattern`
   \<(?<!(?:this|next|last|new|school) )(?:(?:year|yr|grade) ?|y(?=\d))${YEAR}
-  (?:(?:-|/| and | & | to (?:year )?)${YEAR}${NOT_A_DAY}){0,12}|
-  (?<![\d][:./])(?:${NTH}(?:-|(?<!\d), |, (?=\d\d? и)| and | & | и | по |/)){0,12}${NTH}[ -](?:grade(?:rs?|s)?|класс(?!н)…|кл)\>|
-  \<[а-я]{4,11}(?<!одно|старше)класс?(?:ник|ниц|шк)…`;
+  (?:(?:-|/| and | & | to (?:year )?)${YEAR}${NOT_A_DAY}){0,12}`;
+/** "4th and 5th grade", «1–4 классы», «пятых классов». */
+const NUMBER_FIRST = pattern`
+  (?<!\d[:./])(?:${NTH}(?:-|(?<!\d), |, (?=\d\d? и)| and | & | и | по |/)){0,12}
+  ${NTH}[ -]${anyOf`grade, grades, graders?, класс(?!н)…, кл`}`;
+/** «Пятиклассники». */
+const PUPILS_OF_YEAR = pattern`\<[а-я]{4,11}(?<!одно|старше)класс?(?:ник|ниц|шк)…`;
+const YEARS = pattern`${SEVERAL_YEARS}|${ONE_YEAR}|${NUMBER_FIRST}|${PUPILS_OF_YEAR}`;
 const YEAR_OR_DASH = pattern`\d+|\<k\>|${ORDINAL}|-(?= ?\d)| to | through | по `;
 
 /** «5Б», «5 "Б"», «5 Б класс», "Class 5B". */
@@ -58,7 +65,8 @@ const FORM = pattern`
   \<(?<![\d][:./])(?<year>1[01]|[1-9])
   (?:-?(?=[абвгд])| ?["«“](?=[a-zа-я]["»”])| ?(?=[aабгд] кл)|(?<=(?:class|form|year) \d\d?))
   (?<form>[a-zа-я])\>`;
-const ADDRESS_BEFORE = pattern`${anyOf`д, дом, каб, кабинет…, корпус…, мест[оа], вагон, ряд, выход, ул\.? \S+`}[.,]? (?:\S+, )*$`;
+const ADDRESS_BEFORE = pattern`${anyOf`
+  д, дом, каб, кабинет…, корпус…, мест[оа], вагон, ряд, выход, ул\.? \S+`}[.,]? (?:\S+, )*$`;
 
 function yearsIn(text: string): number[] {
   const years: number[] = [];

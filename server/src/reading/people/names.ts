@@ -17,13 +17,15 @@ const PATRONYMIC_AFTER = pattern`^ [а-я]+(?:[ое]вн|ичн|[ое]вич|ь�
 
 const MONTH_NAME = /^(?:april|may|june|august|март[ае]|ма[яе])$/;
 const DATE_WORDS_BEFORE = pattern`
-  (?:\d(?:st|nd|rd|th|-?го)?|ого|\<(?:in|of|next|last|this|until|since|early|late|в|конц[ае]|начал[ае])) $`;
+  (?:\d(?:st|nd|rd|th|-?го)?|ого|
+  \<(?:in|of|next|last|this|until|since|early|late|в|конц[ае]|начал[ае])) $`;
 const DAY_NUMBER_AFTER = pattern`^ (?:the )?\d{1,4}(?![\d:])`;
 
 const EVERYDAY_WORD = /^(?:mark|grace|hope|rose|max|bill|art|вер[аыеу]|роман[ауе]?|свет[ауе])$/;
 const VERB = /^(?:will|may)$/;
 const PERSON_BEFORE = pattern`\<(?:for|with|is|to|dear|bring|take|invite) $`;
-const PERSON_AFTER = pattern`^(?:$|[,.:;!?\n]|'s| (?:[a-z]*[a-rt-z]s|will|can|and|should|had)\>(?<!always))`;
+const PERSON_AFTER = pattern`
+  ^(?:$|[,.:;!?\n]|'s| (?:[a-z]*[a-rt-z]s|will|can|and|should|had)\>(?<!always))`;
 
 /** Маша is also Маши, Машей, Машенька and Машин; Иван is also Ивана and Иваном. */
 function caseFormsOf(name: string): string {

@@ -10,7 +10,8 @@ const FULL_SHARE = 0.88;
 export const BULLET = /^(?:[^\p{L}\p{N}\p{Sc}\s"'«“([№@&<-]|\d{1,2}[.)] )/u;
 const ROW = /\t|\|/;
 const MESSAGE_STAMP = /^\[?\d{1,2}[./]\d{1,2}[./]\d{2,4},? \d{1,2}:\d\d|^\[\d/;
-const A_DAY = pattern`\d\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \d|\d[./]\d\d?[./]\d|\d/\d|${WEEKDAY}`;
+const A_DAY = pattern`
+  \d\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \d|\d[./]\d\d?[./]\d|\d/\d|${WEEKDAY}`;
 
 /** Two lines that start in the same one of these ways are items of a list. */
 const ITEM_STARTS = [
@@ -25,7 +26,8 @@ const UNFINISHED = pattern`(?:${anyOf`
   a, an, the, at, on, in, to, by, of, for, from, until, and, or, is, are, be, will, with, our, your,
   every, than, в, во, на, до, по, с, со, к, и, для, от, у, о, за, не`}(?<!\d ?[a-zа-я])|[@&])$`;
 const BROKEN_DATE = pattern`
-  \<\d\d?(?:st|nd|rd|th|-го)?\n${MONTH}(?!:?$| \d\d?\>)|(?<!\d\w?)[a-z],? ${MONTH}\n\d\d?(?:st|nd|rd|th)?[.,]`;
+  \<\d\d?(?:st|nd|rd|th|-го)?\n${MONTH}(?!:?$| \d\d?\>)|
+  (?<!\d\w?)[a-z],? ${MONTH}\n\d\d?(?:st|nd|rd|th)?[.,]`;
 const SENTENCE_MARK = /[.!?](?:$|\n| (?!\d))/;
 const VERB = anyOf`will, is, are, be, будет, [а-я]+тся, пройд[еу]т`;
 
