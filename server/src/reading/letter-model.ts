@@ -2,17 +2,14 @@ import { type Day, type Time, WEEKDAYS } from '@pencilled/core/days';
 import { daySchema, type Language, timeSchema } from '@pencilled/core/fields';
 import { z } from 'zod';
 
-/** `daySchema` has two patterns, and a strict schema can hold only one. */
-const modelDaySchema = z.iso.date().refine((day) => daySchema.safeParse(day).success);
-
 /** One thing that a model says is in a text. A strict schema allows `nullable`, not `optional`. */
 export const findingSchema = z.object({
   quote: z.string(),
   action: z.enum(['add', 'move', 'cancel', 'trip']),
   /** For a trip, its destination. */
   title: z.string(),
-  date: modelDaySchema,
-  endDate: modelDaySchema.nullable(),
+  date: daySchema,
+  endDate: daySchema.nullable(),
   startTime: timeSchema.nullable(),
   endTime: timeSchema.nullable(),
   place: z.string().nullable(),
@@ -23,13 +20,13 @@ export const findingSchema = z.object({
     .object({
       every: z.enum(['week', 'otherWeek']),
       weekdays: z.array(z.enum(WEEKDAYS)),
-      until: modelDaySchema.nullable(),
+      until: daySchema.nullable(),
     })
     .nullable(),
   /** The event that is moved or cancelled. */
   eventId: z.string().nullable(),
   /** The day that it moves from. */
-  previousDate: modelDaySchema.nullable(),
+  previousDate: daySchema.nullable(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 

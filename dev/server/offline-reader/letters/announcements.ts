@@ -18,7 +18,7 @@ const SMALL_TALK = anyOf`
   see you, (?:i|we)(?:'ll| will) (?:ask|check|send|let|tell|call|write|confirm|share|email|post),
   flyer, news…, bulletin,
   have a (?:good|great|lovely), happy, до(?= завтра| встречи), спрошу, узнаю, уточню, скину, пришлю,
-  напишу, сообщу, отвечу, позвоню, переведу, отдам, хорош(?:его|ей|их)`;
+  увидимся, напишу, сообщу, отвечу, позвоню, переведу, отдам, хорош(?:его|ей|их)`;
 const CLOSED = anyOf`closed, no school, не учимся, закрыт…`;
 
 /** Tells an announcement from a question, office hours or a "see you on Monday". */

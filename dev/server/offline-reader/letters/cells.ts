@@ -13,7 +13,8 @@ const VERB = anyOf`
   мы, вы, вас, у, будет, будут, [а-я]+(?:тся|[аяе]ем|ите|йте), пройд[еу]т, ждем, [еи]де[мт]`;
 const FIELD_NAME = pattern`^${anyOf`
   dates?, when, time, where, subject, re, note, attention, important, thanks, sorry,
-  ул, каб, дата, когда, время, начало, где, тема, внимание, важно, объявление, напомина…`}$`;
+  location, адрес, ул, каб,
+  дата, когда, время, начало, где, тема, внимание, важно, объявление, напомина…`}$`;
 export const GREETING = pattern`^\W*${anyOf`
   dear, hi, hello, hey, good (?:morning|afternoon|evening), уважаем…, дорог…, добр(?:ый|ое), привет,
   здравствуйте`}`;

@@ -8,7 +8,8 @@ import { ENGLISH_EVENT, ENGLISH_VENUE, RUSSIAN_EVENTS } from './vocabulary';
 const OUTING = anyOf`
   going to(?! be| have| hold), go to, (?<!field |ski )(?:trip|visit) to, visiting, will visit,
   off to, travelling to`;
-const RUSSIAN_OUTING = anyOf`(?:по)?ед(?:ем|ет|ут), (?:пой|и)д(?:ем|ет|ут), отправ(?:ится|ляется)`;
+const RUSSIAN_OUTING = pattern`
+  ${anyOf`(?:по)?ед(?:ем|ет|ут), (?:пой|и)д(?:ем|ет|ут), отправ(?:ится|ляется)`}(?= (?:в|на) )`;
 const VERB = /\b(?:we|you|they|will|please|(?:not|have|had|going|like|need|want) to) \S+/gi;
 const OWNER = /(?<!children|mother|father|valentine)['’]s$|^grade$|[а-я]/i;
 const ADJECTIVE = /(?:[ыио]й|[ая]я|[оеыи]е)$/i;
@@ -73,18 +74,23 @@ function complementOf(name: string, after: string): string {
 
 /** "Going to Harwick Castle Museum" is a museum trip. */
 function outingName(words: string): string | undefined {
-  const folded = fold(words);
-  const place = (OUTING.test(folded) || RUSSIAN_OUTING.test(folded)) && placeIn(words);
+  const place = OUTING.test(fold(words)) && placeIn(words);
   if (!place) return undefined;
-  if (/[а-я]/i.test(place))
-    return `${/ед(?:ем|ет|ут)/.test(folded) ? 'поездка' : 'поход'} ${place}`;
   const venue = matchesOf(ENGLISH_VENUE, fold(place)).at(-1)?.[0];
   return venue ? `${venue} trip` : `trip to ${place}`;
 }
 
+/** «Идём в кукольный театр» is «поход в кукольный театр». */
+function russianOutingName(words: string): string | undefined {
+  const verb = RUSSIAN_OUTING.exec(fold(words));
+  if (!verb) return undefined;
+  const name = /^(?:пой|и)д/.test(verb[0]) ? 'поход' : 'поездка';
+  return name + complementOf(name, words.slice(spanOf(verb).end));
+}
+
 /** What the words call the event that they speak of, if they have a word for it. */
 export function eventNameIn(words: string): string | undefined {
-  const own = /[а-я]/i.test(words) ? russianName(words) : undefined;
+  const own = /[а-я]/i.test(words) ? (russianName(words) ?? russianOutingName(words)) : undefined;
   const name = own ?? englishName(words);
   return !name || /^(?:trip|visit)$/i.test(name) ? (outingName(words) ?? name) : name;
 }

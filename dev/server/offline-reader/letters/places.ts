@@ -13,12 +13,14 @@ const LABEL = pattern`${anyOf`
   where, venue, location, place, address, где, адрес…,
   (?:место|пункт)(?: проведения| сбора| встречи)?`}(?::| -|\t)\s?`;
 const LEADS_TO_PLACE = pattern`
-  ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|visit…|в|на) )(?:the |our |a |their )?$`;
+  ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|by|visit…|в|на) )(?:the |our |a |their )?$`;
 const NAMES_EVENT = pattern`^ (?:${ENGLISH_EVENT}|(?:day|week|notice|books?|is|will)\>)`;
+const VERB_AFTER = pattern`^ (?:не|[а-я]+(?:[аия]ла?|тся|[еи]т))\>`;
 const NUMBER_OR_NAME = /^\.? ?(?:№ ?)?\d+[a-zа-я]?(?![\d\p{L}-])|^ [«"][^»"]{1,40}[»"]/iu;
-const ADJECTIVE = /(?:[ыио]й|[ая]я|[ое]е|[ое]м|ей|ую)$/i;
-const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на) (?:наш[а-я]+ )?$/i;
-const NO_PLACE = anyOf`approx, around, least, home, end, start, same, latest, moment, time, school`;
+const ADJECTIVE = /(?:[ыио]й|[ая]я|[ое]е|[ое]м|ей|ую|ого)$/i;
+const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на|у) (?:наш[а-я]+ )?$/i;
+const NO_PLACE = anyOf`
+  approx, around, least, home, end, start, same, latest, moment, time, school, arriv…, прибыти…`;
 const AT = pattern`
   (?:@|${anyOf`
     at, (?:trip|visit|outing|travel…) to, will visit, visiting`}) (?:the )?(?!${NO_PLACE})`;
@@ -26,7 +28,7 @@ const RUSSIAN_DESTINATION = pattern`${anyOf`
   поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет,
   идем`} (?=(?:во?|на) )`;
 const DEPARTURE = pattern`${anyOf`
-  departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?`;
+  departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?(?![\s|,]|${NO_PLACE})`;
 const ADDRESS =
   /(?<!\p{L})(?:ул\.|улица|пр-т|проспект) [\p{L}\d -]{3,30}(?:, (?:д\. ?)?\d+)?|\b\d+ (?:\p{L}+ ){1,2}(?:road|street|lane|avenue|drive)\b/iu;
 const BARE_START = /^(?:on |во? )?$/;
@@ -60,10 +62,11 @@ function russianVenue(words: string): string | undefined {
     const name = [...adjectives, words.slice(start, end)].join(' ');
     const before = words.slice(0, end - name.length);
     const preposition = RUSSIAN_PREPOSITION.exec(before)?.[0] ?? '';
-    if (!preposition && !LEADS_TO_PLACE.test(fold(before))) continue;
     const after = words.slice(end);
+    const isCell = LEADS_TO_PLACE.test(fold(before)) && !VERB_AFTER.test(fold(after));
+    if (!preposition && !isCell) continue;
     const rest = NUMBER_OR_NAME.exec(after)?.[0] ?? ['', ...wordsStarting(after, 2)].join(' ');
-    const isDeclined = /[еиую]$/i.test(name) || preposition.includes('наш');
+    const isDeclined = /[аеиую]$/i.test(name) || preposition.includes('наш');
     return (isDeclined ? preposition.toLowerCase() : '') + name + rest;
   }
   return undefined;

@@ -75,7 +75,10 @@ function taskOf(deadline: FoundDate, scan: Scan): string | undefined {
   const words = wordsOf(scan, deadline.clause);
   const event = eventBehind(deadline, scan);
   const eventName = eventNameIn(words) ?? (event && eventNameIn(nameOf(event, scan) ?? ''));
-  return taskIn(words, eventName) ?? openingWords(words);
+  const [above] = sentencesAbove(scan, deadline).filter(
+    ({ line }) => line === deadline.sentence.line,
+  );
+  return taskIn(words, eventName) ?? taskIn(above?.text ?? '', eventName) ?? openingWords(words);
 }
 
 export function titleOf(found: FoundDate, scan: Scan): string {

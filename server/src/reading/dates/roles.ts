@@ -14,6 +14,7 @@ const DAYS_BEFORE_WRITING = 45;
 const DAYS_OF_DELAY = 14;
 
 const LAST_YEAR = anyOf`last year, прошлом году`;
+const SINCE_BEFORE = pattern`${anyOf`from, since, as of, со?`} $`;
 const ISSUED_BEFORE = pattern`${anyOf`
   (?<!be )(?:issued|purchased|printed|dated|paid|booked on|made on),
   (?:booking|order|issue|invoice) date, (?:letter|e-?mail) of, date of (?:issue|booking), от,
@@ -53,7 +54,8 @@ function isPast(found: FoundDate, page: Page): boolean {
 
   const { before } = surroundingsOf(page.folded, found);
   if (!isCounted(found) && ISSUED_BEFORE.test(before)) return true;
-  return PAST_TENSE.test(clause) && !STILL_TO_COME.test(clause);
+  const isInForce = !found.endDate && !isCounted(found) && SINCE_BEFORE.test(before);
+  return (isInForce || PAST_TENSE.test(clause)) && !STILL_TO_COME.test(clause);
 }
 
 function roleOf(found: FoundDate, page: Page): FoundDate['role'] {

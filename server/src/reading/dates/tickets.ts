@@ -9,7 +9,8 @@ export const BY_AIR = anyOf`
 export const BY_RAIL = anyOf`trains?, rail…, поезда?`;
 export const STAY = anyOf`check[ -]?out, \d+ nights, заезд`;
 
-const TRAVEL = pattern`${BY_AIR}|${BY_RAIL}|${STAY}|${anyOf`outbound, outward, ferry`}`;
+const LEG = anyOf`outbound, outward, ferry, arriv(?:es|ing), прибытие`;
+const TRAVEL = pattern`${BY_AIR}|${BY_RAIL}|${STAY}|${LEG}`;
 const BOOKED = anyOf`
   booking, reservation, itinerary, e-?tickets?, boarding pass, passengers?, confirmation,
   брон[ьи]…, билет…, маршрутная квитанция, пассажир…`;

@@ -11,7 +11,7 @@ export const BULLET = /^(?:[^\p{L}\p{N}\p{Sc}\s"'«“([№@&<-]|\d{1,2}[.)] )/u
 const ROW = /\t|\|/;
 const MESSAGE_STAMP = /^\[?\d{1,2}[./]\d{1,2}[./]\d{2,4},? \d{1,2}:\d\d|^\[\d/;
 const A_DAY = pattern`
-  \d\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \d|\d[./]\d\d?[./]\d|\d/\d|${WEEKDAY}`;
+  \d\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH}\.? \d|\d[./]\d\d?[./]\d|\d/\d|${WEEKDAY}`;
 
 /** Two lines that start in the same one of these ways are items of a list. */
 const ITEM_STARTS = [
@@ -43,7 +43,9 @@ interface LineBreak {
 
 /** A sentence under a list whose items have no full stops. */
 function endsList({ lineAbove, firstLine, next }: LineBreak): boolean {
-  return startsItem(lineAbove, firstLine) && !/[.!?;:]$|^$/.test(lineAbove) && /[.!?]$/.test(next);
+  return (
+    startsItem(lineAbove, firstLine) && !/[.!?;:]$|^$/.test(lineAbove) && SENTENCE_MARK.test(next)
+  );
 }
 
 function startsItem(firstLine: string, next: string): boolean {
