@@ -108,6 +108,7 @@ describe.each([
   ['a hard wrap at 72', wrapAt(72)],
   ['a hard wrap at 44', wrapAt(44)],
   ['CRLF', (text) => text.replaceAll('\n', '\r\n')],
+  ['CR alone', (text) => text.replaceAll('\n', '\r')],
   ['a non-breaking space', (text) => text.replaceAll(' ', '\u00a0')],
   ["an e-mail's quoting", (text) => text.replace(/^/gm, '> ')],
 ])('%s', (_, vary) => {

@@ -22,6 +22,10 @@ test('each message of a chat counts from its own stamp', () => {
   expect(whensIn(text)).toEqual(['2027-01-06', '2027-01-08']);
 });
 
+test("the events of a chat's old messages do not roll into next year", () => {
+  expect(whensIn('[01/09/2026, 18:02] Kate: Quiz on 20 September, fair tomorrow')).toEqual([]);
+});
+
 test("a poster's coming date is not taken for its own", () => {
   expect(whensIn('Spring fair\n14 May 2027\nAll welcome')).toEqual(['2027-05-14']);
 });

@@ -69,6 +69,12 @@ test.each([
   expect(flagsOf(text, { startTime })).toEqual([{ kind: 'timeDisagrees', foundTime }]);
 });
 
+test("an old letter's day is flagged however long ago it passed", () => {
+  expect(flagsOf('3 May 2026\n\nDear parents,\n\nThe trip is on 14 May.', {})).toEqual([
+    { kind: 'rolledToNextYear', passedDate: '2026-05-14' },
+  ]);
+});
+
 test('a day that has passed is flagged', () => {
   expect(flagsOf('Trip on 14 May 2026', { date: '2026-05-14' })).toEqual([{ kind: 'inThePast' }]);
 });

@@ -39,7 +39,7 @@ export function isSmallWord(word: string): boolean {
 }
 
 /** The first few of the words, up to a small word or a mark. */
-export function leadingWords(words: readonly string[], most: number): string[] {
+function leadingWords(words: readonly string[], most: number): string[] {
   const end = words.findIndex((word) => !PLAIN_WORD.test(word) || isSmallWord(word));
   return words.slice(0, Math.min(most, end === -1 ? most : end));
 }

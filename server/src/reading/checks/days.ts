@@ -3,14 +3,14 @@ import type { Flag } from '@pencilled/core/remarks';
 
 import { nextOccurrence, partsOf } from '../dates/calendar-days';
 import { type FoundDate, isCounted } from '../dates/found-date';
-import { passedWithin } from '../dates/resolve-day';
+import { passedSinceWriting, passedWithin } from '../dates/resolve-day';
 import type { Letter } from '../letter';
 import { type Evidence, isSameDayOfYear } from './evidence';
 
 /** A day that passed longer ago than this is taken to be next year's without remark. */
-export const DAYS_JUST_PAST = 90;
+const DAYS_JUST_PAST = 90;
 
-export interface CheckedDays {
+interface CheckedDays {
   readonly date: Day;
   readonly endDate: Day | null;
   readonly flags: Flag[];
@@ -24,7 +24,8 @@ function confirmedDay({ finding, found }: Evidence): Day | undefined {
 }
 
 function doubtsAbout(found: FoundDate, letter: Letter): Flag[] {
-  const passedDate = passedWithin(DAYS_JUST_PAST, found, letter.today);
+  const passedDate =
+    passedWithin(DAYS_JUST_PAST, found, letter.today) ?? passedSinceWriting(found, letter.today);
   if (passedDate) return [{ kind: 'rolledToNextYear', passedDate }];
 
   const flags: Flag[] = [];

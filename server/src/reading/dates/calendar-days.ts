@@ -5,7 +5,7 @@ const LAST_YEAR = 2190;
 /** Enough to reach the next 29 February, or the next month with a 31st. */
 const TRIES = 9;
 
-export interface DayAndMonth {
+interface DayAndMonth {
   readonly month?: number;
   readonly day: number;
 }

@@ -41,7 +41,7 @@ function shareSubject(first: Sentence, second: Sentence): boolean {
 function isCorrection(sentence: Sentence, page: Page): boolean {
   if (MOVED.test(sentence.text)) return true;
   const previous = page.sentences[sentence.index - 1];
-  const lead = previous?.line === sentence.line ? previous.text : '';
+  const lead = previous?.paragraph === sentence.paragraph ? previous.text : '';
   const message = `${lead} ${sentence.text}`;
   return (
     page.isChat && (CORRECTION.test(message) || (APOLOGY.test(message) && !EXCUSE.test(message)))

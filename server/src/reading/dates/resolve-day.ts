@@ -94,3 +94,8 @@ export function passedWithin(days: number, found: FoundDate, today: Day): Day | 
   const passed = found.basis === 'dayAndMonth' ? sameDayAYearBefore(found.date) : undefined;
   return passed && passed < today && daysBetween(passed, today) <= days ? passed : undefined;
 }
+
+/** For a date with no year: the day that its writer meant, if that has passed since they wrote. */
+export function passedSinceWriting(found: FoundDate, today: Day): Day | undefined {
+  return passedWithin(daysBetween(found.writtenOn ?? today, today), found, today);
+}

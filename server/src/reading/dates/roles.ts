@@ -3,7 +3,7 @@ import { addDays } from '@pencilled/core/days';
 import { anyOf, pattern } from '../text/patterns';
 import { spansIn, surroundingsOf, textOf } from '../text/spans';
 import { type FoundDate, isCounted, type Page } from './found-date';
-import { passedWithin } from './resolve-day';
+import { passedSinceWriting, passedWithin } from './resolve-day';
 import { DEADLINE_BEFORE, FORMER_BEFORE, MOVED, PAST_TENSE, STILL_TO_COME } from './wording';
 
 /** A letter may look back this far, in the past tense, at a day that it gives no year. */
@@ -41,10 +41,16 @@ function isBeforeWriting(found: FoundDate, page: Page): boolean {
   return lastDay < (writtenOn ?? addDays(page.today, mayBeLate ? -DAYS_OF_DELAY : 0));
 }
 
+/** A chat export may reach back for months, to events that are long over. */
+function isOldNews(found: FoundDate, { isChat, today }: Page): boolean {
+  const day = passedSinceWriting(found, today) ?? found.endDate ?? found.date;
+  return isChat && day < addDays(today, -DAYS_OF_DELAY);
+}
+
 function isPast(found: FoundDate, page: Page): boolean {
   if (found.repeat) return false;
   const clause = textOf(page.folded, found.clause);
-  if (isBeforeWriting(found, page)) return true;
+  if (isBeforeWriting(found, page) || isOldNews(found, page)) return true;
   const mayBePast =
     LAST_YEAR.test(clause) ||
     (found.basis === 'weekday' && !isAppointed(found, page)) ||

@@ -3,7 +3,7 @@ import { anyOf, fold, matchesOf, pattern } from '../text/patterns';
 import { spanOf, surroundingsOf } from '../text/spans';
 
 /** Some school years, or one form of a year: 5Б is `{ years: [5], form: 'б' }`. */
-export interface SchoolClass {
+interface SchoolClass {
   readonly years: readonly number[];
   readonly form?: string;
 }

@@ -37,8 +37,8 @@ interface LineBreak {
   readonly lineAbove: string;
   readonly line: string;
   readonly next: string;
-  /** Whether a sentence ends further down the paragraph. Those of a ticket or a poster never do. */
-  readonly isProse: boolean;
+  /** From `next` on. */
+  readonly linesBelow: readonly string[];
 }
 
 /** A sentence under a list whose items have no full stops. */
@@ -65,14 +65,21 @@ function isFull(line: string, next: string, pageWidth: number): boolean {
   return `${line} ${nextWord}`.length > pageWidth * FULL_SHARE;
 }
 
+/** A sentence ends further down the paragraph, as none does on a ticket or a poster. */
+function isProse({ linesBelow }: LineBreak): boolean {
+  const [paragraph = ''] = linesBelow.join('\n').split('\n\n');
+  return SENTENCE_MARK.test(paragraph);
+}
+
 function carriesOn(lineBreak: LineBreak, pageWidth: number): boolean {
   const { firstLine, line, next } = lineBreak;
   if (!line || !next || line.endsWith(':')) return false;
   if (UNFINISHED.test(line) && !MESSAGE_STAMP.test(next)) return true;
   if (BROKEN_DATE.test(`${line}\n${next}`)) return true;
+  if (!isFull(line, next, pageWidth)) return false;
   if (startsItem(firstLine, next) || endsList(lineBreak)) return false;
-  const mayRunOn = lineBreak.isProse || startsItem(firstLine, firstLine);
-  return mayRunOn && isFull(line, next, pageWidth) && !areDiaryLines(line, next);
+  const mayRunOn = isProse(lineBreak) || startsItem(firstLine, firstLine);
+  return mayRunOn && !areDiaryLines(line, next);
 }
 
 /**
@@ -83,16 +90,12 @@ export function findWraps(lines: readonly string[]): boolean[] {
   const pageWidth = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
   let first = 0;
   return lines.map((next, index) => {
-    const [restOfParagraph = ''] = lines
-      .slice(index, index + LINES_OF_A_SENTENCE)
-      .join('\n')
-      .split('\n\n');
     const lineBreak = {
       lineAbove: lines[first - 1] ?? '',
       firstLine: lines[first] ?? '',
       line: lines[index - 1] ?? '',
       next,
-      isProse: SENTENCE_MARK.test(restOfParagraph),
+      linesBelow: lines.slice(index, index + LINES_OF_A_SENTENCE),
     };
     const isWrap = carriesOn(lineBreak, pageWidth);
     if (!isWrap) first = index;

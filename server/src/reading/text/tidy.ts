@@ -6,6 +6,7 @@ import { type Span, spanOf, textBetween, textOf } from './spans';
 const MARKUP = /\*(?=\S)|(?<=\S)\*|^[> ]*>/gm;
 /** A line with words, or a run of empty lines. */
 const LINE = /\s*\n|[^\n]+\n?/;
+const OTHER_LINE_BREAK = /\r(?!\n)|[\f\u2028\u2029]/g;
 const WORD = /\S+/;
 const COLUMN_GAP = /\t| {3}/;
 
@@ -41,7 +42,9 @@ function tidyLine(original: string, folded: string, words: readonly Span[]): Tid
 
 /** Undoes hard wraps, CRLF and odd spaces, so that no later rule has to know of them. */
 export function tidy(original: string): TidyText {
-  const folded = fold(original).replace(MARKUP, (marks) => ' '.repeat(marks.length));
+  const folded = fold(original.replace(OTHER_LINE_BREAK, '\n')).replace(MARKUP, (marks) =>
+    ' '.repeat(marks.length),
+  );
   const lines = linesOf(folded).map((words) => tidyLine(original, folded, words));
   const wraps = findWraps(lines.map((line) => fold(line.text)));
 
