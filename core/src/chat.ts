@@ -5,7 +5,7 @@ import { daySchema, idSchema, instantSchema } from './fields';
 import { proposalSchema } from './proposals';
 
 /** A record that an answer was drawn from, as it was named at the time. */
-export const citationSchema = z.object({
+const citationSchema = z.object({
   kind: z.enum([
     'event',
     'contact',
@@ -26,7 +26,7 @@ export const citationSchema = z.object({
 });
 export type Citation = z.infer<typeof citationSchema>;
 
-export const answerSchema = z.object({ text: z.string(), citations: z.array(citationSchema) });
+const answerSchema = z.object({ text: z.string(), citations: z.array(citationSchema) });
 export type Answer = z.infer<typeof answerSchema>;
 
 export const MESSAGE_STATUSES = ['waiting', 'answered', 'failed'] as const;
