@@ -8,7 +8,7 @@ import { proposals } from '../db/tables/proposals';
 import { publish } from '../live/publish';
 import { sealedProposalSchema, toProposal } from './read-proposals';
 
-export interface Origin {
+interface Origin {
   readonly householdId: string;
   readonly createdBy: Proposal['createdBy'];
   readonly authorId: string | null;
