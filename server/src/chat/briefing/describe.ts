@@ -15,7 +15,7 @@ const MAX_LABEL_CHARACTERS = 40;
 const MAX_BACKGROUND_CHARACTERS = 600;
 
 /** Gives each record the ref that a model cites it by, and keeps what each ref stands for. */
-export interface Register {
+interface Register {
   readonly citations: Map<string, Citation>;
   refOf(citation: Pick<Citation, 'kind' | 'id' | 'label'> & Partial<Citation>): string;
   nameOf(memberId: string | null): string | null;
