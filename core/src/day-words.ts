@@ -24,7 +24,6 @@ const PATTERNS = {
   dayAndShortMonth: { en: 'd MMM', ru: 'd MMM' },
   figures: { en: 'd/MM', ru: 'd.MM' },
   monthAndYear: { en: 'LLLL yyyy', ru: 'LLLL yyyy' },
-  month: { en: 'LLLL', ru: 'LLLL' },
   weekday: { en: 'EEEE', ru: 'EEEE' },
   shortWeekday: { en: 'EEE', ru: 'EEEEEE' },
   number: { en: 'd', ru: 'd' },

@@ -1,5 +1,5 @@
 import { capitalise } from '@pencilled/core/day-words';
-import type { Day } from '@pencilled/core/days';
+import { type Day, mondayOf } from '@pencilled/core/days';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,26 +8,26 @@ import { Touchable } from '@/components/ui/Touchable';
 import { BAR_TEXT_SCALE } from '@/constants/theme';
 import { useFormatDay, useToday } from '@/hooks/use-days';
 import { themedStyles } from '@/hooks/use-theme';
+import { daysOfWeek } from '@/utils/weeks';
 
 import { DayNumber } from './DayNumber';
 import type { Geometry } from './geometry';
 
 interface Props {
-  readonly days: readonly Day[];
   readonly chosen: Day;
   readonly geometry: Geometry;
   readonly onChoose: (day: Day) => void;
 }
 
 /** The heads of the seven columns. */
-export function DayStrip({ days, chosen, geometry, onChoose }: Props): ReactNode {
+export function DayStrip({ chosen, geometry, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const formatDay = useFormatDay();
   const today = useToday();
 
   return (
     <View style={[styles.strip, geometry.place]}>
-      {days.map((day) => (
+      {daysOfWeek(mondayOf(chosen)).map((day) => (
         <Touchable
           key={day}
           aria-label={formatDay(day, 'heading')}

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -50,15 +50,13 @@ export function Leaf(props: Props): ReactNode {
     };
   });
 
+  const leave = useEffectEvent(onOutOfSight);
   useEffect(() => {
+    const finish = (): void => leave();
     turn.set(
-      withTiming(
-        turnedBy,
-        TURN,
-        (isDone) => isDone && turnedBy !== 0 && scheduleOnRN(onOutOfSight),
-      ),
+      withTiming(turnedBy, TURN, (isDone) => isDone && turnedBy !== 0 && scheduleOnRN(finish)),
     );
-  }, [turnedBy, turn, onOutOfSight]);
+  }, [turnedBy, turn]);
 
   const swipe = Gesture.Pan()
     .withTestId(isOpen ? 'week-swipe' : '')

@@ -9,7 +9,6 @@ import { Pending } from '@/components/ui/Pending';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useFormatDay } from '@/hooks/use-days';
 import { useSchedule } from '@/hooks/use-schedule';
-import { daysOfWeek } from '@/utils/weeks';
 
 import { DayStrip } from './DayStrip';
 import { geometryFor } from './geometry';
@@ -40,7 +39,7 @@ export function WeekPage({ day, width, passes, onChoose }: WeekPageProps): React
 
   return (
     <>
-      <DayStrip days={daysOfWeek(monday)} chosen={day} geometry={geometry} onChoose={onChoose} />
+      <DayStrip chosen={day} geometry={geometry} onChoose={onChoose} />
       {schedule.query.events ? (
         <DayList
           ref={list}
