@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   tooManyTries: 429,
   unknownMember: 400,
   tooManyMembers: 409,
+  changedMeanwhile: 409,
   tooManyChecklistItems: 409,
   tooManyTrips: 409,
   tooManyDocuments: 409,
