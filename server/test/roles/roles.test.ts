@@ -2,27 +2,9 @@ import { expect, test } from 'vitest';
 
 import { rowsOfHousehold } from '../family/stored';
 import { createFamily, personWith, server, stranger } from '../support/server';
-import { ACCOUNT_REQUESTS, NEW_HOUSEHOLD } from './requests/accounts';
-import { CALENDAR_REQUESTS } from './requests/calendar';
-import { CHAT_REQUESTS } from './requests/chat';
-import { FAMILY_REQUESTS } from './requests/family';
-import { LETTER_REQUESTS } from './requests/letters';
-import { VAULT_REQUESTS } from './requests/vault';
+import { NEW_HOUSEHOLD } from './requests/accounts';
+import { REQUESTS } from './requests/all';
 import { CASES, WORDS } from './table';
-
-/**
- * Each takes the family, with the `caller` and an `insider`: the caller if they are of the family,
- * else its owner. It makes the records that the call is about, and returns any of
- * `{ id, query, body, headers }`, or a `send` of its own.
- */
-const REQUESTS = {
-  ...ACCOUNT_REQUESTS,
-  ...FAMILY_REQUESTS,
-  ...CALENDAR_REQUESTS,
-  ...LETTER_REQUESTS,
-  ...CHAT_REQUESTS,
-  ...VAULT_REQUESTS,
-};
 
 const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
