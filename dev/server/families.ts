@@ -76,9 +76,12 @@ export async function createFamily(
   return { householdId, logins };
 }
 
-async function consentForEveryone({ db, clock }: Context, householdId: string): Promise<void> {
+async function consentForEveryone(
+  { db, clock, modelProvider }: Context,
+  householdId: string,
+): Promise<void> {
   await db
     .update(members)
-    .set({ aiConsentAt: clock.now(), aiPermittedAt: clock.now() })
+    .set({ aiConsentAt: clock.now(), aiConsentTo: modelProvider, aiPermittedAt: clock.now() })
     .where(eq(members.householdId, householdId));
 }

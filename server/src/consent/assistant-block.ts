@@ -1,17 +1,24 @@
 import type { AssistantBlock } from '@pencilled/core/snapshot';
 
 import { can, toViewer, type Viewer } from '../access';
+import type { Context } from '../context';
 import type { MemberRow } from '../db/tables/members';
 import { isUnder16 } from '../family/members';
 import { isSubscribed } from '../household/households';
 
+/** Consent is given to one provider, so everyone is asked again when the operator changes it. */
+export function hasConsented({ modelProvider }: Context, member?: MemberRow): boolean {
+  return Boolean(member?.aiConsentAt) && member?.aiConsentTo === modelProvider;
+}
+
 /** What keeps a member from the assistant: consent comes first, then the subscription. */
 export function assistantBlockFor(
+  context: Context,
   viewer: Viewer,
   family: readonly MemberRow[],
-  now: Date,
 ): AssistantBlock | null {
-  const consenting = family.filter((member) => member.aiConsentAt !== null);
+  const now = context.clock.now();
+  const consenting = family.filter((member) => hasConsented(context, member));
   const isParent = (member: MemberRow): boolean =>
     can(toViewer(member, viewer.household, now), 'manageFamily');
 

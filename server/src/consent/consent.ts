@@ -21,7 +21,7 @@ export function setConsent(outer: Context, viewer: Viewer, agreed: boolean): Pro
   return changeHousehold(outer, viewer.householdId, async (context) => {
     await context.db
       .update(members)
-      .set({ aiConsentAt: agreed ? context.clock.now() : null })
+      .set({ aiConsentAt: agreed ? context.clock.now() : null, aiConsentTo: context.modelProvider })
       .where(eq(members.id, viewer.id));
     if (!agreed) await cancelWhatIsNoLongerAllowed(context, viewer.householdId);
   });

@@ -17,7 +17,7 @@ export async function findAssistantBlock(
   viewer: Viewer,
 ): Promise<AssistantBlock | null> {
   const family = await listMemberRows(context, viewer.householdId);
-  return assistantBlockFor(viewer, family, context.clock.now());
+  return assistantBlockFor(context, viewer, family);
 }
 
 /** The members who may use the assistant now. */
@@ -30,7 +30,7 @@ export async function listAssistantUserIds(
   const { household } = await loadViewer(context, family[0].id);
   const now = context.clock.now();
   return family
-    .filter((member) => !assistantBlockFor(toViewer(member, household, now), family, now))
+    .filter((member) => !assistantBlockFor(context, toViewer(member, household, now), family))
     .map((member) => member.id);
 }
 

@@ -3,7 +3,7 @@ import type { Snapshot } from '@pencilled/core/snapshot';
 
 import type { Caller } from '../access';
 import { listEvents } from '../calendar/read-events';
-import { assistantBlockFor } from '../consent/assistant-block';
+import { assistantBlockFor, hasConsented } from '../consent/assistant-block';
 import type { Context } from '../context';
 import { listContacts } from '../family/contacts';
 import { listMemberRows, listMembers } from '../family/members';
@@ -16,10 +16,12 @@ const MONTHS_BACK = 1;
 const MONTHS_AHEAD = 13;
 
 /** Changes whenever the caller's snapshot would, and costs no query. */
-export function snapshotTag({ clock }: Context, caller: Caller): string {
+export function snapshotTag({ clock, modelProvider }: Context, caller: Caller): string {
   const { loginId, household, today, hasSavedRecoveryCode } = caller;
   const isActive = isSubscribed(household, clock.now());
-  return `"${[loginId, household.revision, today, isActive, hasSavedRecoveryCode].join('.')}"`;
+  const provider = encodeURIComponent(modelProvider ?? '');
+  const parts = [loginId, household.revision, today, isActive, hasSavedRecoveryCode, provider];
+  return `"${parts.join('.')}"`;
 }
 
 async function describeCaller(context: Context, caller: Caller): Promise<Snapshot['me']> {
@@ -28,8 +30,8 @@ async function describeCaller(context: Context, caller: Caller): Promise<Snapsho
   return {
     id: caller.id,
     can: [...caller.actions],
-    hasConsented: Boolean(self?.aiConsentAt),
-    assistantBlock: assistantBlockFor(caller, family, context.clock.now()),
+    hasConsented: hasConsented(context, self),
+    assistantBlock: assistantBlockFor(context, caller, family),
     hasSavedRecoveryCode: caller.hasSavedRecoveryCode,
     wantsMorningBrief: Boolean(self?.wantsMorningBrief),
     wantsWeeklyReview: Boolean(self?.wantsWeeklyReview),

@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest';
 
+import { loadViewer } from '../../src/family/members';
+import { askModel } from '../../src/model/gateway';
+import { snapshotTag } from '../../src/snapshot/snapshot';
 import { familyChat } from '../chat/steps';
 import { postLetter } from '../inbox/steps';
-import { controls, createFamily } from '../support/server';
+import { context, controls, createFamily } from '../support/server';
 
 const blockOf = async (person) => (await person.snapshot()).me.assistantBlock;
 const agree = (person) => person.put('/consent', { agreed: true });
@@ -85,4 +88,21 @@ test("taking a child's permission away cancels their letter", async () => {
   await parent.put(`/members/${child.id}/ai-permission`, { allowed: false });
 
   expect((await child.get(`/inbox/${id}`)).status).toBe('new');
+});
+
+const withAnotherProvider = { ...context, modelProvider: 'Другой ИИ' };
+
+test('consent to one provider sends nothing to the next', async () => {
+  const { parent } = await createFamily({ consent: false });
+  await agree(parent);
+
+  const asking = askModel(withAnotherProvider, parent.id, async () => 'sent');
+
+  await expect(asking).rejects.toThrow('needsConsent');
+});
+
+test('a phone fetches its snapshot afresh when the provider changes', async () => {
+  const viewer = await loadViewer(context, (await createFamily()).parent.id);
+
+  expect(snapshotTag(withAnotherProvider, viewer)).not.toBe(snapshotTag(context, viewer));
 });

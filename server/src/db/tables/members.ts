@@ -15,6 +15,8 @@ export const members = pgTable(
     colour: text({ enum: MEMBER_COLOURS }).notNull(),
     birthDate: date(),
     aiConsentAt: timestamp(WITH_ZONE),
+    /** The model provider that the member was told of when they agreed. */
+    aiConsentTo: text(),
     /** When a parent let this under-16 use the assistant. */
     aiPermittedAt: timestamp(WITH_ZONE),
     wantsMorningBrief: boolean().notNull().default(true),
