@@ -22,7 +22,7 @@ const SIGN_IN_FRESH_DAYS = 14;
 /** Tells of what has just happened. Inside a transaction, it goes out only if that commits. */
 export async function announce(context: Context, draft: Omit<Draft, 'at'>): Promise<void> {
   if (draft.to.length === 0) return;
-  await recordNotices(context, [{ ...draft, at: context.clock.now() }]);
+  await recordNotices(context, [{ ...draft, at: context.clock.now(), isAnnouncement: true }]);
   await enqueue(context, DELIVERY_JOB, {});
 }
 

@@ -6,7 +6,7 @@ import type { Caller, Viewer } from '../access';
 import type { Context } from '../context';
 import { onlyRow } from '../db/rows';
 import { sessions } from '../db/tables/accounts';
-import { notices } from '../db/tables/notices';
+import { type NoticeRow, notices } from '../db/tables/notices';
 import { loadFamilies } from './families';
 import { MINUTELY, QUARTER_HOURLY } from './planned/planners';
 import { type Span, spanOf } from './planned/span';
@@ -30,7 +30,10 @@ async function planFor(context: Context, viewer: Viewer, span: Span): Promise<Dr
   return [...byKey.values()];
 }
 
-/** What a phone shows and schedules: notices just sent to its member, and the coming ones. */
+/**
+ * What a phone shows and schedules: notices just sent to its member, and the coming ones. A planned
+ * one is written afresh even once sent, so a phone that syncs late hears of nothing since settled.
+ */
 export async function listNotices(context: Context, caller: Caller): Promise<Notice[]> {
   const { db, clock } = context;
   const now = clock.now();
@@ -40,13 +43,14 @@ export async function listNotices(context: Context, caller: Caller): Promise<Not
     planFor(context, caller, spanOf(now, addDays(now, DAYS_AHEAD), caller.household.timeZone)),
   ]);
 
-  const justSent = recorded
-    .filter(({ createdAt, staleAt }) => createdAt >= session.createdAt && staleAt > now)
-    .filter(({ key }) => key !== signInKey(session.id))
+  const isFresh = (row: NoticeRow): boolean =>
+    row.createdAt >= session.createdAt && row.staleAt > now;
+  const announced = recorded
+    .filter((row) => row.isAnnouncement && isFresh(row) && row.key !== signInKey(session.id))
     .map((row) => toNotice(context, row));
-  const recordedKeys = new Set(recorded.map(({ key }) => key));
-  const coming = planned
-    .filter(({ key }) => !recordedKeys.has(key))
+  const spentKeys = new Set(recorded.filter((row) => !isFresh(row)).map(({ key }) => key));
+  const stillPlanned = planned
+    .filter(({ key }) => !spentKeys.has(key))
     .map(({ key, at, title, body, link }) => ({ key, at: at.toISOString(), title, body, link }));
-  return [...justSent, ...coming];
+  return [...announced, ...stillPlanned];
 }

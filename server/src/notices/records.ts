@@ -13,6 +13,7 @@ export interface Draft extends Omit<Notice, 'at'> {
   /** From then on it is not worth showing. */
   readonly staleAt: Date;
   readonly documentId?: string;
+  readonly isAnnouncement?: boolean;
 }
 
 const sealedNoticeSchema = noticeSchema.pick({ title: true, body: true, link: true });
@@ -37,13 +38,15 @@ export async function recordNotices(
 
   // An array for each column keeps any number of rows within one statement.
   await db.execute(sql`
-    insert into ${notices} (household_id, member_id, key, sealed, document_id, stale_at, created_at)
+    insert into ${notices}
+      (household_id, member_id, key, sealed, document_id, is_announcement, stale_at, created_at)
     select *, ${clock.now()}::timestamptz from unnest(
       ${sql.param(rows.map(({ member }) => member.householdId))}::uuid[],
       ${sql.param(rows.map(({ member }) => member.id))}::uuid[],
       ${sql.param(rows.map(({ draft }) => draft.key))}::text[],
       ${sql.param(rows.map(({ sealed }) => sealed))}::bytea[],
       ${sql.param(rows.map(({ draft }) => draft.documentId))}::uuid[],
+      ${sql.param(rows.map(({ draft }) => draft.isAnnouncement ?? false))}::boolean[],
       ${sql.param(rows.map(({ draft }) => draft.staleAt))}::timestamptz[]
     )
     on conflict do nothing`);

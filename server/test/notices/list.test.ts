@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { addEvent, SWIMMING } from '../calendar/steps';
-import { addPrivateReminder } from '../chat/steps';
+import { addPrivateReminder, addSharedReminder, GOGGLES } from '../chat/steps';
+import { setRole } from '../family/steps';
 import { controls, createFamily } from '../support/server';
+import { fileDocument } from '../vault/steps';
 import { BRIEF_TIME, ofKind, runJobAt, savePassport } from './steps';
 
 const timesOf = (notices) =>
@@ -58,6 +60,55 @@ test('an expiry warning that was sent is not planned again', async () => {
   controls.setClock('2027-01-12T09:00:00Z');
 
   expect(await parent.get('/notices')).toEqual([]);
+});
+
+test('a late phone gets a reminder that is still open', async () => {
+  const { parent, nanny } = await createFamily();
+  await addSharedReminder(parent);
+  await runJobAt(controls, '2027-01-07T16:15:00Z', 'send-reminders');
+
+  controls.setClock('2027-01-07T17:00:00Z');
+
+  expect(await nanny.get('/notices')).toMatchObject([{ body: 'Take goggles' }]);
+});
+
+test.each([
+  ['ticked', (parent, id) => parent.put(`/reminders/${id}`, { ...GOGGLES, done: true })],
+  ['deleted', (parent, id) => parent.delete(`/reminders/${id}`)],
+])('a late phone is spared a reminder that was %s after it was sent', async (_how, settle) => {
+  const { parent, nanny } = await createFamily();
+  const id = await addSharedReminder(parent);
+  await runJobAt(controls, '2027-01-07T16:15:00Z', 'send-reminders');
+
+  await settle(parent, id);
+
+  expect(await nanny.get('/notices')).toEqual([]);
+});
+
+test.each([
+  [
+    'a renewal',
+    ({ parent, child }, id) => fileDocument(parent, child, { id, expiresOn: '2032-04-05' }),
+  ],
+  ['losing the role', ({ parent, otherParent }) => setRole(parent, otherParent, 'nanny')],
+])("a sent expiry warning leaves a parent's list after %s", async (_what, change) => {
+  const family = await createFamily();
+  const id = await fileDocument(family.parent, family.child);
+  await controls.runJob('send-briefs');
+
+  await change(family, id);
+
+  expect(await family.otherParent.get('/notices')).toEqual([]);
+});
+
+test("a late phone's brief holds the day as it stands now", async () => {
+  const { parent } = await createFamily();
+  await addEvent(parent, { date: '2027-01-08' });
+  await runJobAt(controls, BRIEF_TIME);
+
+  await addEvent(parent, { date: '2027-01-08', title: 'Dentist' });
+
+  expect(await parent.get('/notices')).toMatchObject([{ title: 'Today: 2 events' }]);
 });
 
 test('no brief is planned past the end of the subscription', async () => {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { fileDocument } from '../vault/steps';
 
 export const BRIEF_TIME = '2027-01-08T07:30:00Z';
 export const REVIEW_TIME = '2027-01-10T19:00:00Z';
@@ -14,10 +14,8 @@ export function ofKind(kind, notices) {
   return notices.filter(({ key }) => key.startsWith(`${kind}:`));
 }
 
-export async function savePassport(parent, owner, expiresOn, id = randomUUID()) {
-  const passport = { type: 'passport', title: '', number: '533380006', country: 'UK' };
-  await parent.unlocked.put(`/documents/${id}`, { ...passport, memberId: owner.id, expiresOn });
-  return id;
+export function savePassport(parent, owner, expiresOn, id = undefined) {
+  return fileDocument(parent, owner, { id, expiresOn });
 }
 
 export function endSubscription(person) {

@@ -1,5 +1,14 @@
 import { isNotNull, isNull } from 'drizzle-orm';
-import { bigserial, index, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  boolean,
+  index,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { bytes, CASCADE, WITH_ZONE } from '../columns';
 import { sessions } from './accounts';
@@ -23,6 +32,8 @@ export const notices = pgTable(
     sealed: bytes().notNull(),
     /** An expiry reminder is kept as long as its document. Any other goes once it is stale. */
     documentId: uuid().references(() => documents.id, CASCADE),
+    /** It tells of something that happened. Any other holds only while it is still planned. */
+    isAnnouncement: boolean().notNull(),
     createdAt,
     staleAt: timestamp(WITH_ZONE).notNull(),
     sentAt: timestamp(WITH_ZONE),
