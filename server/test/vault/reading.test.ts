@@ -57,6 +57,21 @@ test('the offline reader reads a photo of the specimen policy', async () => {
   });
 });
 
+test.runIf(process.env.TESSDATA_PREFIX)('a photo of a Russian policy is read too', async () => {
+  const { parent, child } = await createFamily({ language: 'ru' });
+
+  const reading = await readFiles(parent, await specimenPolicy('ru'));
+
+  expect(reading.document).toEqual({
+    memberId: child.id,
+    type: 'insurance',
+    title: 'Страховка для поездок',
+    number: 'ВЗР-4471-2983',
+    country: '',
+    expiresOn: '2027-01-27',
+  });
+});
+
 test('reading saves nothing', async () => {
   const { parent, householdId } = await createFamily();
 

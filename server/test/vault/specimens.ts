@@ -14,13 +14,17 @@ export async function specimenPassport() {
   return { name: 'passport.jpg', mimeType: 'image/jpeg', content };
 }
 
-export async function specimenPolicy() {
+export async function specimenPolicy(language = 'en') {
   const policy = {
-    holder: 'Masha Volkova',
-    number: 'TR-4471-2983',
+    holder: { en: 'Masha Volkova', ru: 'Маша Волкова' }[language],
+    number: { en: 'TR-4471-2983', ru: 'ВЗР-4471-2983' }[language],
     birthDate: '2019-03-10',
     issuedOn: '2026-01-28',
     expiresOn: '2027-01-27',
   };
-  return { name: 'policy.jpg', mimeType: 'image/jpeg', content: await drawPolicy(policy, 'en') };
+  return {
+    name: 'policy.jpg',
+    mimeType: 'image/jpeg',
+    content: await drawPolicy(policy, language),
+  };
 }
