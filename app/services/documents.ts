@@ -1,7 +1,7 @@
 import {
-  type DocumentFields,
   type DocumentReading,
   documentReadingSchema,
+  type DocumentSave,
   documentSchema,
   type VaultDocument,
 } from '@pencilled/core/documents';
@@ -37,7 +37,7 @@ export function readPages(
 /** With no files, the document keeps the pages that it has. */
 export async function saveDocument(
   id: string,
-  { files, ...details }: DocumentFields & { readonly files: readonly LocalFile[] },
+  { files, ...details }: DocumentSave & { readonly files: readonly LocalFile[] },
   onProgress: (share: number) => void,
 ): Promise<void> {
   if (files.length === 0) {

@@ -3,8 +3,8 @@ import {
   type ItemChange,
   type NewItem,
   tripDetailSchema,
-  type TripFields,
   type TripDetail,
+  type TripSave,
   tripSummarySchema,
 } from '@pencilled/core/trips';
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
@@ -23,7 +23,7 @@ export function tripQuery(id: string): UseQueryOptions<TripDetail> {
   return { queryKey: [TOPIC, id], queryFn: () => api.get(`/trips/${id}`, tripDetailSchema) };
 }
 
-export async function saveTrip(id: string, fields: TripFields): Promise<void> {
+export async function saveTrip(id: string, fields: TripSave): Promise<void> {
   await api.put(`/trips/${id}`, nothingSchema, fields);
   await refetchTopic(TOPIC);
 }

@@ -1,5 +1,5 @@
 import { nothingSchema } from '@pencilled/core/fields';
-import type { HouseholdFields } from '@pencilled/core/households';
+import { type HouseholdFields, householdFieldsSchema } from '@pencilled/core/households';
 import type { BriefChoices } from '@pencilled/core/notices';
 
 import { api } from '@/services/api';
@@ -24,6 +24,8 @@ export function chooseBriefs(choices: BriefChoices): Promise<void> {
   return save('/briefs', choices);
 }
 
-export function editHousehold(fields: HouseholdFields): Promise<void> {
-  return save('/household', fields);
+/** Only what was changed is sent, so that one parent's new name does not undo the other's zone. */
+export function editHousehold(before: HouseholdFields, after: HouseholdFields): Promise<void> {
+  const changed = householdFieldsSchema.keyof().options.filter((key) => before[key] !== after[key]);
+  return save('/household', Object.fromEntries(changed.map((key) => [key, after[key]])));
 }

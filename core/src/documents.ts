@@ -37,11 +37,15 @@ export const documentFieldsSchema = ownedDraftSchema.superRefine(({ type, expire
 });
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;
 
+/** An edit names the version that it started from. */
+export const documentSaveSchema = documentFieldsSchema.safeExtend({ version: z.int().optional() });
+export type DocumentSave = z.infer<typeof documentSaveSchema>;
+
 export const documentSchema = ownedDraftSchema.extend({
   id: idSchema,
   pageCount: z.int(),
   isPdf: z.boolean(),
-  /** Grows with each save, so that a phone knows to fetch the pages again. */
+  /** Grows with each save. */
   version: z.int(),
 });
 export type VaultDocument = z.infer<typeof documentSchema>;

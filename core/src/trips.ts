@@ -17,7 +17,11 @@ export const validTripSchema = tripFieldsSchema
   .extend({ travellerIds: tripFieldsSchema.shape.travellerIds.min(1) })
   .refine(({ startDate, endDate }) => startDate <= endDate, { path: ['endDate'] });
 
-const tripSchema = tripFieldsSchema.extend({ id: idSchema });
+/** An edit names the version that it started from. */
+export const tripSaveSchema = tripFieldsSchema.extend({ version: z.int().optional() });
+export type TripSave = z.infer<typeof tripSaveSchema>;
+
+const tripSchema = tripFieldsSchema.extend({ id: idSchema, version: z.int() });
 export type Trip = z.infer<typeof tripSchema>;
 
 export const BUILT_ITEM_KINDS = [
@@ -45,8 +49,8 @@ const checklistItemSchema = z.object({
   /** The chosen document, or else the traveller's own that lasts longest. */
   document: lockedDocumentSchema.nullable(),
   warning: warningSchema.nullable(),
-  /** The traveller's other passports in force, until a parent says which one travels. */
-  otherPassports: z.array(checkedDocumentSchema),
+  /** The traveller's others of its type in force, until a parent says which one travels. */
+  otherDocuments: z.array(checkedDocumentSchema),
 });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 

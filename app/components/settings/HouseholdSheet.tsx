@@ -28,7 +28,7 @@ export function HouseholdSheet({ initial, onClose }: Props): ReactNode {
     <FormSheet
       title={t('settings.topics.household')}
       form={form}
-      onSave={editHousehold}
+      onSave={(fields) => editHousehold(initial, fields)}
       onClose={onClose}
     >
       <FormText control={form.control} name="name" label={t('account.create.name')} />

@@ -1,3 +1,4 @@
+import type { HouseholdFields } from '@pencilled/core/households';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,7 @@ export function HouseholdTopic(): ReactNode {
   const city = cityOfZone(timeZone, useLanguage());
   const { time } = useWallClock();
   const mayEdit = useCan('manageFamily');
-  const [isEditing, setIsEditing] = useState(false);
+  const [edited, setEdited] = useState<HouseholdFields>();
 
   return (
     <TopicPage name="household">
@@ -37,7 +38,7 @@ export function HouseholdTopic(): ReactNode {
               kind="outline"
               icon="pencil"
               label={t('common.edit')}
-              onPress={() => setIsEditing(true)}
+              onPress={() => setEdited({ name, language, timeZone })}
             />
           </ButtonRow>
         ) : (
@@ -46,12 +47,7 @@ export function HouseholdTopic(): ReactNode {
           </Text>
         )}
       </Block>
-      {isEditing && (
-        <HouseholdSheet
-          initial={{ name, language, timeZone }}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {edited && <HouseholdSheet initial={edited} onClose={() => setEdited(undefined)} />}
     </TopicPage>
   );
 }

@@ -45,9 +45,11 @@ export function ChecklistRow({ item }: { readonly item: ChecklistItem }): ReactN
             {vaultState}
           </Text>
         )}
-        {item.otherPassports.map((other) => (
+        {item.otherDocuments.map((other) => (
           <Text key={other.id} variant="secondary" tone={toneOf(other.warning)}>
-            {t('trips.item.otherPassport', { state: words.vaultState(other, other.warning) })}
+            {t(other.type === 'passport' ? 'trips.item.otherPassport' : 'trips.item.otherPolicy', {
+              state: words.vaultState(other, other.warning),
+            })}
           </Text>
         ))}
       </TickRow>

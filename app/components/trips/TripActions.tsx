@@ -13,6 +13,20 @@ interface Props {
   readonly onDeleted: () => void;
 }
 
+/** It keeps the trip as it was when the sheet opened, whatever a sync brings meanwhile. */
+function TripEditor(props: { readonly trip: Trip; readonly onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [trip] = useState(props.trip);
+  return (
+    <TripSheet
+      title={t('trips.editTitle')}
+      initial={tripFieldsSchema.parse(trip)}
+      onSave={(fields) => saveTrip(trip.id, { ...fields, version: trip.version })}
+      onClose={props.onClose}
+    />
+  );
+}
+
 /** The header's buttons for an open trip. */
 export function TripActions({ trip, onDeleted }: Props): ReactNode {
   const { t } = useTranslation();
@@ -31,14 +45,7 @@ export function TripActions({ trip, onDeleted }: Props): ReactNode {
         label={t('trips.delete')}
         onPress={() => setSheet('deletion')}
       />
-      {sheet === 'editor' && (
-        <TripSheet
-          title={t('trips.editTitle')}
-          initial={tripFieldsSchema.parse(trip)}
-          onSave={(fields) => saveTrip(trip.id, fields)}
-          onClose={closeSheet}
-        />
-      )}
+      {sheet === 'editor' && <TripEditor trip={trip} onClose={closeSheet} />}
       {sheet === 'deletion' && (
         <ConfirmWorkSheet
           title={t('trips.deleteTitle')}

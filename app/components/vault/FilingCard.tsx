@@ -29,7 +29,8 @@ export function FilingCard({ title, filing, task, files, onSaved }: Props): Reac
 
   async function save(values: DocumentFormValues): Promise<void> {
     const showProgress = (share: number): void => setPercent(Math.round(share * 100));
-    await saveDocument(task.id, values, showProgress).finally(() => setPercent(undefined));
+    const edit = { ...values, version: task.saved?.version };
+    await saveDocument(task.id, edit, showProgress).finally(() => setPercent(undefined));
     onSaved(task.id);
   }
 

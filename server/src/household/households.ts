@@ -41,13 +41,14 @@ export async function loadHousehold({ db }: Context, id: string): Promise<Househ
 export function editHousehold(
   outer: Context,
   viewer: Viewer,
-  fields: HouseholdFields,
+  changes: Partial<HouseholdFields>,
 ): Promise<void> {
-  const { language, timeZone } = fields;
-  return changeHousehold(outer, viewer.householdId, async ({ db, sealer }) => {
-    await db
+  return changeHousehold(outer, viewer.householdId, async (context) => {
+    const present = toHousehold(context, await loadHousehold(context, viewer.householdId));
+    const { name, language, timeZone } = { ...present, ...changes };
+    await context.db
       .update(households)
-      .set({ sealed: sealer.seal(sealedHouseholdSchema, fields), language, timeZone })
+      .set({ sealed: context.sealer.seal(sealedHouseholdSchema, { name }), language, timeZone })
       .where(eq(households.id, viewer.householdId));
   });
 }

@@ -8,7 +8,7 @@ import { editHousehold } from './households';
 export const householdRoutes: Routes = (server, context) => {
   server.put('/household', {
     config: { action: 'manageFamily' },
-    schema: { body: householdFieldsSchema, response: { 200: nothingSchema } },
+    schema: { body: householdFieldsSchema.partial(), response: { 200: nothingSchema } },
     handler: (request) => editHousehold(context, request.member, request.body),
   });
 

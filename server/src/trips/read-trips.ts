@@ -31,11 +31,12 @@ export async function listTrips(
     .where(wanted)
     .orderBy(members.position);
 
-  return rows.map(({ id, startDate, endDate, sealed }) => ({
+  return rows.map(({ id, startDate, endDate, version, sealed }) => ({
     ...sealer.open(sealedTripSchema, sealed),
     id,
     startDate,
     endDate,
+    version,
     travellerIds: going.filter(({ tripId }) => tripId === id).map(({ memberId }) => memberId),
   }));
 }

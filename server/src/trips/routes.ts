@@ -3,7 +3,7 @@ import {
   itemChangeSchema,
   newItemSchema,
   tripDetailSchema,
-  tripFieldsSchema,
+  tripSaveSchema,
   tripSummarySchema,
 } from '@pencilled/core/trips';
 
@@ -27,7 +27,7 @@ export const tripRoutes: Routes = (server, context) => {
 
   server.put('/trips/:id', {
     config: { action: 'manageTrips' },
-    schema: { params: idParams, body: tripFieldsSchema, response: { 200: nothingSchema } },
+    schema: { params: idParams, body: tripSaveSchema, response: { 200: nothingSchema } },
     handler: ({ member, params, body }) => saveTrip(context, member, params.id, body),
   });
 

@@ -15,7 +15,7 @@ interface Circumstances {
   readonly vault: readonly LockedDocument[];
 }
 
-type VaultCheck = Pick<ChecklistItem, 'document' | 'warning' | 'otherPassports'>;
+type VaultCheck = Pick<ChecklistItem, 'document' | 'warning' | 'otherDocuments'>;
 
 function warningFor({ type, expiresOn }: LockedDocument, returnDate: Day): ChecklistWarning | null {
   if (!expiresOn) return null;
@@ -34,7 +34,7 @@ export function checkAgainstVault(
   { today, returnDate, vault }: Circumstances,
 ): VaultCheck {
   const chosen = vault.find(({ id }) => id === documentId);
-  if (returnDate < today) return { document: chosen ?? null, warning: null, otherPassports: [] };
+  if (returnDate < today) return { document: chosen ?? null, warning: null, otherDocuments: [] };
 
   const own = vault.filter(
     ({ memberId, type }) => memberId === traveller.id && type === kind && type !== 'visa',
@@ -42,11 +42,11 @@ export function checkAgainstVault(
   const document = chosen ?? own.at(-1);
   if (!document) {
     const isMissing = kind === 'passport' && mayOwnDocuments(traveller);
-    return { document: null, warning: isMissing ? 'noPassport' : null, otherPassports: [] };
+    return { document: null, warning: isMissing ? 'noPassport' : null, otherDocuments: [] };
   }
 
-  const otherPassports = (kind === 'passport' && !chosen ? own : [])
+  const otherDocuments = (chosen ? [] : own)
     .filter((other) => other !== document && other.expiresOn && other.expiresOn >= today)
     .map((other) => ({ ...other, warning: warningFor(other, returnDate) }));
-  return { document, warning: warningFor(document, returnDate), otherPassports };
+  return { document, warning: warningFor(document, returnDate), otherDocuments };
 }

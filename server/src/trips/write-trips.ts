@@ -4,11 +4,11 @@ import { MAX_TRIPS } from '@pencilled/core/limits';
 import { ROLES } from '@pencilled/core/members';
 import {
   BUILT_ITEM_KINDS,
-  type Trip,
   type TripFields,
+  type TripSave,
   validTripSchema,
 } from '@pencilled/core/trips';
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 
 import { type Viewer, visibleTrips } from '../access';
 import type { Context } from '../context';
@@ -16,13 +16,18 @@ import { onlyRow } from '../db/rows';
 import { checklistItems, travellers, trips } from '../db/tables/trips';
 import { requireMembers } from '../family/require-members';
 import { changeHousehold } from '../household/changes';
+import { refuseStaleEdit } from '../household/stale-edits';
 import { Refusal } from '../refusal';
 import { listTrips, sealedTripSchema } from './read-trips';
 
 /** Those who stay keep their checklist. Each newcomer gets a fresh one. */
-async function setTravellers({ db, clock }: Context, viewer: Viewer, trip: Trip): Promise<void> {
+async function setTravellers(
+  { db, clock }: Context,
+  viewer: Viewer,
+  tripId: string,
+  travellerIds: string[],
+): Promise<void> {
   const common = { householdId: viewer.householdId, createdAt: clock.now() };
-  const { id: tripId, travellerIds } = trip;
   await db
     .delete(travellers)
     .where(and(eq(travellers.tripId, tripId), notInArray(travellers.memberId, travellerIds)));
@@ -46,7 +51,7 @@ async function reopenVisaChecks({ db }: Context, tripId: string): Promise<void> 
     .where(eq(travellers.tripId, tripId));
   await db
     .update(checklistItems)
-    .set({ done: false })
+    .set({ done: false, documentId: null })
     .where(and(eq(checklistItems.kind, 'visa'), inArray(checklistItems.travellerId, party)));
 }
 
@@ -67,23 +72,34 @@ export async function addTrip(
   const saved = await db
     .insert(trips)
     .values({ ...values, id, householdId: viewer.householdId, createdAt: clock.now() })
-    .onConflictDoUpdate({ target: trips.id, set: values, setWhere: visibleTrips(viewer) })
+    .onConflictDoUpdate({
+      target: trips.id,
+      set: { ...values, version: sql`${trips.version} + 1` },
+      setWhere: visibleTrips(viewer),
+    })
     .returning({ id: trips.id });
   onlyRow(saved);
   if ((await db.$count(trips, visibleTrips(viewer))) > MAX_TRIPS) throw new Refusal('tooManyTrips');
-  await setTravellers(context, viewer, { ...fields, id });
+  await setTravellers(context, viewer, id, fields.travellerIds);
+}
+
+/** The same travellers make the same trip, in whatever order they were chosen. */
+function withSortedTravellers<Fields extends TripFields>(trip: Fields): Fields {
+  return { ...trip, travellerIds: [...trip.travellerIds].sort() };
 }
 
 export function saveTrip(
   outer: Context,
   viewer: Viewer,
   id: string,
-  fields: TripFields,
+  fields: TripSave,
 ): Promise<void> {
   return changeHousehold(outer, viewer.householdId, async (context) => {
     const [before] = await listTrips(context, viewer, eq(trips.id, id));
+    refuseStaleEdit(before && withSortedTravellers(before), withSortedTravellers(fields));
     await addTrip(context, viewer, fields, { id });
-    if (before && before.destination !== fields.destination) await reopenVisaChecks(context, id);
+    const isSamePlace = before?.destination.toLowerCase() === fields.destination.toLowerCase();
+    if (before && !isSamePlace) await reopenVisaChecks(context, id);
   });
 }
 

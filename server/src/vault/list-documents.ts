@@ -1,5 +1,5 @@
 import { documentSchema, type VaultDocument } from '@pencilled/core/documents';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 
 import { type Viewer, visibleDocuments } from '../access';
 import type { Context } from '../context';
@@ -19,6 +19,7 @@ export const sealedDocumentSchema = documentSchema.pick({
 export async function listDocuments(
   { db, sealer }: Context,
   viewer: Viewer,
+  filter?: SQL,
 ): Promise<VaultDocument[]> {
   const rows = await db
     .select({
@@ -28,7 +29,7 @@ export async function listDocuments(
     })
     .from(documents)
     .leftJoin(files, eq(files.documentId, documents.id))
-    .where(visibleDocuments(viewer))
+    .where(and(visibleDocuments(viewer), filter))
     .groupBy(documents.id)
     .orderBy(documents.expiresOn, documents.id);
 

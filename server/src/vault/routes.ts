@@ -1,6 +1,6 @@
 import {
-  documentFieldsSchema,
   documentReadingSchema,
+  documentSaveSchema,
   documentSchema,
 } from '@pencilled/core/documents';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
@@ -41,7 +41,7 @@ export const vaultRoutes: Routes = (server, context) => {
 
   server.put('/documents/:id', {
     config: { action: 'manageDocuments', needsUnlock: true },
-    schema: { params: idParams, body: documentFieldsSchema, response: { 200: nothingSchema } },
+    schema: { params: idParams, body: documentSaveSchema, response: { 200: nothingSchema } },
     handler: ({ member, params, body }) => saveDocument(context, member, params.id, body),
   });
 

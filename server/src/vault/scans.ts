@@ -1,4 +1,4 @@
-import { type DocumentFields, documentFieldsSchema } from '@pencilled/core/documents';
+import { type DocumentSave, documentSaveSchema } from '@pencilled/core/documents';
 import type { FastifyRequest } from 'fastify';
 
 import type { Material } from '../files/upload';
@@ -17,9 +17,9 @@ export async function receiveScan(request: FastifyRequest): Promise<Scan> {
 }
 
 /** The fields travel as JSON beside the files, which keeps a number out of every URL. */
-export function fieldsSentWith(scan: Scan): DocumentFields {
+export function fieldsSentWith(scan: Scan): DocumentSave {
   try {
-    return documentFieldsSchema.parse(JSON.parse(scan.details));
+    return documentSaveSchema.parse(JSON.parse(scan.details));
   } catch {
     throw new Refusal('invalidInput');
   }

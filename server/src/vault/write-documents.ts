@@ -1,8 +1,8 @@
 import {
   DOCUMENT_OWNER_ROLES,
   type DocumentDraft,
-  type DocumentFields,
   documentFieldsSchema,
+  type DocumentSave,
 } from '@pencilled/core/documents';
 import { MAX_DOCUMENTS } from '@pencilled/core/limits';
 import type { Proposal } from '@pencilled/core/proposals';
@@ -16,33 +16,27 @@ import { proposals } from '../db/tables/proposals';
 import { requireMembers } from '../family/require-members';
 import { deleteFiles, saveFiles } from '../files/stored-files';
 import { changeHousehold } from '../household/changes';
+import { refuseStaleEdit } from '../household/stale-edits';
 import { handOverToDocument } from '../inbox/hand-over';
 import { Refusal } from '../refusal';
-import { sealedDocumentSchema } from './list-documents';
+import { listDocuments, sealedDocumentSchema } from './list-documents';
 import { fieldsSentWith, type Scan } from './scans';
-
-/** A document stays with its owner even if they have since been given another role. */
-async function requireOwner(
-  context: Context,
-  viewer: Viewer,
-  id: string,
-  memberId: string,
-): Promise<void> {
-  const isTheirs = and(eq(documents.id, id), eq(documents.memberId, memberId));
-  if (await context.db.$count(documents, and(visibleDocuments(viewer), isTheirs))) return;
-  await requireMembers(context, viewer.householdId, [memberId], DOCUMENT_OWNER_ROLES);
-}
 
 /** Runs inside `changeHousehold`. A document that is there already is rewritten. */
 async function writeDocument(
   context: Context,
   viewer: Viewer,
   id: string,
-  fields: DocumentFields,
+  fields: DocumentSave,
 ): Promise<void> {
   const { db, sealer, clock } = context;
   const { memberId, type, expiresOn } = fields;
-  await requireOwner(context, viewer, id, memberId);
+  const [before] = await listDocuments(context, viewer, eq(documents.id, id));
+  refuseStaleEdit(before, fields);
+  // A document stays with its owner even if they have since been given another role.
+  if (memberId !== before?.memberId) {
+    await requireMembers(context, viewer.householdId, [memberId], DOCUMENT_OWNER_ROLES);
+  }
 
   const values = { memberId, type, expiresOn, sealed: sealer.seal(sealedDocumentSchema, fields) };
   const saved = await db
@@ -64,7 +58,7 @@ export function saveDocument(
   outer: Context,
   viewer: Viewer,
   id: string,
-  fields: DocumentFields,
+  fields: DocumentSave,
 ): Promise<void> {
   return changeHousehold(outer, viewer.householdId, (context) =>
     writeDocument(context, viewer, id, fields),

@@ -120,6 +120,24 @@ test('a new destination reopens the visa check', async () => {
   expect((await checklistOf(parent, id, parent))[1].done).toBe(false);
 });
 
+test("an edit made before the other parent's was saved is refused", async () => {
+  const { parent, otherParent, child } = await createFamily();
+  const id = await planTrip(parent, [parent]);
+  await planTrip(otherParent, [parent, child], { id, version: 1 });
+
+  const saving = planTrip(parent, [parent], { id, version: 1, endDate: '2027-08-14' });
+
+  await expect(saving).rejects.toThrow('changedMeanwhile');
+});
+
+test('an edit whose answer was lost can be sent again', async () => {
+  const { parent, child } = await createFamily();
+  const id = await planTrip(parent, [child]);
+  await planTrip(parent, [child, parent], { id, version: 1 });
+
+  await expect(planTrip(parent, [child, parent], { id, version: 1 })).resolves.toBe(id);
+});
+
 test('an item sent twice is added once', async () => {
   const { parent } = await createFamily();
   const id = await planTrip(parent, [parent]);

@@ -82,8 +82,17 @@ test('of two passports the longer one leads, with the other beside it', async ()
   expect(await passport()).toMatchObject({
     document: { id: longer },
     warning: null,
-    otherPassports: [{ id: shorter, warning: 'expiresWithinSixMonths' }],
+    otherDocuments: [{ id: shorter, warning: 'expiresWithinSixMonths' }],
   });
+});
+
+test('a long health policy does not hide a travel policy that runs out', async () => {
+  const { parent, insurance } = await createTraveller();
+
+  await fileDocument(parent, parent, { type: 'insurance', expiresOn: '2035-01-01' });
+  await fileDocument(parent, parent, { type: 'insurance', expiresOn: '2027-08-01' });
+
+  expect((await insurance()).otherDocuments).toMatchObject([{ warning: 'expiresBeforeReturn' }]);
 });
 
 test('the passport that a parent links is the only one checked', async () => {
@@ -93,7 +102,7 @@ test('the passport that a parent links is the only one checked', async () => {
 
   await link(await passport(), shorter);
 
-  expect(await passport()).toMatchObject({ warning: 'expiresWithinSixMonths', otherPassports: [] });
+  expect(await passport()).toMatchObject({ warning: 'expiresWithinSixMonths', otherDocuments: [] });
 });
 
 test('an expired passport kept beside its successor is not mentioned', async () => {
@@ -102,7 +111,7 @@ test('an expired passport kept beside its successor is not mentioned', async () 
   await fileDocument(parent, parent, { expiresOn: '2025-01-01' });
   await fileDocument(parent, parent, { expiresOn: '2035-01-01' });
 
-  expect(await passport()).toMatchObject({ warning: null, otherPassports: [] });
+  expect(await passport()).toMatchObject({ warning: null, otherDocuments: [] });
 });
 
 test('a visa, which may be for another country, is not linked by itself', async () => {
@@ -111,6 +120,18 @@ test('a visa, which may be for another country, is not linked by itself', async 
   await fileDocument(parent, parent, { type: 'visa', expiresOn: '2035-01-01' });
 
   expect((await visa()).document).toBeNull();
+});
+
+test.each([
+  ['India', false],
+  ['PORTUGAL', true],
+])('when Portugal becomes %s, its visa stays linked: %s', async (destination, isLinked) => {
+  const { parent, tripId, visa, link } = await createTraveller();
+  await link(await visa(), await fileDocument(parent, parent, { type: 'visa' }));
+
+  await planTrip(parent, [parent], { id: tripId, destination });
+
+  expect((await visa()).document !== null).toBe(isLinked);
 });
 
 test('a tick leaves the link alone', async () => {

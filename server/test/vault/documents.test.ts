@@ -71,6 +71,35 @@ test.each([
   expect(await documentsOf(parent)).toMatchObject([{ expiresOn: '2027-04-05', pageCount: 1 }]);
 });
 
+test("an edit of the old passport does not undo the other parent's renewal", async () => {
+  const { parent, otherParent, sibling } = await createFamily();
+  const id = await fileDocument(parent, sibling);
+  await fileDocument(otherParent, sibling, { id, version: 1, expiresOn: '2032-04-05' });
+
+  const saving = fileDocument(parent, sibling, { id, version: 1, files: [await photoOf('old')] });
+
+  await expect(saving).rejects.toThrow('changedMeanwhile');
+});
+
+test('a renewal whose answer was lost can be sent again', async () => {
+  const { parent, sibling } = await createFamily();
+  const id = await fileDocument(parent, sibling);
+  const renewal = { id, version: 1, expiresOn: '2032-04-05', files: [await photoOf('page')] };
+  await fileDocument(parent, sibling, renewal);
+
+  await fileDocument(parent, sibling, renewal);
+
+  expect(await documentsOf(parent)).toMatchObject([{ expiresOn: '2032-04-05', pageCount: 1 }]);
+});
+
+test('an edit does not bring a deleted document back', async () => {
+  const { parent, otherParent, sibling } = await createFamily();
+  const id = await fileDocument(parent, sibling);
+  await otherParent.unlocked.delete(`/documents/${id}`);
+
+  await expect(fileDocument(parent, sibling, { id, version: 1 })).rejects.toThrow('notFound');
+});
+
 test('pages sent without their fields are refused', async () => {
   const { parent } = await createFamily();
 

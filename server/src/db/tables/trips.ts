@@ -1,5 +1,15 @@
 import { BUILT_ITEM_KINDS } from '@pencilled/core/trips';
-import { bigserial, boolean, date, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { bytes, CASCADE, SET_NULL } from '../columns';
 import { documents } from './documents';
@@ -13,6 +23,7 @@ export const trips = pgTable(
     sealed: bytes().notNull(),
     startDate: date().notNull(),
     endDate: date().notNull(),
+    version: integer().notNull().default(1),
   },
   (table) => [index().on(table.householdId, table.startDate)],
 );
