@@ -155,6 +155,7 @@ CREATE TABLE "members" (
 	"colour" text NOT NULL,
 	"birth_date" date,
 	"ai_consent_at" timestamp (3) with time zone,
+	"ai_consent_to" text,
 	"ai_permitted_at" timestamp (3) with time zone,
 	"wants_morning_brief" boolean DEFAULT true NOT NULL,
 	"wants_weekly_review" boolean DEFAULT true NOT NULL
@@ -186,6 +187,7 @@ CREATE TABLE "notices" (
 	"key" text NOT NULL,
 	"sealed" "bytea" NOT NULL,
 	"document_id" uuid,
+	"is_announcement" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"stale_at" timestamp (3) with time zone NOT NULL,
 	"sent_at" timestamp (3) with time zone,
@@ -254,7 +256,8 @@ CREATE TABLE "trips" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"sealed" "bytea" NOT NULL,
 	"start_date" date NOT NULL,
-	"end_date" date NOT NULL
+	"end_date" date NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
