@@ -35,7 +35,8 @@ export async function checkFile(bytes: Buffer, declaredType: string): Promise<Up
   const known = { text: '', pages: [], original: null, fingerprint: await fingerprintOf(bytes) };
 
   if (PHOTO_TYPES.includes(mediaType)) {
-    return { ...known, kind: 'photo', pages: [{ picture: await stripPhoto(bytes), text: '' }] };
+    const page = { picture: await stripPhoto(bytes), text: '', hasPicture: true };
+    return { ...known, kind: 'photo', pages: [page] };
   }
   if (mediaType === 'application/pdf') {
     return { ...known, kind: 'pdf', pages: await readPdf(bytes), original: { bytes, mediaType } };

@@ -18,12 +18,14 @@ async function* drawPages({ bytes, longestSide }) {
   yield { kind: 'opened', pageCount: document.getPageCount() };
 
   for (const page of document.pages()) {
-    // Drawing a page closes it, so its text comes first.
+    // Drawing a page closes it, so what it holds comes first.
     const text = page.getText();
+    // A form is a group of objects, and PDFium's wrapper cannot look inside one.
+    const hasPicture = [...page.objects()].some(({ type }) => type === 'image' || type === 'form');
     const { originalWidth, originalHeight } = page.getOriginalSize();
     const scale = longestSide / Math.max(originalWidth, originalHeight);
     const { data, width, height } = await page.render({ scale, render: 'bitmap' });
-    yield { kind: 'page', text, pixels: data, width, height };
+    yield { kind: 'page', text, hasPicture, pixels: data, width, height };
   }
   yield { kind: 'finished' };
 }

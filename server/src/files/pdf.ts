@@ -16,7 +16,7 @@ export interface PdfTask {
 
 export type PdfMessage =
   | { readonly kind: 'opened'; readonly pageCount: number }
-  | ({ readonly kind: 'page'; readonly text: string } & Bitmap)
+  | ({ readonly kind: 'page' } & Omit<Page, 'picture'> & Bitmap)
   | { readonly kind: 'finished' };
 
 /** About 170 dots an inch on A4: enough to read small print. */
@@ -33,7 +33,8 @@ async function collectPages(thread: Worker): Promise<Page[]> {
     if (message.kind === 'finished') break;
     thread.postMessage('next');
     if (message.kind === 'page') {
-      pages.push({ text: message.text, picture: await encodeBitmap(message) });
+      const { text, hasPicture } = message;
+      pages.push({ text, hasPicture, picture: await encodeBitmap(message) });
     } else if (message.pageCount > MAX_PDF_PAGES) {
       throw new Refusal('tooManyPages');
     }

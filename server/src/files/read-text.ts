@@ -3,6 +3,7 @@ import limitConcurrency from 'p-limit';
 import type { Context } from '../context';
 import { askModel } from '../model/gateway';
 import { Refusal } from '../refusal';
+import { withPictureWords } from './picture-words';
 import { checkText, type Material, type Page } from './upload';
 
 const PAGES_AT_ONCE = 3;
@@ -10,8 +11,8 @@ const PAGES_AT_ONCE = 3;
 /** A scan may hold a page number or its scanner's name as text, and nothing else. */
 const FEWEST_WORDS_OF_OWN_TEXT = 6;
 
-function isScan(page: Page): boolean {
-  return page.text.trim().split(/\s+/, FEWEST_WORDS_OF_OWN_TEXT).length < FEWEST_WORDS_OF_OWN_TEXT;
+function hasOwnText(page: Page): boolean {
+  return page.text.trim().split(/\s+/, FEWEST_WORDS_OF_OWN_TEXT).length >= FEWEST_WORDS_OF_OWN_TEXT;
 }
 
 function nullIfIllegible(error: unknown): null {
@@ -20,8 +21,8 @@ function nullIfIllegible(error: unknown): null {
 }
 
 /**
- * The words of some material: its own text where it has any, else what the model sees or hears on
- * a member's behalf. One illegible page does not spoil the others. Call it outside any transaction.
+ * The words of some material: its own text, and what the model sees or hears in the rest on a
+ * member's behalf. One illegible page does not spoil the others. Call it outside any transaction.
  */
 export async function readText(
   context: Context,
@@ -39,12 +40,13 @@ export async function readText(
   }
 
   async function readPage(page: Page, index: number): Promise<string> {
-    if (!isScan(page)) return page.text;
+    if (hasOwnText(page) && !page.hasPicture) return page.text;
     const seen = await askModel(context, memberId, (model, signal) =>
       model.transcribePicture(page.picture, signal),
     ).catch(nullIfIllegible);
     await onPageSeen?.(index + 1, seen !== null);
-    return seen ?? page.text;
+    if (seen === null) return page.text;
+    return hasOwnText(page) ? withPictureWords(page.text, seen) : seen;
   }
 
   const inTurn = limitConcurrency(PAGES_AT_ONCE);

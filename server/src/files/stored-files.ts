@@ -35,23 +35,24 @@ export async function saveFiles(
   { pages, original }: Material,
 ): Promise<void> {
   // A statement for each file lets other requests in between the pages of a long scan.
-  async function save(file: FileContent, page: number | null, text: string): Promise<void> {
+  async function save(file: FileContent, page?: Page & { number: number }): Promise<void> {
     await db.insert(files).values({
       ...owner,
       id: randomUUID(),
       householdId,
-      page,
+      page: page?.number,
+      hasPicture: page?.hasPicture,
       mediaType: file.mediaType,
       sealed: sealer.sealBytes(file.bytes),
-      sealedText: sealer.seal(z.string(), text),
+      sealedText: sealer.seal(z.string(), page?.text ?? ''),
       createdAt: clock.now(),
     });
   }
 
-  for (const [index, { picture, text }] of pages.entries()) {
-    await save({ bytes: picture, mediaType: PICTURE_TYPE }, index + 1, text);
+  for (const [index, page] of pages.entries()) {
+    await save({ bytes: page.picture, mediaType: PICTURE_TYPE }, { ...page, number: index + 1 });
   }
-  if (original) await save(original, null, '');
+  if (original) await save(original);
 }
 
 export async function countPages({ db }: Context, owner: FileOwner): Promise<number> {
@@ -86,6 +87,7 @@ export async function loadPages({ db, sealer }: Context, owner: FileOwner): Prom
   return rows.map((row) => ({
     picture: sealer.openBytes(row.sealed),
     text: sealer.open(z.string(), row.sealedText),
+    hasPicture: row.hasPicture,
   }));
 }
 

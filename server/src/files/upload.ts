@@ -13,6 +13,8 @@ export interface Page {
   readonly picture: Buffer;
   /** What a PDF holds for the page. Empty for a photo or a scan. */
   readonly text: string;
+  /** Whether a picture is on it, whose words `text` lacks. */
+  readonly hasPicture: boolean;
 }
 
 /** What there is to read: some text, or pages, or a recording. */
@@ -30,9 +32,12 @@ export interface Upload extends Material {
   readonly fingerprint: string;
 }
 
+/** Soft hyphens and control characters, such as PDFium's mark for a word broken across lines. */
+const INVISIBLE = /[\u00ad\ufffe]|(?!\s)\p{Cc}/gu;
+
 /** The text as it is stored, or a refusal if there is none or too much. */
 export function checkText(given: string): string {
-  const text = given.normalize().replace(/\r\n?/g, '\n').trim();
+  const text = given.normalize().replace(INVISIBLE, '').replace(/\r\n?/g, '\n').trim();
   if (text.length > MAX_LETTER_CHARACTERS) throw new Refusal('textTooLong');
   if (!text) throw new Refusal('emptyLetter');
   return text;

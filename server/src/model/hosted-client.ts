@@ -31,6 +31,8 @@ const transcriptionSchema = z.object({ text: z.string() });
 
 /** Every option that the library would take from an `OPENAI_*` variable is given here. */
 function connect(baseURL: string, apiKey: string): OpenAI {
+  // No option turns this one off, and its headers may hold another service's key.
+  delete process.env.OPENAI_CUSTOM_HEADERS;
   return new OpenAI({
     baseURL,
     apiKey,

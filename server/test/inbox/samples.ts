@@ -20,13 +20,15 @@ async function toFile(document) {
   return { name: 'letter.pdf', mimeType: 'application/pdf', content };
 }
 
-/** Each page is some typed text, or a photo that stands for a scan. */
+/** Each page is some typed text, a photo that stands for a scan, or a list of both. */
 export async function pdfOf(...pages) {
   const document = await PDFDocument.create();
-  for (const given of pages) {
+  for (const contents of pages) {
     const page = document.addPage([600, 420]);
-    if (typeof given === 'string') page.drawText(given, { x: 40, y: 360, size: 14 });
-    else page.drawImage(await document.embedJpg(new Uint8Array(given.content)), page.getSize());
+    for (const given of [contents].flat()) {
+      if (typeof given === 'string') page.drawText(given, { x: 40, y: 360, size: 14 });
+      else page.drawImage(await document.embedJpg(new Uint8Array(given.content)), page.getSize());
+    }
   }
   return toFile(document);
 }

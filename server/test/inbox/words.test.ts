@@ -45,6 +45,32 @@ test('a scanned page of a PDF is transcribed in its place', async () => {
   expect(item.content.text).toBe('Dear parents and carers\n\nTrip on 14 May, 9:00, museum');
 });
 
+test('a picture on a typed page adds its words to the typed ones', async () => {
+  const { parent } = await createFamily();
+  const pdf = await pdfOf([await photoOf('', '', 'Disco on 21 May'), TRIP_LETTER]);
+
+  const item = await sendFiles(controls, parent, [pdf]);
+
+  expect(item.content.text).toBe('Trip on 14 May, 9:00, museum\n\nDisco on 21 May');
+});
+
+test('a typed line that the model misreads is not added a second time', async () => {
+  const { parent } = await createFamily();
+  controls.scriptModel('transcribePicture', { answer: 'Trip on 19 May, 9:00, museum' });
+
+  const item = await sendFiles(controls, parent, [await pdfOf([await photoOf(), TRIP_LETTER])]);
+
+  expect(item.content.text).toBe('Trip on 14 May, 9:00, museum');
+});
+
+test('a word that a PDF breaks across two lines is whole', async () => {
+  const { parent } = await createFamily();
+
+  const item = await sendFiles(controls, parent, [await pdfOf('The trip is on 14 Sep-\ntember')]);
+
+  expect(item.content.text).toBe('The trip is on 14 September');
+});
+
 test('a shared text file is text', async () => {
   const { parent } = await createFamily();
   const file = { content: '\uFEFFЭкскурсия 14 мая\r\nв 9:00\r\n', mimeType: 'text/plain' };

@@ -60,6 +60,7 @@ test("another program's OPENAI_ variables are not sent", async () => {
   for (const name of ['API_KEY', 'ADMIN_KEY', 'ORG_ID', 'PROJECT_ID']) {
     vi.stubEnv(`OPENAI_${name}`, 'not-ours');
   }
+  vi.stubEnv('OPENAI_CUSTOM_HEADERS', 'x-api-key: not-ours');
 
   await ask(see);
 

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { bytes, CASCADE } from '../columns';
 import { documents } from './documents';
@@ -18,6 +18,7 @@ export const files = pgTable(
     sealed: bytes().notNull(),
     /** The text that a PDF holds for this page. */
     sealedText: bytes().notNull(),
+    hasPicture: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.inboxItemId),
