@@ -109,7 +109,8 @@ CREATE TABLE "files" (
 	"page" integer,
 	"media_type" text NOT NULL,
 	"sealed" "bytea" NOT NULL,
-	"sealed_text" "bytea" NOT NULL
+	"sealed_text" "bytea" NOT NULL,
+	"has_picture" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "households" (
