@@ -62,6 +62,7 @@ test.each([
   'android:usesCleartextTraffic="false"',
   'android:screenOrientation="unspecified"',
   'android:scheme="pencilled"',
+  'android:name="io.sentry.anr.enable" android:value="false"',
 ])('the Android manifest sets %s', (setting) => {
   expect(manifest).toContain(setting);
 });

@@ -9,7 +9,13 @@ module.exports = (config) =>
     const handled = new Set([...activity['android:configChanges'].split('|'), ...FOLD_CHANGES]);
     activity['android:configChanges'] = [...handled].join('|');
 
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults).$;
-    application['android:usesCleartextTraffic'] = 'false';
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(project.modResults);
+    application.$['android:usesCleartextTraffic'] = 'false';
+    // A native report of a frozen app would skip the allow-list that crash reports go through.
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'io.sentry.anr.enable',
+      'false',
+    );
     return project;
   });

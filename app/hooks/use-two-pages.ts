@@ -5,7 +5,7 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import type { SectionParams } from '@/constants/sections';
 import { type MainPage, pageWidths, type PageWidths } from '@/utils/page-widths';
@@ -29,8 +29,15 @@ export function useTwoPages(mainPage: MainPage = 'detail'): Pages {
     if (nativeEvent.layout.width > 0) setMeasuredWidth(nativeEvent.layout.width);
   }
 
-  const select = (id: string): void => navigation.setParams({ selectedId: id });
-  const close = (): void => navigation.setParams({ selectedId: null });
   const widths = pageWidths(measuredWidth ?? windowWidth, mainPage);
+  const { isSplit } = widths;
+
+  function select(id: string | null): void {
+    // The field that was being typed in is about to be covered.
+    if (!isSplit) Keyboard.dismiss();
+    navigation.setParams({ selectedId: id });
+  }
+
+  const close = (): void => select(null);
   return { ...widths, selectedId, select, close, measure };
 }

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { type Section, SECTIONS_UNDER_MORE, sectionSchema } from '@/constants/sections';
 import { useHasRail } from '@/hooks/use-has-rail';
 import { useSections } from '@/hooks/use-sections';
 import { themedStyles } from '@/hooks/use-theme';
-import { forgetWantedPlace, useNavigationStore } from '@/stores/navigation-store';
+import { forgetWantedPlace, goTo, useNavigationStore } from '@/stores/navigation-store';
 
 import { SectionTab } from './SectionTab';
 
@@ -21,6 +21,7 @@ function useWantedPlace(navigation: BottomTabBarProps['navigation'], sections: S
     forgetWantedPlace();
     if (!sections.includes(wanted.section)) return;
     const params = wanted.selectedId === undefined ? {} : { selectedId: wanted.selectedId };
+    Keyboard.dismiss();
     navigation.navigate(wanted.section, params, { merge: true });
   }, [wanted, sections, navigation]);
 }
@@ -32,6 +33,11 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps): Re
   useWantedPlace(navigation, sections);
 
   const current = sectionSchema.parse(state.routeNames[state.index]);
+  useEffect(() => {
+    // The rail lists all that More does, and has no tab for it.
+    if (hasRail && current === 'more') goTo('today');
+  }, [hasRail, current]);
+
   const leftOut: readonly Section[] = hasRail ? ['more'] : SECTIONS_UNDER_MORE;
   const marked = leftOut.includes(current) ? 'more' : current;
   const tabs = sections

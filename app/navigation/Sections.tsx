@@ -48,7 +48,6 @@ export function Sections(): ReactNode {
       onStateChange={saveNavigation}
     >
       <Tabs.Navigator
-        backBehavior="history"
         tabBar={(props) => <SectionBar {...props} />}
         screenLayout={({ children }) => <Desk>{children}</Desk>}
         screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}

@@ -1,7 +1,9 @@
 import { expect, test } from '../support/fixtures';
 import { openScene, PHONES, SCENES, settle } from '../support/scenes';
 
+const ABOVE_KEYBOARD = [390, 480];
 const SIZES = [
+  ABOVE_KEYBOARD,
   [320, 568],
   [390, 844],
   [844, 390],
@@ -39,22 +41,47 @@ function findClipped() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** Runs in the page. A browser has no font scale, so this applies a phone's, with each text's cap. */
+function doubleText() {
+  function scaleOf(element) {
+    const key = Object.keys(element).find((name) => name.startsWith('__reactFiber'));
+    for (let fiber = element[key]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return 2;
+  }
+
+  for (const element of document.querySelectorAll('[dir=auto]')) {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `calc(${fontSize} * ${scaleOf(element)})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${scaleOf(element)})`;
+  }
+}
+
+async function resize(page, [width, height]) {
+  await page.setViewportSize({ width, height });
+  await settle(page);
+}
+
+function expectNothingClipped(page, message) {
+  return expect.poll(() => page.evaluate(findClipped), { message, timeout: 5_000 }).toEqual([]);
+}
+
 test.use(PHONES.ru);
 
 for (const scene of SCENES) {
   test(`nothing in ${scene.name} is cut off in Russian`, async ({ page, server, openApp }) => {
     await openScene(scene, 'ru', { page, server, openApp });
 
-    for (const [width, height] of SIZES) {
-      await page.setViewportSize({ width, height });
-      await settle(page);
-
-      await expect
-        .poll(() => page.evaluate(findClipped), {
-          message: `at ${width}×${height}`,
-          timeout: 5_000,
-        })
-        .toEqual([]);
+    for (const size of SIZES) {
+      await resize(page, size);
+      await expectNothingClipped(page, `at ${size.join('×')}`);
     }
+
+    await resize(page, [390, 844]);
+    await page.evaluate(doubleText);
+    await expectNothingClipped(page, 'at 200% text');
   });
 }

@@ -69,6 +69,23 @@ test('a connection that is not yet known counts as there', () => {
   expect(listener).toHaveBeenLastCalledWith(true);
 });
 
+test('a second listener to the connection does not drop the first', () => {
+  appEvents.onConnection(jest.fn());
+  appEvents.onConnection(jest.fn());
+
+  expect(NetInfo.configure).toHaveBeenCalledTimes(1);
+});
+
+test('a link is not heard again when the screens return', () => {
+  const listener = jest.fn();
+  Linking.getLinkingURL.mockReturnValue('pencilled://week');
+  appEvents.onLink(jest.fn());
+
+  appEvents.onLink(listener);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('the link that started the app is heard', () => {
   const listener = jest.fn();
   Linking.getLinkingURL.mockReturnValue('pencilled://inbox');

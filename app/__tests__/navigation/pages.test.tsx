@@ -7,7 +7,7 @@ import { addEvent, deleteEvent } from '../calendar/steps';
 import { openItem, receiveLetter } from '../inbox/steps';
 import { createDevice, NARROW, openApp, WIDE } from '../support/app';
 import { createFamily } from '../support/server';
-import { tap } from '../support/user';
+import { openSection, tap } from '../support/user';
 
 const JUDO = { title: 'Judo', note: 'White belt' };
 const ROW = { name: /^Judo/ };
@@ -61,6 +61,17 @@ test('Back is left to the system when no detail is open', async () => {
   const device = await openApp(parent);
 
   expect(device.appEvents.pressBack()).toBe(false);
+});
+
+test('Back leaves a section for More, which lists it', async () => {
+  const { parent } = await createFamily();
+  const device = await openApp(parent);
+  await openSection('Family');
+  await screen.findByRole('heading', { name: 'Family' });
+
+  await act(async () => device.appEvents.pressBack());
+
+  expect(await screen.findByRole('heading', { name: 'More' })).toBeVisible();
 });
 
 test('the selected row is marked beside its detail', async () => {

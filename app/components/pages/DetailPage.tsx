@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Page } from '@/components/ui/Page';
+import { PAGE_MARGIN } from '@/constants/layout';
 
 interface Props extends PropsWithChildren {
   readonly width: number;
@@ -35,18 +36,19 @@ export function DetailPage({ width, place, onClose, children }: Props): ReactNod
     .enabled(place === 'over' && Platform.OS === 'ios')
     .hitSlop({ left: 0, width: EDGE_WIDTH })
     .activeOffsetX(SWIPE_START)
+    .failOffsetY([-SWIPE_START, SWIPE_START])
     .onUpdate(({ translationX }) => shareOutOfView.set(Math.max(0, translationX) / width))
-    .onEnd(({ translationX, velocityX }) => {
-      const closes = translationX + velocityX * GLIDE_SECONDS > width / 2;
+    .onEnd(({ translationX, velocityX }, isFinished) => {
+      const closes = isFinished && translationX + velocityX * GLIDE_SECONDS > width / 2;
       shareOutOfView.set(withTiming(closes ? 1 : 0, SLIDE, () => closes && scheduleOnRN(onClose)));
     });
 
   return (
     <GestureDetector gesture={edgeSwipe}>
-      <Animated.View style={[styles.sheet, { width }, place === 'away' && styles.away, sliding]}>
+      <Animated.View aria-hidden={place === 'away'} style={[styles.sheet, styles[place], sliding]}>
         <Page
           hasEdge={place !== 'beside'}
-          style={[styles.page, place === 'beside' && styles.bound]}
+          style={[styles.page, { width }, place === 'beside' && styles.bound]}
         >
           {children}
         </Page>
@@ -56,8 +58,12 @@ export function DetailPage({ width, place, onClose, children }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', top: 0, right: 0, bottom: 0 },
-  away: { display: 'none' },
+  sheet: { position: 'absolute', top: 0, right: 0, bottom: 0, paddingRight: PAGE_MARGIN },
+  beside: { paddingLeft: 0 },
+  // It reaches the screen's edge, where a swipe begins.
+  over: { paddingLeft: PAGE_MARGIN },
+  // With `display: none`, iOS would drop its views and their scroll positions.
+  away: { opacity: 0, pointerEvents: 'none' },
   page: { flex: 1 },
   bound: { paddingLeft: 8 },
 });

@@ -8,7 +8,7 @@ const RING_WIDTH = 32;
 const RING_HEIGHT = 11;
 const RING_SPACING = 44;
 
-/** The binding between two pages. `after` is the width of the left one. */
+/** The binding between two pages. `after` is where the left one ends. */
 export function Rings({ after }: { readonly after: number }): ReactNode {
   const styles = useStyles();
   const [count, setCount] = useState(0);

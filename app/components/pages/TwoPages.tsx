@@ -62,7 +62,7 @@ export function TwoPages(props: Props): ReactNode {
         >
           {detail}
         </DetailPage>
-        {isBeside && <Rings after={pages.listWidth} />}
+        {isBeside && <Rings after={PAGE_MARGIN + pages.listWidth} />}
       </View>
     </View>
   );
@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   section: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   tabs: { flexDirection: 'row', gap: PAGE_GAP, marginHorizontal: PAGE_MARGIN },
-  spread: { flex: 1, flexDirection: 'row', margin: PAGE_MARGIN, marginTop: 0 },
+  spread: { flex: 1, flexDirection: 'row', padding: PAGE_MARGIN, paddingTop: 0 },
   bound: { paddingRight: 4 },
 });

@@ -18,21 +18,27 @@ function toStop(subscription: { remove(): void }): Stop {
 }
 
 export function createAppEvents(apiUrl: string): AppEvents {
+  // Left to itself, NetInfo probes an outside address. Configuring it drops its listeners.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.ok,
+  });
+  // The process can outlive the screens, and then still reports the link that it last had.
+  let lastLink: string | null = null;
+
   return {
     onAppState: (listener) => toStop(AppState.addEventListener('change', listener)),
     onBack: (listener) => toStop(BackHandler.addEventListener('hardwareBackPress', listener)),
-    onConnection(listener) {
-      // Left to itself, NetInfo probes an outside address.
-      NetInfo.configure({
-        reachabilityUrl: `${apiUrl}/health`,
-        reachabilityTest: async (response) => response.ok,
-      });
-      return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
-    },
+    onConnection: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     onLink(listener) {
-      const initialUrl = Linking.getLinkingURL();
-      if (initialUrl) listener(initialUrl);
-      return toStop(Linking.addEventListener('url', ({ url }) => listener(url)));
+      function hear(url: string): void {
+        lastLink = url;
+        listener(url);
+      }
+      const startingLink = Linking.getLinkingURL();
+      if (startingLink && startingLink !== lastLink) hear(startingLink);
+      return toStop(Linking.addEventListener('url', ({ url }) => hear(url)));
     },
   };
 }
