@@ -1,3 +1,4 @@
+import { type ChildLogin, childLoginSchema } from '@pencilled/core/accounts';
 import { type IssuedCode, issuedCodeSchema } from '@pencilled/core/invites';
 import { isParent, type Member } from '@pencilled/core/members';
 import { type Note, noteSchema } from '@pencilled/core/notes';
@@ -11,12 +12,18 @@ export function useNotes(): UseQueryResult<Note[]> {
   return useQuery({ queryKey: ['notes'], queryFn: () => api.get('/notes', noteSchema.array()) });
 }
 
-export function useIssuedCodes(): IssuedCode[] {
-  const query = useQuery({
+export function useIssuedCodes(): UseQueryResult<IssuedCode[]> {
+  return useQuery({
     queryKey: ['codes'],
     queryFn: () => api.get('/codes', issuedCodeSchema.array()),
   });
-  return query.data ?? [];
+}
+
+export function useChildLogins(childId: string): UseQueryResult<ChildLogin[]> {
+  return useQuery({
+    queryKey: ['logins', childId],
+    queryFn: () => api.get(`/children/${childId}/logins`, childLoginSchema.array()),
+  });
 }
 
 /** Those to whom this member could hand the household over. */

@@ -24,8 +24,8 @@ export interface Writing {
   readonly setDraft: (text: string) => void;
   readonly send: () => void;
   readonly retry: (message: ShownMessage) => void;
-  /** For messages that have come back from the server. */
-  readonly forget: (arrived: readonly Message[]) => void;
+  /** For messages that have come back from the server, or were cleared. */
+  readonly forget: (messages: readonly Message[]) => void;
 }
 
 function newMessage(authorId: string, text: string): Message {
@@ -84,9 +84,9 @@ export function useWriting(chat: Chat, sendLetter?: (text: string) => Promise<un
     gate.attempt(() => (sendingError ? deliver(message) : chat.askAgain(id)));
   }
 
-  function forget(arrived: readonly Message[]): void {
+  function forget(messages: readonly Message[]): void {
     setUnsent((all) => {
-      const left = all.filter((message) => !arrived.some(({ id }) => id === message.id));
+      const left = all.filter((message) => !messages.some(({ id }) => id === message.id));
       return left.length === all.length ? all : left;
     });
   }

@@ -24,3 +24,8 @@ function createChat(client: Api, path: string, queryKey: string[]): Chat {
 
 export const familyChat = createChat(api, '/messages', ['chat', 'family']);
 export const privateChat = createChat(unlockedApi, '/private/messages', ['chat', UNLOCKED]);
+
+export async function clearPrivateChat(): Promise<void> {
+  await unlockedApi.delete('/private/messages');
+  await queryClient.resetQueries({ queryKey: privateChat.queryKey });
+}

@@ -44,6 +44,11 @@ export function signOutChild(childId: string): Promise<void> {
   return withUnlock(() => unlockedApi.delete(`/children/${childId}/devices`));
 }
 
+export async function endChildLogin(id: string): Promise<void> {
+  await withUnlock(() => unlockedApi.delete(`/logins/${id}`));
+  await catchUp();
+}
+
 export async function changeRole(id: string, role: AdultRole): Promise<void> {
   await withUnlock(() => unlockedApi.put(`/members/${id}/role`, nothingSchema, { role }));
   await catchUp();

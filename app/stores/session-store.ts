@@ -1,8 +1,9 @@
 import { type Credentials, credentialsSchema } from '@pencilled/core/accounts';
 import { create } from 'zustand';
 
-import { refusals, tokens } from '@/services/api';
+import { api, refusals, tokens } from '@/services/api';
 import { services } from '@/services/device/services';
+import { markInstalled, wasReinstalled } from '@/services/installation';
 import { queryClient } from '@/services/queries';
 import { parseStored } from '@/services/storage';
 import { createEmitter, type Stop } from '@/utils/emitter';
@@ -23,6 +24,7 @@ function adopt(credentials: Credentials | undefined): void {
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {
+  await markInstalled();
   await services().secureStore.write(CREDENTIALS_KEY, JSON.stringify(credentials));
   adopt(credentials);
 }
@@ -35,8 +37,23 @@ export async function wipePhone(): Promise<void> {
   await Promise.all([services().secureStore.remove(CREDENTIALS_KEY), signOuts.emit(credentials)]);
 }
 
+/** People delete the app before they pass a phone on, so a new install starts signed out. */
+async function loadCredentials(): Promise<Credentials | undefined> {
+  const { secureStore } = services();
+  const stored = parseStored(credentialsSchema, await secureStore.read(CREDENTIALS_KEY));
+  if (!stored || !(await wasReinstalled())) return stored;
+
+  await secureStore.remove(CREDENTIALS_KEY);
+  const headers = { authorization: `Bearer ${stored.token}` };
+  // If this fails, the device only lingers in its owner's list: nobody holds its token.
+  api
+    .send({ method: 'DELETE', url: `/devices/${stored.deviceId}`, headers })
+    .catch(() => undefined);
+  return undefined;
+}
+
 export async function startSession(): Promise<Stop> {
-  adopt(parseStored(credentialsSchema, await services().secureStore.read(CREDENTIALS_KEY)));
+  adopt(await loadCredentials());
 
   const stopListening = refusals.on((failure) => {
     if (failure.code !== 'signedOut') return;

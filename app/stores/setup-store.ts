@@ -62,6 +62,7 @@ export function endSetup(): Promise<void> {
 export async function startSetup(): Promise<Stop> {
   const stored = parseStored(setupSchema, await services().secureStore.read(SETUP_KEY));
   const isOurs = stored && stored.loginId === useSession.getState().credentials?.loginId;
-  useSetup.setState(isOurs ? stored : NO_SETUP);
+  if (isOurs) useSetup.setState(stored);
+  else await endSetup();
   return signOuts.on(endSetup);
 }

@@ -1,6 +1,5 @@
 import { credentialsSchema, type NewHousehold, newLoginSchema } from '@pencilled/core/accounts';
-import { type Invitation, invitationSchema } from '@pencilled/core/invites';
-import type { NameAndColour } from '@pencilled/core/members';
+import { type Invitation, invitationSchema, type Joining } from '@pencilled/core/invites';
 
 import { SETUP_STEPS } from '@/constants/onboarding';
 import { api } from '@/services/api';
@@ -22,15 +21,14 @@ export function readInvitation(code: string): Promise<Invitation> {
   return api.post('/sign-in/invitation', invitationSchema, { code });
 }
 
-export async function joinHousehold(code: string, profile: NameAndColour): Promise<void> {
-  const body = fromThisPhone({ ...profile, code });
-  const login = await api.post('/sign-in/invite', newLoginSchema, body);
+export async function joinHousehold(joining: Omit<Joining, 'deviceName'>): Promise<void> {
+  const login = await api.post('/sign-in/invite', newLoginSchema, fromThisPhone(joining));
   await beginSetup(login, ['consent', 'recoveryCode']);
 }
 
 /** A child is asked for consent when they first use the assistant, which a parent must allow. */
-export async function signInAsChild(code: string): Promise<void> {
-  const login = await api.post('/sign-in/child', newLoginSchema, fromThisPhone({ code }));
+export async function signInAsChild(code: string, claim: string): Promise<void> {
+  const login = await api.post('/sign-in/child', newLoginSchema, fromThisPhone({ code, claim }));
   await beginSetup(login, ['recoveryCode']);
 }
 

@@ -36,3 +36,11 @@ export const deviceSchema = z.object({
   createdAt: instantSchema,
 });
 export type Device = z.infer<typeof deviceSchema>;
+
+/** What parents see of a child's login: when it began, and with whose code. */
+export const childLoginSchema = z.object({
+  id: idSchema,
+  admittedBy: idSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type ChildLogin = z.infer<typeof childLoginSchema>;

@@ -2,8 +2,19 @@ import { z } from 'zod';
 
 import { idSchema, lineSchema, nameSchema } from './fields';
 
-/** Digits and what people put between them. An extension or a second number would misdial. */
-const phoneSchema = nameSchema.regex(/^[\d\s+().\p{Pd}\p{Cf}]+$/u).regex(/\d/);
+/** After a word, or after a sign that a phone's keypad has. More digits would be a second number. */
+const EXTENSION = /(?:,?\s*\(?(?:extension|ext|x|добавочный|доб|вн)[.:]?|[,;#])\s*(\d{1,5})\)?$/iu;
+/** Digits and what people put between them. */
+const NUMBER = /^(?=.*\d)[\d\s+().\p{Pd}\p{Cf}]+$/u;
+
+const phoneSchema = nameSchema.refine((phone) => NUMBER.test(phone.replace(EXTENSION, '')));
+
+/** A comma makes the phone pause before the extension. */
+export function keysToDial(phone: string): string {
+  const number = phone.replace(EXTENSION, '').replace(/\(0\)|[^\d+]/g, '');
+  const extension = EXTENSION.exec(phone)?.[1];
+  return extension ? `${number},${extension}` : number;
+}
 
 export const contactFieldsSchema = z.object({
   name: nameSchema,

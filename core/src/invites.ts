@@ -48,5 +48,11 @@ export const invitationSchema = z.object({
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
-export const joiningSchema = codeSignInSchema.extend(nameAndColourSchema.shape);
+export const redemptionSchema = codeSignInSchema.extend({
+  /** A secret of the phone's own. With it, that phone can try again if the answer is lost. */
+  claim: idSchema.optional(),
+});
+export type Redemption = z.infer<typeof redemptionSchema>;
+
+export const joiningSchema = redemptionSchema.extend(nameAndColourSchema.shape);
 export type Joining = z.infer<typeof joiningSchema>;

@@ -61,7 +61,8 @@ export async function createFamily(
     const displayName = DEMO_LOGINS[cast][part].name;
     const profile = { displayName, colour, otherNames: [], classes: [], birthDate: null, ...known };
     await insertMember(context, { id, householdId, role, profile });
-    return startLogin(context, { householdId, memberId: id }, 'Pixel 9');
+    const admittedBy = parent.credentials.memberId;
+    return startLogin(context, { householdId, memberId: id, admittedBy }, 'Pixel 9');
   }
 
   const logins = {

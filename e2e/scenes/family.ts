@@ -25,7 +25,16 @@ export const scenes = [
   { name: 'family-child-for-nanny', who: 'nanny', open: inFamily('child') },
   { name: 'family-adult', who: 'parent', open: inFamily('otherParent') },
   { name: 'family-note', who: 'parent', open: inFamily('child', 'family.notes.add') },
-  { name: 'family-removal', who: 'parent', open: inFamily('driver', 'family.access.remove') },
+  {
+    name: 'family-child-access',
+    who: 'parent',
+    async open(scene) {
+      await inFamily('child')(scene);
+      await scene.page.getByText(scene.t('family.access.signOut')).waitFor();
+      await scene.page.getByText(scene.t('family.access.remove')).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'family-removal', who: 'parent', open: inFamily('otherParent', 'family.access.remove') },
   {
     name: 'family-contact',
     who: 'parent',

@@ -88,5 +88,17 @@ export const scenes = [
       await fill(scene, 'account.code.child.label', '4821 7730');
     },
   },
+  {
+    name: 'setup-child',
+    hasOwnFamily: {},
+    async open(scene) {
+      const { parent, child } = scene.family;
+      const { code } = await parent.unlocked.post(`/children/${child.id}/code`);
+      await press(scene, 'account.code.child.title');
+      await fill(scene, 'account.code.child.label', code);
+      await press(scene, 'common.continue');
+      await arriveAt(scene, 'account.recovery.child.heading');
+    },
+  },
   { name: 'sign-in-new-phone', open: (scene) => press(scene, 'account.code.recovery.title') },
 ];

@@ -122,6 +122,21 @@ test('a message that the network loses is sent once by Retry', async () => {
   expect(screen.getAllByText('Who has the key?')).toHaveLength(1);
 });
 
+test('a message that could not be fetched is brought by Retry', async () => {
+  const { parent, nanny } = await createFamily();
+  await familyChat(server.controls, nanny).ask('Hello');
+  await openAssistant(parent);
+  await screen.findByText('Hello');
+  const losing = axios.interceptors.request.use(() => Promise.reject(new Error('No signal')));
+  await familyChat(server.controls, nanny).ask('Who has the key?');
+  const retry = await screen.findByRole('button', { name: 'Retry' });
+  axios.interceptors.request.eject(losing);
+
+  fireEvent.press(retry);
+
+  expect(await screen.findByText('Who has the key?')).toBeVisible();
+});
+
 test('sending offline keeps the draft', async () => {
   const device = await openAssistant((await createFamily()).parent);
   await screen.findByText('Things to ask');

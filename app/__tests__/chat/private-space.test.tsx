@@ -84,6 +84,26 @@ test.each([
   expect(await screen.findByText(words)).toBeVisible();
 });
 
+test('a child is told of another phone that their recovery code signed in', async () => {
+  const { child } = await createFamily();
+  await child.post('/sign-in/recovery', { code: child.recoveryCode, deviceName: 'Tablet' });
+
+  await visit(child);
+
+  expect(await screen.findByText('This space also opens on: Tablet.')).toBeVisible();
+});
+
+test('the chat is cleared after a question', async () => {
+  await visit((await createFamily()).child);
+  await askForReminder();
+  await screen.findByLabelText(/^Card: /);
+
+  await tap('Clear the chat');
+  await tap('Clear');
+
+  expect(await screen.findByText('Your own chat')).toBeVisible();
+});
+
 test('a child is told on the card that parents will see the reminder', async () => {
   await visit((await createFamily()).child);
 

@@ -83,6 +83,17 @@ test('one of two devices is signed out on a plain question', async () => {
   expect(await statusOf(nanny)).toBe(401);
 });
 
+test('with its code unsaved, even one of two devices is shown a code first', async () => {
+  const { nanny } = await createFamily();
+  await signInElsewhere(nanny.recoveryCode);
+  await nanny.unlocked.post('/recovery-code');
+  await openApp(nanny);
+
+  await choose('Sign out of this phone');
+
+  expect(await screen.findByRole('button', { name: 'Show new code' })).toBeOnTheScreen();
+});
+
 test('signing out warns of a letter that has not been sent', async () => {
   const { parent } = await createFamily();
   const device = await openApp(parent);

@@ -154,3 +154,23 @@ test('the page of a member whom someone else removed says so', async () => {
 
   expect(await findHeading('No longer here')).toBeOnTheScreen();
 });
+
+test("a parent ends a child's sign-in after a question", async () => {
+  const { parent, child } = await createFamily();
+  await openApp(parent);
+  await openMember('Masha');
+
+  await tap(/^Sign-in of 7 Jan/);
+  await tap('End sign-in');
+
+  await waitFor(async () => expect((await child.request('GET', '/snapshot')).status).toBe(401));
+});
+
+test('invites that cannot be loaded say so', async () => {
+  const device = await openApp((await createFamily()).parent);
+  await device.appEvents.setConnected(false);
+
+  await openSection('Family');
+
+  expect(await screen.findByText('The invites could not be loaded.')).toBeOnTheScreen();
+});

@@ -1,15 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { toPerson } from '../../../dev/test/support/people';
 import { createDevice, openApp, restartApp } from '../support/app';
-import { createFamily, server } from '../support/server';
 import { pick, tap, type } from '../support/user';
-import { enterCode, findBar, findHeading, RECOVERY_CODE, textMatching } from './steps';
-
-async function snapshotOn(device) {
-  const credentials = JSON.parse(await device.secureStore.read('credentials'));
-  return toPerson(server.send, { credentials }).snapshot();
-}
+import { findBar, findHeading, RECOVERY_CODE, snapshotOn, textMatching } from './steps';
 
 async function fillInHousehold(device = createDevice()) {
   await openApp(undefined, { device });
@@ -134,43 +127,4 @@ test('a parent who skipped the recovery code is reminded', async () => {
   await tap('Not now');
 
   expect(await screen.findByText(/^Save your recovery code/)).toBeOnTheScreen();
-});
-
-test('a nanny joins with the profile that she chose', async () => {
-  const { parent } = await createFamily();
-  const { code } = await parent.unlocked.post('/invites', { role: 'nanny' });
-  await openApp();
-
-  await tap('Join with code');
-  await enterCode('Invite code', code.toLowerCase());
-  await type('Name', 'Nora');
-  await tap('Lime', 'radio');
-  await tap('Join household');
-
-  await findHeading('Turn on the assistant?');
-  expect((await parent.snapshot()).members.at(-1)).toMatchObject({
-    displayName: 'Nora',
-    colour: '#dce775',
-    role: 'nanny',
-  });
-});
-
-test("a child's code typed as an invite is pointed to its own screen", async () => {
-  await openApp();
-
-  await tap('Join with code');
-  await enterCode('Invite code', '1234 5678');
-
-  expect(await screen.findByRole('alert')).toHaveTextContent(/goes in “Child sign-in”/);
-});
-
-test('a recovery code opens the app on a new phone', async () => {
-  const { driver } = await createFamily();
-  const device = await openApp();
-
-  await tap('New phone?');
-  await enterCode('Recovery code', driver.recoveryCode);
-
-  await findBar();
-  expect((await snapshotOn(device)).me.id).toBe(driver.id);
 });

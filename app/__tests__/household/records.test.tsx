@@ -42,13 +42,13 @@ test('a contact added with no connection shows at once', async () => {
   expect(await screen.findByRole('button', { name: 'Call Dr Lane' })).toBeOnTheScreen();
 });
 
-test('a number with an extension is refused with the reason', async () => {
+test('two numbers in one field are refused with the reason', async () => {
   const { parent } = await createFamily();
   await openApp(parent);
 
-  await saveNewContact('020 7946 0000 ext 4');
+  await saveNewContact('020 7946 0000, 020 7946 0001');
 
-  expect(await screen.findByText(/with no extension/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Enter one number/)).toBeOnTheScreen();
 });
 
 test('a parent deletes a contact after a question', async () => {

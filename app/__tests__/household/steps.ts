@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { toPerson } from '../../../dev/test/support/people';
+import { server } from '../support/server';
 import { openSection, tap, type } from '../support/user';
 
 export const RECOVERY_CODE = /^\w{4}(-\w{4}){4}$/;
@@ -25,4 +27,9 @@ export function findHeading(name) {
 /** The bar shows only once someone is signed in and set up. */
 export function findBar() {
   return screen.findByRole('tab', { name: 'Week' });
+}
+
+export async function snapshotOn(device) {
+  const credentials = JSON.parse(await device.secureStore.read('credentials'));
+  return toPerson(server.send, { credentials }).snapshot();
 }

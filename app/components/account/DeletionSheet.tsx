@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 
-interface Props {
+interface Props extends PropsWithChildren {
   readonly what: 'account' | 'childAccount' | 'household' | 'adult' | 'child';
   /** Of the adult or the child who is being removed. */
   readonly name?: string;
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Says what will go and what will stay, and waits for a typed word. */
-export function DeletionSheet({ what, name, onDelete, onClose }: Props): ReactNode {
+export function DeletionSheet({ what, name, onDelete, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const word = t('account.deletion.word');
@@ -36,6 +36,7 @@ export function DeletionSheet({ what, name, onDelete, onClose }: Props): ReactNo
         text={t(`account.deletion.${what}.goes`, { name })}
       />
       <Banner icon="information-outline" text={t(`account.deletion.${what}.stays`, { name })} />
+      {children}
       <TextField
         label={t('account.deletion.typeWord', { word })}
         autoCapitalize="characters"

@@ -7,6 +7,7 @@ import { Pending } from '@/components/ui/Pending';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDevices } from '@/hooks/use-devices';
 import { useUnsentCount } from '@/hooks/use-outbox';
+import { useSnapshot } from '@/hooks/use-snapshot';
 import { markRecoveryCodeSaved, signOut } from '@/stores/account';
 import { useUploads } from '@/stores/uploads-store';
 
@@ -29,6 +30,7 @@ function UnsentWarning(): ReactNode {
 export function SignOutSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const devices = useDevices();
+  const hasSavedCode = useSnapshot(({ me }) => me.hasSavedRecoveryCode);
   const frame = { title: t('account.signOut.question'), onClose };
 
   if (!devices.data) {
@@ -40,7 +42,8 @@ export function SignOutSheet({ onClose }: { readonly onClose: () => void }): Rea
     );
   }
 
-  if (devices.data.some(({ isThisOne }) => !isThisOne)) {
+  // Another device in the list may be one that was lost or wiped.
+  if (hasSavedCode && devices.data.some(({ isThisOne }) => !isThisOne)) {
     return (
       <ConfirmWorkSheet
         {...frame}
@@ -56,7 +59,7 @@ export function SignOutSheet({ onClose }: { readonly onClose: () => void }): Rea
   return (
     <RecoverySheet
       {...frame}
-      text={t('account.signOut.lastDevice')}
+      text={t('account.signOut.codeFirst')}
       savedLabel={t('account.signOut.savedAndConfirm')}
       onSaved={(code) => markRecoveryCodeSaved(code).then(signOut)}
     >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { LoadFailedBanner } from '@/components/ui/LoadFailedBanner';
 import { Pending } from '@/components/ui/Pending';
 import { useMessages } from '@/hooks/use-messages';
 import { useSnapshot } from '@/hooks/use-snapshot';
@@ -55,6 +56,7 @@ export function Conversation({ writing, placeOf, children }: Props): ReactNode {
           onRetry={retry}
         />
       )}
+      ListHeaderComponent={<LoadFailedBanner query={query} text={t('chat.loadFailed')} />}
       ListFooterComponent={
         query.hasNextPage ? (
           <Button

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { Icon } from '@/components/ui/Icon';
+import { LoadFailedBanner } from '@/components/ui/LoadFailedBanner';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SheetRow } from '@/components/ui/SheetRow';
@@ -56,8 +57,10 @@ function InviteRow({ invite }: { readonly invite: IssuedCode }): ReactNode {
 /** The invites that are still open, and who joined with the others. */
 export function Invites(): ReactNode {
   const { t } = useTranslation();
-  const invites = useIssuedCodes().filter(({ kind }) => kind === 'invite');
+  const query = useIssuedCodes();
+  const invites = query.data?.filter(({ kind }) => kind === 'invite');
 
+  if (!invites) return <LoadFailedBanner query={query} text={t('family.invite.loadFailed')} />;
   if (invites.length === 0) return null;
   return (
     <>

@@ -14,7 +14,7 @@ interface Props extends SheetFrameProps {
 /** Shows a code that was just made until someone uses it, and then says who did. */
 export function MadeCodeSheet({ codeId, children, ...frame }: Props): ReactNode {
   const { t } = useTranslation();
-  const used = useIssuedCodes().find(({ id, usedAt }) => id === codeId && usedAt !== null);
+  const used = useIssuedCodes().data?.find(({ id, usedAt }) => id === codeId && usedAt !== null);
   const name = useMember(used?.memberId ?? null)?.displayName;
 
   return (

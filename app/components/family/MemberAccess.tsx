@@ -1,17 +1,18 @@
-import { isChild, type Member } from '@pencilled/core/members';
+import { isChild, isParent, type Member } from '@pencilled/core/members';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionSheet } from '@/components/account/DeletionSheet';
 import { HandOverSheet } from '@/components/account/HandOverSheet';
-import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
+import { Banner } from '@/components/ui/Banner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { usePossibleOwners } from '@/hooks/use-family';
 import { useSnapshot } from '@/hooks/use-snapshot';
-import { removeMember, signOutChild } from '@/stores/family';
+import { removeMember } from '@/stores/family';
 
 import { ChildCodeSheet } from './ChildCodeSheet';
+import { ChildLogins } from './ChildLogins';
 import { InviteSheet } from './InviteSheet';
 import { RoleSheet } from './RoleSheet';
 
@@ -39,20 +40,7 @@ function ChildAccess({ child }: { readonly child: Member }): ReactNode {
         subtitle={t(child.isUnder16 ? 'family.access.byChildCode' : 'family.access.byInvite')}
         sheet={wayIn}
       />
-      <SheetRow
-        icon="cellphone-off"
-        title={t('family.access.signOut')}
-        subtitle={t('family.access.signOutWhen')}
-        sheet={(close) => (
-          <ConfirmWorkSheet
-            title={t('family.access.signOutTitle')}
-            text={t('family.access.signOutText', { name })}
-            confirm={{ label: t('account.signOut.confirm') }}
-            work={() => signOutChild(child.id)}
-            onClose={close}
-          />
-        )}
-      />
+      <ChildLogins child={child} />
     </>
   );
 }
@@ -104,7 +92,11 @@ export function MemberAccess({ member, onRemoved }: Props): ReactNode {
             name={member.displayName}
             onDelete={() => removeMember(member.id).then(onRemoved)}
             onClose={close}
-          />
+          >
+            {isParent(member) && (
+              <Banner tone="warning" icon="login" text={t('family.logins.outlast')} />
+            )}
+          </DeletionSheet>
         )}
       />
     </>

@@ -15,6 +15,8 @@ import type { Pages } from '@/hooks/use-two-pages';
 import type { Writing } from '@/hooks/use-writing';
 import { homeOf } from '@/utils/citations';
 
+import { ClearChatButton } from './ClearChatButton';
+
 type Tab = 'chat' | 'reminders' | 'documents';
 
 interface Props {
@@ -47,6 +49,13 @@ export function PrivatePages({ pages, writing, reminders }: Props): ReactNode {
     );
   }
 
+  const buttons = (
+    <>
+      {showsChat && <ClearChatButton writing={writing} />}
+      <LockButton />
+    </>
+  );
+
   const chat = (
     <>
       <AssistantLockedBanner />
@@ -65,11 +74,11 @@ export function PrivatePages({ pages, writing, reminders }: Props): ReactNode {
       <TwoPages
         pages={pages}
         title={title}
-        actions={<LockButton />}
+        actions={buttons}
         tabs={binder(isSplit ? ['reminders'] : allTabs, 'reminders')}
         list={reminders}
         detailTitle={title}
-        detailActions={!isSplit && <LockButton />}
+        detailActions={!isSplit && buttons}
         detailTabs={binder(isSplit ? ['chat', ...extraTabs] : allTabs, rightTab)}
         detail={
           rightTab === 'chat' ? (

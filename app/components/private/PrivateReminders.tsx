@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { AddButton } from '@/components/ui/AddButton';
-import { Banner } from '@/components/ui/Banner';
-import { Block } from '@/components/ui/Block';
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
 import { RuledList } from '@/components/ui/RuledList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useToday } from '@/hooks/use-days';
 import { tickPrivateReminder, useOwnReminders } from '@/hooks/use-private-reminders';
-import { useCan } from '@/hooks/use-snapshot';
+
+import { WhoSees } from './WhoSees';
 
 interface Props {
   readonly onAdd: () => void;
@@ -28,7 +27,6 @@ function groupOf({ date }: Reminder, today: Day): 'earlier' | 'today' | 'later' 
 export function PrivateReminders({ onAdd, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const isSeenByParents = useCan('shareRemindersWithParents');
   const query = useOwnReminders();
   const reminders = query.data;
 
@@ -37,16 +35,7 @@ export function PrivateReminders({ onAdd, onEdit }: Props): ReactNode {
     <>
       <RuledList
         data={reminders}
-        ListHeaderComponent={
-          <Block>
-            <Banner
-              icon={isSeenByParents ? 'eye' : 'eye-off'}
-              text={t(
-                isSeenByParents ? 'chat.private.child.whoSees' : 'chat.private.adult.whoSees',
-              )}
-            />
-          </Block>
-        }
+        ListHeaderComponent={<WhoSees />}
         renderItem={({ item, index }) => {
           const group = groupOf(item, today);
           const above = reminders[index - 1];

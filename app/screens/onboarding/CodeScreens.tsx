@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CodePage } from '@/components/onboarding/CodePage';
 import type { SignInProps } from '@/constants/onboarding';
+import { useNewId } from '@/hooks/use-new-id';
 import { readInvitation, signInAsChild, signInByRecoveryCode } from '@/stores/sign-in';
 
 export function JoinScreen({ navigation }: SignInProps<'join'>): ReactNode {
@@ -21,11 +22,12 @@ export function JoinScreen({ navigation }: SignInProps<'join'>): ReactNode {
 }
 
 export function ChildSignInScreen({ navigation }: SignInProps<'childSignIn'>): ReactNode {
+  const claim = useNewId();
   return (
     <CodePage
       kind="child"
       length={CHILD_CODE_LENGTH}
-      onSubmit={signInAsChild}
+      onSubmit={(code) => signInAsChild(code, claim)}
       onBack={navigation.goBack}
     />
   );

@@ -8,6 +8,7 @@ import { FormPage } from '@/components/onboarding/FormPage';
 import { Banner } from '@/components/ui/Banner';
 import { Block } from '@/components/ui/Block';
 import type { SignInProps } from '@/constants/onboarding';
+import { useNewId } from '@/hooks/use-new-id';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { joinHousehold } from '@/stores/sign-in';
 
@@ -15,8 +16,9 @@ export function ProfileScreen({ navigation, route }: SignInProps<'profile'>): Re
   const { t } = useTranslation();
   const { code, invitation } = route.params;
   const form = useZodForm(nameAndColourSchema, invitation);
+  const claim = useNewId();
   const joining = useMutation({
-    mutationFn: (profile: NameAndColour) => joinHousehold(code, profile),
+    mutationFn: (profile: NameAndColour) => joinHousehold({ ...profile, code, claim }),
   });
   const submit = (): void => void form.handleSubmit((profile) => joining.mutate(profile))();
 

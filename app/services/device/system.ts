@@ -1,3 +1,4 @@
+import { keysToDial } from '@pencilled/core/contacts';
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
@@ -16,12 +17,6 @@ export interface System {
   moveScreenReaderTo(view: View): void;
 }
 
-/** Digits after a word, such as "ext.", are an extension, which is dialled after a pause. */
-function toKeys(phoneNumber: string): string {
-  const parts = phoneNumber.split(/\p{L}+/u).map((part) => part.replace(/\(0\)|[^\d+]/g, ''));
-  return parts.filter(Boolean).join(',');
-}
-
 export const system: System = {
   tapHaptic: () => impactAsync(ImpactFeedbackStyle.Light),
   async copy(text) {
@@ -31,7 +26,7 @@ export const system: System = {
     await Share.share({ message });
   },
   async dial(phoneNumber) {
-    await Linking.openURL(`tel:${toKeys(phoneNumber)}`);
+    await Linking.openURL(`tel:${keysToDial(phoneNumber)}`);
   },
   async openSettings() {
     if (Platform.OS !== 'android') return Linking.openSettings();

@@ -53,7 +53,7 @@ export async function issueCode(
   return { id: row.id, code, expiresAt: row.expiresAt.toISOString() };
 }
 
-/** The code that was typed, if it is still good. */
+/** The code that was typed, if its time has not run out. It may have been used. */
 export async function findCode(
   { db, sealer, clock }: Context,
   kind: CodeKind,
@@ -65,8 +65,7 @@ export async function findCode(
     .from(codes)
     .where(and(eq(codes.kind, kind), inArray(codes.hash, hashes)));
   if (!row) throw new Refusal('wrongCode');
-  if (row.usedAt) throw new Refusal('usedCode');
-  if (row.expiresAt <= clock.now()) throw new Refusal('expiredCode');
+  if (row.expiresAt <= clock.now()) throw new Refusal(row.usedAt ? 'usedCode' : 'expiredCode');
   return row;
 }
 

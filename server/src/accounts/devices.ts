@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { type Credentials, type Device, deviceSchema } from '@pencilled/core/accounts';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import type { Caller, Viewer } from '../access';
+import type { Caller } from '../access';
 import { type Context, inTransaction } from '../context';
-import { logins, sessions } from '../db/tables/accounts';
-import { findChild } from '../family/members';
+import { sessions } from '../db/tables/accounts';
 import { closeSockets } from '../live/publish';
 import { announceSignIn } from '../notices/announcements';
 import { hashSecret, randomToken } from '../secrets';
@@ -67,19 +66,5 @@ export function signOutDevice(outer: Context, caller: Caller, deviceId: string):
       .delete(sessions)
       .where(and(eq(sessions.loginId, loginId), eq(sessions.id, deviceId)));
     await closeSockets(context, householdId, [{ loginId }]);
-  });
-}
-
-/** For a child's lost phone. The logins stay, so a recovery code brings the private chat back. */
-export function signOutChild(outer: Context, parent: Viewer, childId: string): Promise<void> {
-  return inTransaction(outer, async (context) => {
-    const { db } = context;
-    const child = await findChild(context, parent.householdId, childId);
-    const theirLogins = db
-      .select({ id: logins.id })
-      .from(logins)
-      .where(eq(logins.memberId, child.id));
-    await db.delete(sessions).where(inArray(sessions.loginId, theirLogins));
-    await closeSockets(context, parent.householdId, [{ memberId: child.id }]);
   });
 }

@@ -1,18 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CodeSignIn, NewLogin } from '@pencilled/core/accounts';
-import type { Invitation, Joining } from '@pencilled/core/invites';
+import type { NewLogin } from '@pencilled/core/accounts';
+import type { Invitation, Joining, Redemption } from '@pencilled/core/invites';
 import { firstFreeColour, type NameAndColour, NO_SCHOOL_DETAILS } from '@pencilled/core/members';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { onlyRow } from '../db/rows';
+import { logins } from '../db/tables/accounts';
 import type { CodeRow } from '../db/tables/codes';
 import { households } from '../db/tables/households';
 import { insertMember, listMemberRows, toProfile } from '../family/members';
 import { setNameAndColour } from '../family/profiles';
 import { changeHousehold } from '../household/changes';
 import { toHousehold } from '../household/households';
+import { Refusal } from '../refusal';
+import { hashSecret } from '../secrets';
 import { findCode, spendCode } from './codes';
 import { tryShortCode } from './failed-tries';
 import { startLogin } from './logins';
@@ -24,6 +27,7 @@ export async function describeInvite(
   code: string,
 ): Promise<Invitation> {
   const invite = await tryShortCode(context, address, () => findCode(context, 'invite', code));
+  if (invite.usedAt) throw new Refusal('usedCode');
   const { householdId, memberId, role } = invite;
   const rows = await context.db.select().from(households).where(eq(households.id, householdId));
   const family = await listMemberRows(context, householdId);
@@ -49,32 +53,47 @@ async function admit(context: Context, invite: CodeRow, chosen: NameAndColour): 
   return id;
 }
 
+/** A code is spent once. The phone that spent it can swap the login it never heard of for another. */
+async function redeem(
+  context: Context,
+  code: CodeRow,
+  memberId: string,
+  { claim = randomUUID(), deviceName }: Redemption,
+): Promise<NewLogin> {
+  const { householdId, createdBy: admittedBy } = code;
+  const claimHash = hashSecret(code.id + claim);
+  const lost = await context.db
+    .delete(logins)
+    .where(and(eq(logins.memberId, memberId), eq(logins.claimHash, claimHash)));
+  if (lost.rowCount === 0) await spendCode(context, code, memberId);
+  return startLogin(context, { householdId, memberId, admittedBy, claimHash }, deviceName);
+}
+
 export async function joinByInvite(
   outer: Context,
   address: string,
-  { code, deviceName, ...chosen }: Joining,
+  joining: Joining,
 ): Promise<NewLogin> {
+  const { code, displayName, colour } = joining;
   const invite = await tryShortCode(outer, address, () => findCode(outer, 'invite', code));
-  const { householdId } = invite;
 
-  return changeHousehold(outer, householdId, async (context) => {
-    const memberId = await admit(context, invite, chosen);
-    await spendCode(context, invite, memberId);
-    return startLogin(context, { householdId, memberId }, deviceName);
+  return changeHousehold(outer, invite.householdId, async (context) => {
+    const memberId = await admit(context, invite, { displayName, colour });
+    return redeem(context, invite, memberId, joining);
   });
 }
 
 export async function signInByChildCode(
   outer: Context,
   address: string,
-  { code, deviceName }: CodeSignIn,
+  redemption: Redemption,
 ): Promise<NewLogin> {
+  const { code } = redemption;
   const childCode = await tryShortCode(outer, address, () => findCode(outer, 'childCode', code));
   const { householdId, memberId } = childCode;
   if (!memberId) throw new Error('A child code names no child');
 
-  return changeHousehold(outer, householdId, async (context) => {
-    await spendCode(context, childCode, memberId);
-    return startLogin(context, { householdId, memberId }, deviceName);
-  });
+  return changeHousehold(outer, householdId, (context) =>
+    redeem(context, childCode, memberId, redemption),
+  );
 }

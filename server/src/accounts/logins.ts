@@ -28,10 +28,10 @@ function hashRecoveryCode(code: string): Buffer {
 
 export async function startLogin(
   context: Context,
-  member: Omit<Login, 'id'>,
+  origin: Omit<Login, 'id'> & Pick<typeof logins.$inferInsert, 'admittedBy' | 'claimHash'>,
   deviceName: string,
 ): Promise<NewLogin> {
-  const login = { ...member, id: randomUUID() };
+  const login = { ...origin, id: randomUUID() };
   const recoveryCode = randomRecoveryCode();
   await context.db.insert(logins).values({
     ...login,
@@ -50,12 +50,14 @@ async function findLogin({ db }: Context, code: string): Promise<Login> {
   return login;
 }
 
+/** Whoever can type the code has saved it. */
 export async function signInByRecoveryCode(
   context: Context,
   address: string,
   { code, deviceName }: CodeSignIn,
 ): Promise<Credentials> {
   const login = await tryRecoveryCode(context, address, () => findLogin(context, code));
+  await markRecoveryCodeSaved(context, { loginId: login.id }, { recoveryCode: code });
   return startSession(context, login, deviceName);
 }
 
@@ -72,7 +74,7 @@ export async function renewRecoveryCode({ db }: Context, caller: Caller): Promis
 /** Refuses a code that another device has replaced meanwhile, which it would be no use to save. */
 export async function markRecoveryCodeSaved(
   { db, clock }: Context,
-  caller: Caller,
+  caller: Pick<Caller, 'loginId'>,
   { recoveryCode }: NewRecoveryCode,
 ): Promise<void> {
   const { rowCount } = await db

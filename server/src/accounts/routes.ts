@@ -7,7 +7,12 @@ import {
   newRecoveryCodeSchema,
 } from '@pencilled/core/accounts';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
-import { invitationSchema, joiningSchema, typedCodeSchema } from '@pencilled/core/invites';
+import {
+  invitationSchema,
+  joiningSchema,
+  redemptionSchema,
+  typedCodeSchema,
+} from '@pencilled/core/invites';
 
 import { deleteAccount } from '../family/leaving';
 import type { Routes } from '../http/server';
@@ -37,7 +42,7 @@ export const accountRoutes: Routes = (server, context) => {
 
   server.post('/sign-in/child', {
     config: { action: 'public' },
-    schema: { body: codeSignInSchema, response: { 200: newLoginSchema } },
+    schema: { body: redemptionSchema, response: { 200: newLoginSchema } },
     handler: (request) => signInByChildCode(context, request.ip, request.body),
   });
 

@@ -5,7 +5,7 @@ import type { FastifyContextConfig } from 'fastify';
 import type { Caller } from '../access';
 import type { Routes } from '../http/server';
 import { type Chat, listMessages } from './read-messages';
-import { retryMessage, sendMessage } from './send-messages';
+import { clearPrivateChat, retryMessage, sendMessage } from './send-messages';
 
 interface ChatAddress {
   readonly path: string;
@@ -47,4 +47,10 @@ export const chatRoutes: Routes = (server, context) => {
       handler: ({ member, params }) => retryMessage(context, member, chatOf(member), params.id),
     });
   }
+
+  server.delete('/private/messages', {
+    config: { action: 'usePrivateSpace', needsUnlock: true },
+    schema: { response: { 200: nothingSchema } },
+    handler: ({ member }) => clearPrivateChat(context, member),
+  });
 };

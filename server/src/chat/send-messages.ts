@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { MAX_MESSAGE_CHARACTERS } from '@pencilled/core/limits';
 import { and, eq, sql } from 'drizzle-orm';
 
-import { messageAudience, requireAction, type Viewer } from '../access';
+import {
+  type Caller,
+  messageAudience,
+  requireAction,
+  type Viewer,
+  visiblePrivateMessages,
+} from '../access';
 import { type Context, inTransaction } from '../context';
 import { onlyRow } from '../db/rows';
 import { chatMessages, type MessageRow } from '../db/tables/chat';
@@ -87,6 +93,16 @@ export async function retryMessage(
       .where(and(isOwn, eq(status, 'failed')))
       .returning();
     if (row) await askForAnswer(context, row);
+  });
+}
+
+/** Its cards go with it. The reminders that they became stay. */
+export function clearPrivateChat(outer: Context, caller: Caller): Promise<void> {
+  const { householdId, loginId } = caller;
+  return inTransaction(outer, async (context) => {
+    await context.db.delete(chatMessages).where(visiblePrivateMessages(caller, loginId));
+    const frame = { type: 'household.changed', id: householdId } as const;
+    await publish(context, householdId, messageAudience(loginId), frame);
   });
 }
 

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { can, type Viewer, WHOLE_HOUSEHOLD } from '../access';
+import { eraseLogins } from '../accounts/child-logins';
 import { revokeUnusedCodes } from '../accounts/codes';
 import { cancelWhatIsNoLongerAllowed } from '../consent/consent';
 import type { Context } from '../context';
@@ -9,6 +10,7 @@ import { codes } from '../db/tables/codes';
 import { households } from '../db/tables/households';
 import { inboxItems } from '../db/tables/inbox';
 import { members } from '../db/tables/members';
+import { notices } from '../db/tables/notices';
 import { reminders } from '../db/tables/reminders';
 import { closeSockets } from '../live/publish';
 import { Refusal } from '../refusal';
@@ -33,8 +35,9 @@ async function eraseMember(context: Context, { id, householdId }: Leaver): Promi
 /** The profile is the parents' record, so it stays, with the events and documents under it. */
 async function eraseChildAccount(context: Context, { id, householdId }: Leaver): Promise<void> {
   const { db } = context;
-  await db.delete(logins).where(eq(logins.memberId, id));
+  await eraseLogins(context, eq(logins.memberId, id));
   await db.delete(reminders).where(eq(reminders.privateOwnerId, id));
+  await db.delete(notices).where(eq(notices.memberId, id));
   await db.update(members).set({ aiConsentAt: null }).where(eq(members.id, id));
   await cancelWhatIsNoLongerAllowed(context, householdId);
   await closeSockets(context, householdId, [{ memberId: id }]);

@@ -1,3 +1,4 @@
+import { childLoginSchema } from '@pencilled/core/accounts';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
 import {
   handOverSchema,
@@ -6,7 +7,7 @@ import {
   roleChangeSchema,
 } from '@pencilled/core/members';
 
-import { signOutChild } from '../accounts/devices';
+import { endChildLogin, listChildLogins, signOutChild } from '../accounts/child-logins';
 import type { Routes } from '../http/server';
 import { deleteHousehold, removeMember } from './leaving';
 import { editProfile, saveChild } from './profiles';
@@ -29,6 +30,18 @@ export const memberRoutes: Routes = (server, context) => {
     config: { action: 'manageFamily', needsUnlock: true },
     schema: { params: idParams, response: { 200: nothingSchema } },
     handler: ({ member, params }) => signOutChild(context, member, params.id),
+  });
+
+  server.get('/children/:id/logins', {
+    config: { action: 'manageFamily' },
+    schema: { params: idParams, response: { 200: childLoginSchema.array() } },
+    handler: ({ member, params }) => listChildLogins(context, member, params.id),
+  });
+
+  server.delete('/logins/:id', {
+    config: { action: 'manageFamily', needsUnlock: true },
+    schema: { params: idParams, response: { 200: nothingSchema } },
+    handler: ({ member, params }) => endChildLogin(context, member, params.id),
   });
 
   server.put('/members/:id/profile', {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Reminder, ReminderFields } from '@pencilled/core/reminders';
 import { and, eq, type SQL } from 'drizzle-orm';
 
@@ -62,7 +64,9 @@ export function addReminder(
   viewer: Viewer,
   reminder: ReminderFields & Target,
 ): Promise<void> {
-  return putReminder(context, viewer, { ...reminder, done: false });
+  // Parents see a child's reminder, so its id must not lead back to a private card.
+  const id = reminder.isPrivate ? randomUUID() : reminder.id;
+  return putReminder(context, viewer, { ...reminder, id, done: false });
 }
 
 export function saveReminder(

@@ -33,6 +33,14 @@ test('the snapshot shows that a code has been saved', async () => {
   expect((await parent.snapshot()).me.hasSavedRecoveryCode).toBe(true);
 });
 
+test('a code that signed a phone in counts as saved', async () => {
+  const { parent } = await createFamily();
+
+  await onSecondPhone(parent);
+
+  expect((await parent.snapshot()).me.hasSavedRecoveryCode).toBe(true);
+});
+
 test('a new code counts as not saved', async () => {
   const { parent } = await createFamily();
   await markSaved(parent);

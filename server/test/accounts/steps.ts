@@ -10,13 +10,13 @@ export async function makeChildCode(parent, child) {
   return (await parent.unlocked.post(`/children/${child.id}/code`)).code;
 }
 
-export function tryInvite(code, profile = {}) {
-  const body = { code, deviceName, displayName: 'Nora', colour: '#a1887f', ...profile };
+export function tryInvite(code, known = {}) {
+  const body = { code, deviceName, displayName: 'Nora', colour: '#a1887f', ...known };
   return stranger.request('POST', '/sign-in/invite', body);
 }
 
-export function tryChildCode(code) {
-  return stranger.request('POST', '/sign-in/child', { code, deviceName });
+export function tryChildCode(code, known = {}) {
+  return stranger.request('POST', '/sign-in/child', { code, deviceName, ...known });
 }
 
 export function tryRecoveryCode(code) {
@@ -24,8 +24,13 @@ export function tryRecoveryCode(code) {
 }
 
 /** The person whom an accepted invite or child code signed in. */
-export function signedInBy(response) {
-  return personWith(response.body.credentials);
+export function signedInBy({ body }) {
+  return { ...personWith(body.credentials), recoveryCode: body.recoveryCode };
+}
+
+/** A new login for the child, by a code that the parent makes. */
+export async function signInAs(child, parent) {
+  return signedInBy(await tryChildCode(await makeChildCode(parent, child)));
 }
 
 export async function onSecondPhone(person) {

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const GOGGLES = { text: 'Take goggles', date: '2027-01-07', time: '16:15', done: false };
+export const SECRET = 'Remind me to feed the zebra tomorrow at 8';
 
 export async function addPrivateReminder(person, known = {}) {
   const id = randomUUID();
@@ -42,6 +43,15 @@ export function familyChat(controls, person) {
 
 export function privateChat(controls, person) {
   return chatAt(controls, person.unlocked, '/private/messages');
+}
+
+export async function makePrivateCard(controls, person) {
+  const { cards } = await privateChat(controls, person).ask(SECRET);
+  return cards[0];
+}
+
+export function approvePrivately(person, card) {
+  return person.unlocked.request('POST', `/proposals/${card.id}/approval`, card.change);
 }
 
 export function scriptReply(controls, reply) {

@@ -1,16 +1,17 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
-import { chatMessages } from '../../src/db/tables/chat';
 import { files } from '../../src/db/tables/files';
 import { isSignedIn, memberSeenBy } from '../accounts/steps';
+import { addPrivateReminder, makePrivateCard } from '../chat/steps';
 import { photoOf } from '../inbox/samples';
 import { sendLetter } from '../inbox/steps';
 import { context, controls, createFamily } from '../support/server';
 import { openSocket } from '../support/sockets';
+import { fileDocument } from '../vault/steps';
 import { handOver } from './steps';
 import { rowsOfHousehold, tablesNaming } from './stored';
-import { fileDocument, leaveTraces } from './traces';
+import { leaveTraces } from './traces';
 
 function deleteAccount(person) {
   return person.unlocked.request('DELETE', '/account');
@@ -47,7 +48,7 @@ test('an approved event outlives the account that sent its letter', async () => 
 
 test('a document filed for a child outlives the account that filed it', async () => {
   const { parent, otherParent, child } = await createFamily();
-  await fileDocument(otherParent, child, await photoOf());
+  await fileDocument(otherParent, child, { files: [await photoOf()] });
 
   await deleteAccount(otherParent);
 
@@ -56,20 +57,28 @@ test('a document filed for a child outlives the account that filed it', async ()
   ]);
 });
 
-test('a child who deletes their account loses their private space', async () => {
-  const family = await createFamily();
-  const { parent, child, householdId } = family;
-  await leaveTraces(family, child);
+test("no row remains of the private chat of a child's deleted account", async () => {
+  const { child } = await createFamily();
+  await makePrivateCard(controls, child);
 
   await deleteAccount(child);
 
-  expect(await parent.unlocked.get(`/members/${child.id}/reminders`)).toEqual([]);
-  expect(await context.db.$count(chatMessages, eq(chatMessages.householdId, householdId))).toBe(0);
+  expect(await tablesNaming(child.credentials.loginId)).toEqual([]);
+});
+
+test("no row remains of a reminder of a child's deleted account", async () => {
+  const { child } = await createFamily();
+  const id = await addPrivateReminder(child, { time: '09:00' });
+  await controls.runJob('send-reminders');
+
+  await deleteAccount(child);
+
+  expect(await tablesNaming(id)).toEqual([]);
 });
 
 test('a child cannot delete the profile under which the parents filed a passport', async () => {
   const { parent, child } = await createFamily();
-  await fileDocument(parent, child, await photoOf());
+  await fileDocument(parent, child, { files: [await photoOf()] });
 
   await deleteAccount(child);
 

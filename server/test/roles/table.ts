@@ -40,6 +40,8 @@ DELETE /household                           yes      no      no      no      no 
 PUT /children/:id                           yes      yes     no      no      no      unseen    out     -
 POST /children/:id/code                     yes      yes     no      no      no      unseen    out     unlock
 DELETE /children/:id/devices                yes      yes     no      no      no      unseen    out     unlock
+GET /children/:id/logins                    yes      yes     no      no      no      unseen    out     -
+DELETE /logins/:id                          yes      yes     no      no      no      unseen    out     unlock
 PUT /members/:id/profile                    yes      yes     no      no      no      unseen    out     -
 PUT /members/:id/role                       yes      yes     no      no      no      unseen    out     unlock
 PUT /members/:id/ai-permission              yes      yes     no      no      no      invalid   out     -
@@ -81,12 +83,14 @@ GET /proposals/:id (nanny's)                yes      yes     unseen  yes     uns
 POST /proposals/:id/approval (nanny's)      yes      yes     unseen  no      unseen  unseen    out     -
 POST /proposals/:id/rejection (nanny's)     yes      yes     unseen  no      unseen  unseen    out     -
 GET /proposals/:id (private)                unseen   unseen  yes     unseen  unseen  unseen    out     unseen
+POST /proposals/:id/approval (private)      unseen   unseen  yes     unseen  unseen  unseen    out     unseen
 POST /proposals/:id/rejection (private)     unseen   unseen  yes     unseen  unseen  unseen    out     unseen
 
 GET /messages                               yes      yes     yes     yes     no      yes       out     -
 PUT /messages/:id                           yes      yes     yes     yes     no      yes       out     -
 POST /messages/:id/retry (nanny's)          unseen   unseen  unseen  yes     no      unseen    out     -
 GET /private/messages                       yes      yes     yes     yes     yes     yes       out     unlock
+DELETE /private/messages                    yes      yes     yes     yes     yes     yes       out     unlock
 PUT /private/messages/:id                   yes      yes     yes     yes     yes     yes       out     unlock
 POST /private/messages/:id/retry (child's)  unseen   unseen  yes     unseen  unseen  unseen    out     unlock
 GET /private/reminders                      yes      yes     yes     yes     yes     yes       out     unlock

@@ -1,6 +1,6 @@
 import { index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
 
-import { bytes, CASCADE, WITH_ZONE } from '../columns';
+import { bytes, CASCADE, SET_NULL, WITH_ZONE } from '../columns';
 import { familyColumns } from './households';
 import { members } from './members';
 
@@ -14,8 +14,12 @@ export const logins = pgTable(
       .references(() => members.id, CASCADE),
     recoveryHash: bytes().notNull().unique('logins_recovery_hash_unique'),
     recoverySavedAt: timestamp(WITH_ZONE),
+    /** The parent who made the code that started it. */
+    admittedBy: uuid().references(() => members.id, SET_NULL),
+    /** Of that code together with the claim of the phone that used it. */
+    claimHash: bytes(),
   },
-  (table) => [index().on(table.memberId)],
+  (table) => [index().on(table.memberId), index().on(table.admittedBy)],
 );
 
 /** A login on one device. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { signInAs } from '../../accounts/steps';
 import { addEvent } from '../../calendar/steps';
 import { addContact, addNote, ALLERGY, DENTIST, RUBY } from '../../family/steps';
 import { NEW_HOUSEHOLD, PROFILE } from './accounts';
@@ -19,6 +20,10 @@ export const FAMILY_REQUESTS = {
   'PUT /children/:id': ({ child }) => ({ id: child.id, body: RUBY }),
   'POST /children/:id/code': ({ child }) => ({ id: child.id }),
   'DELETE /children/:id/devices': ({ child }) => ({ id: child.id }),
+  'GET /children/:id/logins': ({ child }) => ({ id: child.id }),
+  'DELETE /logins/:id': async ({ parent, child }) => ({
+    id: (await signInAs(child, parent)).credentials.loginId,
+  }),
   'PUT /members/:id/profile': ({ nanny }) => ({ id: nanny.id, body: PROFILE }),
   'PUT /members/:id/role': ({ nanny }) => ({ id: nanny.id, body: { role: 'parent' } }),
   'PUT /members/:id/ai-permission': ({ child }) => ({ id: child.id, body: { allowed: false } }),

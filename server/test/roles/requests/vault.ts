@@ -1,35 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import { fileDocument, passportOf, scanOf } from '../../family/traces';
 import { pdfOf, photoOf } from '../../inbox/samples';
-import { multipart } from '../../inbox/steps';
+import { planTrip } from '../../trips/steps';
+import { fileDocument, passportOf, scanOf } from '../../vault/steps';
 import { oncePerFamily } from './once';
 
 const PHOTO = await photoOf();
 const PDF = await pdfOf('Travel insurance policy. This cover is valid until 1 March 2030.');
+const SPAIN = { destination: 'Spain', startDate: '2027-04-01', endDate: '2027-04-08' };
 
-function withDocument(file) {
-  return oncePerFamily(async ({ parent, child }) => ({
-    id: await fileDocument(parent, child, file),
-  }));
+function documentWith(file) {
+  return async ({ parent, child }) => ({
+    id: await fileDocument(parent, child, { files: [file] }),
+  });
 }
 
-const aDocument = withDocument(PHOTO);
-
-function tripOf({ id }) {
-  return {
-    destination: 'Spain',
-    startDate: '2027-04-01',
-    endDate: '2027-04-08',
-    travellerIds: [id],
-  };
-}
-
-async function aTrip({ parent, child }) {
-  const id = randomUUID();
-  await parent.put(`/trips/${id}`, tripOf(child));
-  return { id };
-}
+const aDocument = oncePerFamily(documentWith(PHOTO));
+const aTrip = async ({ parent, child }) => ({ id: await planTrip(parent, [child]) });
 
 async function aChecklistItem(people) {
   const { items } = await people.parent.get(`/trips/${(await aTrip(people)).id}`);
@@ -40,22 +27,23 @@ async function aChecklistItem(people) {
 export const VAULT_REQUESTS = {
   'GET /documents': aDocument,
   'GET /documents/:id/pages/:page': aDocument,
-  'GET /documents/:id/original': withDocument(PDF),
-  'POST /documents/reading': () => multipart([PDF]),
+  'GET /documents/:id/original': oncePerFamily(documentWith(PDF)),
+  'POST /documents/reading': () => ({ body: scanOf([PDF]) }),
   'PUT /documents/:id': async (people) => ({
     ...(await aDocument(people)),
     body: passportOf(people.caller),
   }),
   'PUT /documents/:id/scan': async (people) => ({
     ...(await aDocument(people)),
-    ...scanOf(PHOTO, passportOf(people.caller)),
+    body: scanOf([PHOTO], passportOf(people.caller)),
   }),
-  'DELETE /documents/:id': async ({ parent, child }) => ({
-    id: await fileDocument(parent, child, PHOTO),
-  }),
+  'DELETE /documents/:id': documentWith(PHOTO),
   'GET /trips': oncePerFamily(aTrip),
   'GET /trips/:id': oncePerFamily(aTrip),
-  'PUT /trips/:id': async (people) => ({ ...(await aTrip(people)), body: tripOf(people.caller) }),
+  'PUT /trips/:id': async (people) => ({
+    ...(await aTrip(people)),
+    body: { ...SPAIN, travellerIds: [people.caller.id] },
+  }),
   'DELETE /trips/:id': aTrip,
   'POST /trips/:id/items': async (people) => ({
     ...(await aTrip(people)),
