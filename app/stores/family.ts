@@ -1,7 +1,7 @@
 import { nothingSchema } from '@pencilled/core/fields';
 import { type NewCode, newCodeSchema, type NewInvite } from '@pencilled/core/invites';
 import type { AdultRole, NameAndColour, Profile } from '@pencilled/core/members';
-import type { NoteFields } from '@pencilled/core/notes';
+import type { NoteEdit } from '@pencilled/core/notes';
 
 import { api, unlockedApi } from '@/services/api';
 
@@ -20,7 +20,7 @@ export function saveOwnProfile(profile: NameAndColour): Promise<void> {
   return api.put('/profile', nothingSchema, profile).then(catchUp);
 }
 
-export function saveNote(id: string, note: NoteFields): Promise<void> {
+export function saveNote(id: string, note: NoteEdit): Promise<void> {
   return api.put(`/notes/${id}`, nothingSchema, note).then(catchUp);
 }
 

@@ -12,9 +12,14 @@ export const noteFieldsSchema = z.object({
 });
 export type NoteFields = z.infer<typeof noteFieldsSchema>;
 
+/** An edit names the version that it was made on. A new note names none. */
+export const noteEditSchema = noteFieldsSchema.extend({ version: z.int().optional() });
+export type NoteEdit = z.infer<typeof noteEditSchema>;
+
 export const noteSchema = noteFieldsSchema.extend({
   id: idSchema,
   authorId: idSchema.nullable(),
+  version: z.int(),
   createdAt: instantSchema,
 });
 export type Note = z.infer<typeof noteSchema>;

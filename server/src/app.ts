@@ -62,7 +62,12 @@ export async function buildServer(dependencies: Dependencies): Promise<Server> {
   answerErrorsWithCodes(server);
   logRequests(server);
   await server.register(helmet);
-  await server.register(rateLimit, { global: false, max: dependencies.requestsPerMinute });
+  await server.register(rateLimit, {
+    global: false,
+    max: dependencies.requestsPerMinute,
+    // A family shares an address at home, so a running count would show when one of them chats.
+    addHeadersOnExceeding: { 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
+  });
   server.addHook('onRequest', server.rateLimit());
   requireSessions(server, dependencies);
   await acceptUploads(server);

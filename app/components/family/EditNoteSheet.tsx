@@ -14,6 +14,7 @@ interface Props {
 
 export function EditNoteSheet({ note, onClose }: Props): ReactNode {
   const { t } = useTranslation();
+  const [openedVersion] = useState(note.version);
   const [isDeleting, setIsDeleting] = useState(false);
 
   return (
@@ -23,7 +24,7 @@ export function EditNoteSheet({ note, onClose }: Props): ReactNode {
       otherActions={[
         { kind: 'danger', label: t('common.delete'), onPress: () => setIsDeleting(true) },
       ]}
-      onSave={(fields) => saveNote(note.id, fields)}
+      onSave={(fields) => saveNote(note.id, { ...fields, version: openedVersion })}
       onClose={onClose}
     >
       {isDeleting && (

@@ -1,6 +1,6 @@
 import { contactFieldsSchema } from '@pencilled/core/contacts';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
-import { noteFieldsSchema, noteSchema } from '@pencilled/core/notes';
+import { noteEditSchema, noteSchema } from '@pencilled/core/notes';
 
 import type { Routes } from '../http/server';
 import { deleteContact, saveContact } from './contacts';
@@ -29,7 +29,7 @@ export const noteRoutes: Routes = (server, context) => {
 
   server.put('/notes/:id', {
     config: { action: 'editChildNotes' },
-    schema: { params: idParams, body: noteFieldsSchema, response: { 200: nothingSchema } },
+    schema: { params: idParams, body: noteEditSchema, response: { 200: nothingSchema } },
     handler: (request) => saveNote(context, request.member, request.params.id, request.body),
   });
 

@@ -90,3 +90,14 @@ test("a note cannot be about another household's child", async () => {
 
   await expect(addNote(parent, others.child)).rejects.toThrow('unknownMember');
 });
+
+test('an edit made on an older version does not give a withdrawn note back to the chat', async () => {
+  const { parent, otherParent, child } = await createFamily();
+  const id = await addNote(parent, child, { remembered: true });
+  const [opened] = await parent.get('/notes');
+  await otherParent.put(`/notes/${id}`, { ...opened, remembered: false });
+
+  const response = await parent.request('PUT', `/notes/${id}`, { ...opened, text: 'And to eggs' });
+
+  expect(response.body.code).toBe('changedMeanwhile');
+});

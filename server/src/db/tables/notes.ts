@@ -1,4 +1,4 @@
-import { bigserial, boolean, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, index, integer, pgTable, uuid } from 'drizzle-orm/pg-core';
 
 import { bytes, CASCADE, SET_NULL } from '../columns';
 import { familyColumns } from './households';
@@ -13,6 +13,7 @@ export const notes = pgTable(
     childId: uuid().references(() => members.id, CASCADE),
     authorId: uuid().references(() => members.id, SET_NULL),
     remembered: boolean().notNull(),
+    version: integer().notNull().default(1),
   },
   (table) => [index().on(table.householdId), index().on(table.childId), index().on(table.authorId)],
 );
