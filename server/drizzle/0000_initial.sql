@@ -5,6 +5,8 @@ CREATE TABLE "logins" (
 	"member_id" uuid NOT NULL,
 	"recovery_hash" "bytea" NOT NULL,
 	"recovery_saved_at" timestamp (3) with time zone,
+	"admitted_by" uuid,
+	"claim_hash" "bytea",
 	CONSTRAINT "logins_recovery_hash_unique" UNIQUE("recovery_hash")
 );
 --> statement-breakpoint
@@ -178,7 +180,8 @@ CREATE TABLE "notes" (
 	"sealed" "bytea" NOT NULL,
 	"child_id" uuid,
 	"author_id" uuid,
-	"remembered" boolean NOT NULL
+	"remembered" boolean NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
@@ -263,6 +266,7 @@ CREATE TABLE "trips" (
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logins" ADD CONSTRAINT "logins_admitted_by_members_id_fk" FOREIGN KEY ("admitted_by") REFERENCES "public"."members"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_login_id_logins_id_fk" FOREIGN KEY ("login_id") REFERENCES "public"."logins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +318,7 @@ ALTER TABLE "travellers" ADD CONSTRAINT "travellers_trip_id_trips_id_fk" FOREIGN
 ALTER TABLE "travellers" ADD CONSTRAINT "travellers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_member_id_index" ON "logins" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "logins_admitted_by_index" ON "logins" USING btree ("admitted_by");--> statement-breakpoint
 CREATE INDEX "sessions_login_id_index" ON "sessions" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_household_id_position_index" ON "chat_messages" USING btree ("household_id","position") WHERE private_login_id is null;--> statement-breakpoint
 CREATE INDEX "chat_messages_private_login_id_position_index" ON "chat_messages" USING btree ("private_login_id","position");--> statement-breakpoint
