@@ -3,15 +3,18 @@ import type { Day } from '@pencilled/core/days';
 import { anyOf, fold, matchesOf, pattern } from '../reading/text/patterns';
 import { findPrintedDates, type PrintedDate } from './printed-dates';
 
+/** Insurers name the minute: "to 23:59 on 1 May 2027", «по 24 ч. 00 мин. 01.05.2027». */
+const TIME = pattern`(?:\s+\d\d?(?:[:.]|\s?ч[а-я.]*\s?)\d\d(?:\s?(?:мин[а-я.]*|hrs|hours))?(?:\s+on)?)?`;
+
 /** Short words count only right before their date, as in "from 1 May 2026 to 1 May 2027". */
-const FROM = pattern`${anyOf`from, с, от`}[\s:«"]*$`;
-const TO = pattern`(?:${anyOf`to, through, до, по`}|^[\sг.]*-)[\s:«"]*$`;
+const FROM = pattern`${anyOf`from, с, от`}${TIME}[\s:«"]*$`;
+const TO = pattern`(?:${anyOf`to, through, до, по`}|^[\sг.]*-)${TIME}[\s:«"]*$`;
 
 const LABEL_WORDS = {
   birth: anyOf`birth, born, dob, рождения, родил…`,
   issue: anyOf`issued?(?! by| to| in), выдачи, выдан[ао]?, оформления, заключения`,
   start: pattern`${anyOf`starts?, effective, valid from, начал[ао]`}|${FROM}`,
-  expiry: pattern`${anyOf`expir…, until, till, thru, ends?, окончани…, истекает`}|${TO}`,
+  expiry: pattern`${anyOf`expir…, until, till, thru, ends?, renewal date, окончани…, истекает`}|${TO}`,
 };
 
 const LABEL_REACH_CHARACTERS = 160;

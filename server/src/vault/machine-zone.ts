@@ -1,3 +1,4 @@
+import { normaliseCode } from '@pencilled/core/codes';
 import type { Day } from '@pencilled/core/days';
 import type { DocumentType } from '@pencilled/core/documents';
 import { MAX_PDF_PAGES } from '@pencilled/core/limits';
@@ -36,8 +37,10 @@ const CARD_WIDTH = 30;
 
 const TYPE_LETTERS: Record<string, DocumentType> = { P: 'passport', V: 'visa' };
 
+/** On a Russian page a reader takes Latin letters for the Cyrillic ones that look like them. */
 function tidy(line: string): string {
-  return line.toUpperCase().replace(/\s/g, '').replaceAll('«', '<<').replaceAll('‹', '<');
+  const latin = line.toUpperCase().replaceAll('О', 'O').replace(/[А-Я]/g, normaliseCode);
+  return latin.replace(/\s/g, '').replaceAll('«', '<<').replaceAll('‹', '<');
 }
 
 /** A reader seldom counts a long run of fillers right, and `mrz` throws on a wrong length. */

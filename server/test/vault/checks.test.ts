@@ -21,6 +21,9 @@ test.each([
   'Date of birth ▒▒▒\nDate of expiry 05.04.2027',
   'Дата выдачи / Date of issue   Дата окончания срока действия / Date of expiry\n05.04.2022 05.04.2027',
   'Срок страхования с 1 марта 2027 г. по 5 апреля 2027 г.',
+  'Действует с 00 ч. 00 мин. 06.04.2026 г. по 24 ч. 00 мин. 05.04.2027 г.',
+  'Cover from 00:01 on 6 April 2026 to 23:59 on 5 April 2027',
+  'Renewal date: 5 April 2027',
   'Действителен до «05» апреля 2027 года',
 ])('%j expires on 5 April 2027', (text) => {
   expect(read(text).document.expiresOn).toBe('2027-04-05');
@@ -52,6 +55,7 @@ test.each([
   ],
   ['a past date with a label in French', 'Délivré le 05.04.2022', '05.04.2022', '2022-04-05'],
   ['a coming start date', 'Valid from 1 Mar 2027', '1 Mar 2027', '2027-03-01'],
+  ['a start date after its time', 'с 00:00 01.03.2027', '01.03.2027', '2027-03-01'],
   ['a quote that is not in the text', PRINTED_PASSPORT, 'Expires 5 APR 2027', '2027-04-05'],
   ['a day that its quote does not print', PRINTED_PASSPORT, '5 APR 2027', '2037-04-05'],
 ])('%s from the model is not taken for the expiry', (_name, text, expiryQuote, expiresOn) => {

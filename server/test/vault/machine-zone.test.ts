@@ -33,6 +33,7 @@ test.each([
   ['spaces', '533812476 3 UTO 1606029 M 2704058 <<<<<<<< 0'],
   ['lower case', DATES_LINE.toLowerCase()],
   ['letters for digits', '5338124763UT016O6O29M27O4O58<<<<<<<<<<<<<<<0'],
+  ['Cyrillic look-alikes', '5338124763UТО1606029М27О4058<<<<<<<<<<<<<<<0'],
   ['too few fillers', '5338124763UTO1606029M2704058<<0'],
   ['too many fillers', `5338124763UTO1606029M2704058${'«'.repeat(20)}0`],
 ])('a zone transcribed with %s gives the same expiry', (_fault, line) => {
