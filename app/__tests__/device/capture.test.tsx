@@ -65,6 +65,17 @@ test('a sweep deletes a passing copy', async () => {
   await expect(files.sizeOf(copy)).rejects.toThrow('The file is gone');
 });
 
+test.each(['Camera', 'DocumentPicker', 'ImagePicker'])(
+  'a sweep deletes what %s left',
+  async (name) => {
+    const left = pickedPdf(Paths.join(Paths.cache, name));
+
+    await files.sweep();
+
+    expect(exists(left)).toBe(false);
+  },
+);
+
 test('a kept copy outlives a sweep', async () => {
   const kept = await files.keep(await files.copy(pickedPdf()));
 

@@ -31,7 +31,7 @@ export interface Files {
   keep(file: LocalFile): Promise<LocalFile>;
   /** Deletes a copy that is the app's own. Any other file is left alone. */
   remove(file: LocalFile): Promise<void>;
-  /** Deletes every passing copy. */
+  /** Deletes every passing copy, and what a camera, a picker or a recorder left behind. */
   sweep(): Promise<void>;
   appendTo(form: FormData, field: string, file: LocalFile): void;
   /** Offers it to other apps through the system's share sheet. */
@@ -40,6 +40,15 @@ export interface Files {
 
 const PASSING_FOLDER = 'passing';
 const KEPT_FOLDER = 'waiting-to-upload';
+/** Where Expo's modules put what they hand over. It stays there if the app is killed just then. */
+const MODULE_FOLDERS = [
+  'Audio',
+  'Camera',
+  'DocumentPicker',
+  'ExpoAudio',
+  'ImageManipulator',
+  'ImagePicker',
+];
 const JPEG_QUALITY = 0.8;
 /** Android reports a share as done while the other app may still be reading the file. */
 const ANDROID_READING_MS = 60_000;
@@ -102,7 +111,11 @@ export const files: Files = {
     if (isOurs(located)) deleteIfThere(located);
   },
 
-  sweep: async () => deleteIfThere(new Directory(Paths.cache, PASSING_FOLDER)),
+  async sweep() {
+    for (const name of [PASSING_FOLDER, ...MODULE_FOLDERS]) {
+      deleteIfThere(new Directory(Paths.cache, name));
+    }
+  },
 
   appendTo(form, field, file) {
     form.append(field, { uri: locate(file).uri, name: file.name, type: file.mimeType });
