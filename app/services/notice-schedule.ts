@@ -10,14 +10,17 @@ import { storedValue } from './storage';
 const storedTimes = storedValue('noticeTimes', z.record(z.string(), z.number()));
 
 /** Shows the notices that are due, and schedules the rest so that they arrive with the app closed. */
-export async function handOverNotices(notices: readonly Notice[]): Promise<void> {
+export async function handOverNotices(
+  notices: readonly Notice[],
+  hasJustStarted: boolean,
+): Promise<void> {
   const { notifications, phone } = services();
   const [scheduled, showTimes = {}] = await Promise.all([
     notifications.scheduled(),
     storedTimes.load(),
   ]);
   const now = phone.now().getTime();
-  const plan = planNotices(notices, { now, scheduled, showTimes });
+  const plan = planNotices(notices, { now, scheduled, showTimes, hasJustStarted });
   for (const key of plan.cancel) await notifications.cancel(key);
 
   const times = { ...plan.keptTimes };

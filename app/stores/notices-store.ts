@@ -33,6 +33,7 @@ export const useNotices = create<NoticesState>(() => ({
 }));
 
 let registeredToken: string | undefined;
+let hasJustStarted = true;
 
 function report(error: unknown): void {
   services().crashReports.report(error);
@@ -41,8 +42,10 @@ function report(error: unknown): void {
 /** Erasing waits its turn too, or a run under way would schedule behind it. */
 const updateSystem = oneAtATime(async () => {
   const { permission, notices } = useNotices.getState();
-  if (!useSession.getState().credentials) await eraseNotices().catch(report);
-  else if (permission === 'granted') await handOverNotices(notices).catch(report);
+  if (!useSession.getState().credentials) return eraseNotices().catch(report);
+  if (permission !== 'granted') return;
+  await handOverNotices(notices, hasJustStarted).catch(report);
+  hasJustStarted = false;
 });
 
 async function registerOnce(): Promise<void> {
@@ -94,6 +97,7 @@ export async function startNotices(): Promise<Stop> {
   ]);
   useNotices.setState({ permission, notices: [], dismissed }, true);
   registeredToken = undefined;
+  hasJustStarted = true;
   backgroundSync.enable().catch(report);
   return stopAll([
     syncs.on(refreshNotices),

@@ -8,6 +8,8 @@ interface Phone {
   readonly now: number;
   readonly scheduled: readonly Notice[];
   readonly showTimes: ShowTimes;
+  /** Android drops a stopped app's alarms but still lists them, so all are handed over again. */
+  readonly hasJustStarted: boolean;
 }
 
 interface NoticePlan {
@@ -31,9 +33,12 @@ function isSame(first: Notice, second: Notice): boolean {
 
 /** What brings the phone in step with the server's notices, so that each key shows once. */
 export function planNotices(notices: readonly Notice[], phone: Phone): NoticePlan {
-  const { now, scheduled, showTimes } = phone;
+  const { now, scheduled, showTimes, hasJustStarted } = phone;
   const present = now + AS_GOOD_AS_NOW_MS;
-  const hasHadItsTime = (key: string): boolean => (showTimes[key] ?? Infinity) <= present;
+  const mayBeLost = (key: string): boolean =>
+    hasJustStarted && scheduled.some((each) => each.key === key);
+  const hasHadItsTime = (key: string): boolean =>
+    !mayBeLost(key) && (showTimes[key] ?? Infinity) <= present;
   const isDue = ({ at }: Notice): boolean => Date.parse(at) <= present;
 
   const unshown = notices.filter(({ key }) => !hasHadItsTime(key));
@@ -41,7 +46,9 @@ export function planNotices(notices: readonly Notice[], phone: Phone): NoticePla
     .filter((notice) => !isDue(notice))
     .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
     .slice(0, MOST_SCHEDULED);
-  const unchanged = coming.filter((notice) => scheduled.some((each) => isSame(each, notice)));
+  const unchanged = coming.filter(
+    (notice) => !hasJustStarted && scheduled.some((each) => isSame(each, notice)),
+  );
 
   // One whose time has come is left alone: Android may be about to show it, a little late.
   const isKept = (key: string): boolean =>

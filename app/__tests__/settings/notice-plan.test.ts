@@ -69,3 +69,24 @@ test('a notice that Android is late in showing is left to it', () => {
 test('a cancelled key does not count as shown', () => {
   expect(planNotices([], phoneWith(notice('brief', 60))).keptTimes).toEqual({});
 });
+
+test('after a start, a notice that the system still lists is scheduled again', () => {
+  const brief = notice('brief', 60);
+  const phone = { ...phoneWith(brief), hasJustStarted: true };
+
+  expect(planNotices([brief], phone).schedule).toEqual([brief]);
+});
+
+test('after a start, a notice whose alarm never rang shows', () => {
+  const brief = notice('brief', -30);
+  const phone = { ...phoneWith(brief), hasJustStarted: true };
+
+  expect(planNotices([brief], phone)).toMatchObject({ cancel: ['brief'], show: [brief] });
+});
+
+test('after a start, a notice that has shown does not show again', () => {
+  const brief = notice('brief', -30);
+  const phone = { ...phoneWith(brief), scheduled: [], hasJustStarted: true };
+
+  expect(planNotices([brief], phone).show).toEqual([]);
+});
