@@ -29,6 +29,8 @@ export interface Filing {
   readonly task: FilingTask | null;
   readonly form: UseFormReturn<DocumentFormValues>;
   readonly capture: Capture;
+  /** Whether pages go to the model as soon as they are chosen. */
+  readonly willRead: boolean;
   readonly start: (purpose: Purpose, saved?: VaultDocument) => void;
   readonly goTo: (step: FilingStep) => void;
   readonly acceptReading: (reading: DocumentReading) => void;
@@ -65,6 +67,7 @@ export function useFiling(): Filing {
     task,
     form,
     capture,
+    willRead: mayRead && task?.purpose !== 'replacePages',
     goTo,
     start(purpose, saved) {
       wantsPages.current = true;

@@ -136,6 +136,17 @@ test('an edit of the return raises the six-month warning', async () => {
   expect(await screen.findByText(/within six months after the return/)).toBeOnTheScreen();
 });
 
+test("an edit that the other parent's overtook says so", async () => {
+  const { parent, otherParent, tripId } = await openTrip();
+  await tap('Edit trip');
+  await planTrip(otherParent, [parent], { id: tripId, destination: 'India' });
+  await screen.findAllByText('India', { includeHiddenElements: true });
+
+  await tap('Save');
+
+  expect(await screen.findByText(/^Someone else changed this/)).toBeOnTheScreen();
+});
+
 test('a deleted trip leaves the list', async () => {
   await openTrip();
 

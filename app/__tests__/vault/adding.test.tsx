@@ -96,6 +96,12 @@ test('with no consent, the pages kept in the camera are filed by hand', async ()
   expect(await documentsOf(parent)).toMatchObject([{ expiresOn: '2030-09-02', pageCount: 2 }]);
 });
 
+test('a parent is told beforehand that the assistant reads the pages', async () => {
+  await startAdding();
+
+  expect(await screen.findByText(/^The assistant reads the pages/)).toBeOnTheScreen();
+});
+
 test('a failed reading says why on the same card', async () => {
   const { device } = await startAdding({ seen: { failure: 'unreadablePhoto' } });
 

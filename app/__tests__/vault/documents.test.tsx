@@ -8,16 +8,7 @@ import { openLetter } from '../cards/steps';
 import { createDevice, openApp } from '../support/app';
 import { createFamily, server } from '../support/server';
 import { openSection, tap, type } from '../support/user';
-import { openVault } from './steps';
-
-async function openPassport(known = {}) {
-  const { parent, sibling } = await createFamily();
-  const id = await fileDocument(parent, sibling, known);
-  const device = await openVault(parent);
-  await tap(/^Passport/);
-  await screen.findByRole('button', { name: 'Show the number' });
-  return { parent, device, id };
-}
+import { openPassport, openVault } from './steps';
 
 test('documents stand under their owners, the most urgent first', async () => {
   const { parent, child, sibling } = await createFamily();
@@ -79,29 +70,12 @@ test('a chosen page is sent out as a JPEG', async () => {
   expect([name, ...content.slice(0, 2)]).toEqual(['Passport - Leo.jpg', 0xff, 0xd8]);
 });
 
-test('an edit shows in the open document', async () => {
+test('an open document can be locked from a narrow header', async () => {
   await openPassport();
 
-  await tap('Edit');
-  await type('Issuing country', 'Erewhon');
-  await tap('Save to vault');
+  await tap('Lock now');
 
-  expect(await screen.findByText('Erewhon')).toBeOnTheScreen();
-});
-
-test("a renewal takes the new document's expiry without the old number", async () => {
-  const { parent, device, id } = await openPassport();
-  await server.controls.scriptModel('transcribePicture', { answer: 'Expiry 5 APR 2032' });
-  device.pickers.willChoose([SMALL_PHOTO]);
-
-  await tap('Renew');
-  await tap(/^Choose photos/);
-  await tap('Save to vault');
-
-  await screen.findByText('5 years');
-  expect(await documentsOf(parent)).toMatchObject([
-    { id, type: 'passport', number: '', expiresOn: '2032-04-05' },
-  ]);
+  expect(await screen.findByText('The vault is locked')).toBeOnTheScreen();
 });
 
 test('a deleted document leaves the list', async () => {

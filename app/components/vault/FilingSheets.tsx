@@ -4,7 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CaptureMenu } from '@/components/capture/CaptureMenu';
+import { Block } from '@/components/ui/Block';
 import type { MenuItem } from '@/components/ui/MenuSheet';
+import { Text } from '@/components/ui/Text';
 import type { Filing } from '@/hooks/use-filing';
 
 import { FilingCard } from './FilingCard';
@@ -39,7 +41,15 @@ export function FilingSheets({ filing, onSaved }: Props): ReactNode {
         capture={filing.capture}
         otherItems={task.purpose === 'replacePages' || files.length > 0 ? [] : [byHand]}
         onClose={files.length > 0 ? fillInByHand : filing.close}
-      />
+      >
+        {filing.willRead && (
+          <Block>
+            <Text variant="secondary" tone="muted">
+              {t('vault.filing.willRead')}
+            </Text>
+          </Block>
+        )}
+      </CaptureMenu>
     );
   }
 

@@ -8,7 +8,6 @@ import { AddButton } from '@/components/ui/AddButton';
 import { GoneNotice } from '@/components/ui/GoneNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
-import { useDocumentWords } from '@/hooks/use-document-words';
 import type { Filing } from '@/hooks/use-filing';
 import type { Pages } from '@/hooks/use-two-pages';
 import { documentsQuery } from '@/services/documents';
@@ -24,7 +23,6 @@ interface Props {
 
 export function OpenVault({ pages, onFile }: Props): ReactNode {
   const { t } = useTranslation();
-  const words = useDocumentWords();
   const query = useQuery(documentsQuery);
   const documents = query.data;
   const selected = documents?.find(({ id }) => id === pages.selectedId);
@@ -64,9 +62,19 @@ export function OpenVault({ pages, onFile }: Props): ReactNode {
       title={title}
       actions={<LockButton />}
       list={list}
-      detailTitle={selected ? words.owned(selected) : title}
+      detailTitle={t('vault.detail.title')}
       detailActions={
-        selected && <DocumentActions document={selected} onFile={onFile} onDeleted={pages.close} />
+        <>
+          {selected && (
+            <DocumentActions
+              key={selected.id}
+              document={selected}
+              onFile={onFile}
+              onDeleted={pages.close}
+            />
+          )}
+          {!pages.isSplit && <LockButton />}
+        </>
       }
       detail={detail()}
     />
