@@ -1,29 +1,48 @@
 import { type CalendarEvent, eventSchema } from '@pencilled/core/events';
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { api } from '@/services/api';
+import type { OutboxEntry } from '@/services/outbox-entries';
 import { alteredEventIdOf, madeAgainst } from '@/services/outbox-rules';
 import type { Write } from '@/services/writes';
+import { findTwin } from '@/utils/twin-event';
 
 import { useSnapshot } from './use-snapshot';
 
 interface Retry {
   /** What to send. */
   readonly write: Write;
-  /** The event as someone else has left it, when sending would write over that. */
-  readonly replaces?: CalendarEvent;
+  readonly label: string;
+  /** The saved event that sending would write over, or double. */
+  readonly rival?: CalendarEvent;
 }
 
-export function useRetry(setAside: Write): Retry {
-  const eventId = alteredEventIdOf(setAside);
+function useAlteredEvent(write: Write): CalendarEvent | undefined {
+  const eventId = alteredEventIdOf(write);
   const cached = useSnapshot(({ events }) => events.find(({ id }) => id === eventId));
   const { data: fetched } = useQuery({
     queryKey: ['events', eventId],
     queryFn: () => api.get(`/events/${eventId}`, eventSchema),
     enabled: eventId !== undefined && !cached,
   });
+  return cached ?? fetched;
+}
 
-  const event = cached ?? fetched;
-  const write = event && madeAgainst(event, setAside);
-  return write ? { write, replaces: event } : { write: setAside };
+export function useRetry({ write, reason }: OutboxEntry): Retry {
+  const { t } = useTranslation();
+  const events = useSnapshot((snapshot) => snapshot.events);
+  const altered = useAlteredEvent(write);
+
+  if (write.kind === 'approve' && reason?.code === 'alreadyAdded') {
+    const { body } = write;
+    return {
+      write: { ...write, body: { ...body, addAnyway: true } },
+      label: t('cards.addAnyway'),
+      rival: body.kind === 'addEvent' ? findTwin(events, body.event) : undefined,
+    };
+  }
+  const remade = altered && madeAgainst(altered, write);
+  if (!remade) return { write, label: t('common.retry') };
+  return { write: remade, label: t('sync.setAside.useMine'), rival: altered };
 }

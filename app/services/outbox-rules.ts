@@ -1,5 +1,5 @@
 import { ERROR_STATUS, errorBodySchema } from '@pencilled/core/errors';
-import type { CalendarEvent } from '@pencilled/core/events';
+import { type CalendarEvent, fieldsOf, haveSameFields } from '@pencilled/core/events';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 
 import type { Failure } from '@/utils/failure';
@@ -25,7 +25,8 @@ export function afterFailure(entry: OutboxEntry, { code, details }: Failure): Ou
 
   const status = ERROR_STATUS[reason.code];
   if (status === ERROR_STATUS.tooManyRequests) return entry;
-  if (code === 'editConflict') return { ...entry, state: 'setAside', reason };
+  const needsChoice = code === 'editConflict' || code === 'alreadyAdded';
+  if (needsChoice) return { ...entry, state: 'setAside', reason };
   if (status < ERROR_STATUS.serverFault) return { ...entry, state: 'refused', reason };
 
   const serverFaults = entry.serverFaults + 1;
@@ -45,8 +46,8 @@ function newEventIdOf(write: Write): string {
 }
 
 /**
- * Sets aside the edits that were made on top of a write that did not go through. Each counts on a
- * version that never came to be, and the other parent's edit may have taken that very number.
+ * Sets aside the edits that were made on top of a write that did not go through. Sent, they might
+ * find no event at all, and would be dropped with their text.
  */
 export function heldBackBy(failed: OutboxEntry, entries: readonly OutboxEntry[]): OutboxEntry[] {
   const eventIds = [alteredEventIdOf(failed.write), newEventIdOf(failed.write)];
@@ -62,11 +63,10 @@ export function heldBackBy(failed: OutboxEntry, entries: readonly OutboxEntry[])
 
 /** The write made anew against an event that has changed since, or nothing if it still fits. */
 export function madeAgainst(event: CalendarEvent, write: Write): Write | undefined {
-  const { version } = event;
   if (write.kind === 'approve' && write.body.kind === 'moveEvent') {
     const body = { ...write.body, ...refreshMove(write.body, event) };
     return undoesAnEdit(write.body, event) ? { ...write, body } : undefined;
   }
-  if (!isEventEdit(write) || write.body.version === version) return undefined;
-  return writeSchema.parse({ ...write, body: { ...write.body, version } });
+  if (!isEventEdit(write) || haveSameFields(write.body.before, event)) return undefined;
+  return writeSchema.parse({ ...write, body: { ...write.body, before: fieldsOf(event) } });
 }

@@ -3,10 +3,11 @@ import {
   applyEventDeletion,
   applyEventEdit,
   applyMove,
+  type EventEdit,
   type EventOrigin,
   newEvent,
 } from '@pencilled/core/event-edits';
-import type { CalendarEvent } from '@pencilled/core/events';
+import { type CalendarEvent, haveSameFields } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Change, Proposal } from '@pencilled/core/proposals';
 import { NO_REMARKS } from '@pencilled/core/remarks';
@@ -40,7 +41,16 @@ function changeEvent(
   const event = snapshot.events.find((each) => each.id === id);
   const successors = event && change(event);
   if (!successors) return snapshot;
-  return { ...snapshot, events: [...without(snapshot.events, id), ...successors] };
+  return { ...snapshot, events: successors.reduce(withSaved, without(snapshot.events, id)) };
+}
+
+/** An event that moves in from days that are not loaded is known only from the edit itself. */
+function editEvent(snapshot: Snapshot, id: string, edit: EventEdit): Snapshot {
+  return changeEvent(
+    addEvent(snapshot, newEvent(edit.before, { ...NO_SOURCE, id })),
+    id,
+    (event) => haveSameFields(edit.before, event) && applyEventEdit(event, edit),
+  );
 }
 
 function addRecord(snapshot: Snapshot, origin: EventOrigin, change: Change): Snapshot {
@@ -90,16 +100,13 @@ export function withQueued(snapshot: Snapshot, { write, queuedAt }: OutboxEntry)
     case 'addEvent':
       return addEvent(snapshot, newEvent(write.body, { ...NO_SOURCE, id }));
     case 'editEvent':
-      return changeEvent(
-        snapshot,
-        id,
-        (event) => event.version === write.body.version && applyEventEdit(event, write.body),
-      );
+      return editEvent(snapshot, id, write.body);
     case 'deleteEvent':
       return changeEvent(
         snapshot,
         id,
-        (event) => event.version === write.body.version && applyEventDeletion(event, write.body),
+        (event) =>
+          haveSameFields(write.body.before, event) && applyEventDeletion(event, write.body),
       );
     case 'propose': {
       const card = ownCard(snapshot, id, write.body, queuedAt);

@@ -2,7 +2,7 @@ import { contactFieldsSchema } from '@pencilled/core/contacts';
 import { eventDeletionSchema, eventEditSchema } from '@pencilled/core/event-edits';
 import { eventFieldsSchema } from '@pencilled/core/events';
 import { idSchema as id } from '@pencilled/core/fields';
-import { changeSchema, memberChangeSchema } from '@pencilled/core/proposals';
+import { approvalSchema, memberChangeSchema } from '@pencilled/core/proposals';
 import { reminderSchema } from '@pencilled/core/reminders';
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('editEvent'), id, body: eventEditSchema }),
   z.object({ kind: z.literal('deleteEvent'), id, body: eventDeletionSchema }),
   z.object({ kind: z.literal('propose'), id, body: memberChangeSchema }),
-  z.object({ kind: z.literal('approve'), id, body: changeSchema }),
+  z.object({ kind: z.literal('approve'), id, body: approvalSchema }),
   z.object({ kind: z.literal('reject'), id }),
   z.object({ kind: z.literal('saveReminder'), id, body: reminderSchema.omit({ id: true }) }),
   z.object({ kind: z.literal('deleteReminder'), id }),
@@ -29,7 +29,6 @@ export function isDecision(write: Write): write is Decision {
   return write.kind === 'approve' || write.kind === 'reject';
 }
 
-/** Whether a write holds the version of the event that it changes. */
 export function isEventEdit(write: Write): write is EventEditWrite {
   return write.kind === 'editEvent' || write.kind === 'deleteEvent';
 }

@@ -34,6 +34,7 @@ export const ERROR_STATUS = {
 
   editConflict: 409,
   alreadyDecided: 409,
+  alreadyAdded: 409,
   eventGone: 409,
   needsAudience: 400,
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { addDays, type Day } from './days';
-import { type CalendarEvent, type EventFields, eventFieldsSchema } from './events';
+import { type CalendarEvent, changedFields, type EventFields, eventFieldsSchema } from './events';
 import { daySchema, idSchema } from './fields';
 import { nextStartDay, type Occurrence, startsOn } from './occurrences';
 import { repeatOf, toRrule } from './series';
@@ -12,8 +12,11 @@ export type Scope = (typeof SCOPES)[number];
 export const eventDeletionSchema = z.object({
   /** Made by the phone, so that a replay is harmless. A part split off a series takes it as its id. */
   writeId: idSchema,
-  /** The version that the person was looking at. */
-  version: z.int32(),
+  /**
+   * The event as the person saw it. A version number would not do: a phone counts its unsent edits
+   * too, and the other parent's edit may take the same number.
+   */
+  before: eventFieldsSchema,
   scope: z.enum(SCOPES),
   /** The first day of the occurrence that they had open. */
   occurrenceDate: daySchema,
@@ -32,9 +35,18 @@ export interface Move {
   readonly event: EventFields;
 }
 
+/** The one way in which these fields are stored, so that a phone can foresee it exactly. */
+function tidy(fields: EventFields): EventFields {
+  return {
+    ...fields,
+    endDate: fields.endDate === fields.date ? null : fields.endDate,
+    childIds: fields.wholeFamily ? [] : [...new Set(fields.childIds)],
+  };
+}
+
 export function newEvent(fields: EventFields, origin: EventOrigin): CalendarEvent {
   const { id, sourcePhrase, sourceItemId } = origin;
-  return { ...fields, id, sourcePhrase, sourceItemId, version: 1 };
+  return { ...tidy(fields), id, sourcePhrase, sourceItemId, version: 1 };
 }
 
 /** From a series' first date, "this and following" would be all of it. */
@@ -75,11 +87,11 @@ export function applyEventDeletion(
 /** The events that stand in an event's place after an edit. The one that was edited comes last. */
 export function applyEventEdit(
   event: CalendarEvent,
-  edit: Omit<EventEdit, 'version'>,
+  edit: Omit<EventEdit, 'before'>,
 ): CalendarEvent[] {
   const rrule = event.rrule && edit.scope === 'one' ? null : edit.fields.rrule;
   // Skipped dates are the stored event's, so no edit brings a cancelled lesson back.
-  const fields = { ...edit.fields, rrule, skippedDates: rrule ? event.skippedDates : [] };
+  const fields = tidy({ ...edit.fields, rrule, skippedDates: rrule ? event.skippedDates : [] });
 
   const untouched = applyEventDeletion(event, edit);
   if (untouched.length === 0) return [{ ...event, ...fields, version: event.version + 1 }];
@@ -88,8 +100,9 @@ export function applyEventEdit(
 
 /** Like an edit of one occurrence. A detail that the card left alone keeps any later edit. */
 export function applyMove(event: CalendarEvent, move: Move, origin: EventOrigin): CalendarEvent[] {
+  const changed = changedFields(move.before, move.event);
   function latest<Name extends keyof EventFields>(name: Name): EventFields[Name] {
-    return String(move.event[name]) === String(move.before[name]) ? event[name] : move.event[name];
+    return changed.includes(name) ? move.event[name] : event[name];
   }
   const fields = {
     ...move.event,

@@ -62,6 +62,16 @@ export function fieldsOf(event: CalendarEvent): EventFields {
   return fields;
 }
 
+const FIELD_NAMES = eventFieldsSchema.keyof().options;
+
+export function changedFields(from: EventFields, to: EventFields): (keyof EventFields)[] {
+  return FIELD_NAMES.filter((name) => String(from[name]) !== String(to[name]));
+}
+
+export function haveSameFields(first: EventFields, second: EventFields): boolean {
+  return changedFields(first, second).length === 0;
+}
+
 /** Who an event is for. */
 export type EventAudience = Pick<EventFields, 'childIds' | 'wholeFamily'>;
 

@@ -43,6 +43,10 @@ export const changeSchema = z.discriminatedUnion('kind', [
 export type Change = z.infer<typeof changeSchema>;
 export type ChangeOf<Kind extends Change['kind']> = Extract<Change, { kind: Kind }>;
 
+/** A card's change as it is approved. `addAnyway` is the answer to "Already in the calendar". */
+export const approvalSchema = changeSchema.and(z.object({ addAnyway: z.boolean().optional() }));
+export type Approval = z.infer<typeof approvalSchema>;
+
 /** A card before it is saved. */
 export const cardSchema = z.object({
   change: changeSchema,

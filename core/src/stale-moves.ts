@@ -1,12 +1,6 @@
 import { applyMove, type Move } from './event-edits';
-import { type CalendarEvent, type EventFields, eventFieldsSchema, fieldsOf } from './events';
+import { type CalendarEvent, changedFields, fieldsOf } from './events';
 import { fieldsOfOccurrence, occurrenceOn } from './occurrences';
-
-const FIELD_NAMES = eventFieldsSchema.keyof().options;
-
-function changedFields(from: EventFields, to: EventFields): (keyof EventFields)[] {
-  return FIELD_NAMES.filter((name) => String(from[name]) !== String(to[name]));
-}
 
 /** The same move, made against the event as it stands now. */
 export function refreshMove(move: Move, event: CalendarEvent): Move {

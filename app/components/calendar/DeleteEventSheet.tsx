@@ -1,4 +1,5 @@
 import { type Scope, scopesFor } from '@pencilled/core/event-edits';
+import { fieldsOf } from '@pencilled/core/events';
 import type { Occurrence } from '@pencilled/core/occurrences';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/ui/Choices';
 import { ConfirmWorkSheet } from '@/components/ui/ConfirmWorkSheet';
 import { useFormatDay } from '@/hooks/use-days';
-import { services } from '@/services/device/services';
+import { useNewId } from '@/hooks/use-new-id';
 import { queueWrite } from '@/stores/outbox-store';
 
 interface Props {
@@ -19,11 +20,11 @@ export function DeleteEventSheet({ occurrence, onDeleted, onClose }: Props): Rea
   const { event, date } = occurrence;
   const { t } = useTranslation();
   const formatDay = useFormatDay();
+  const writeId = useNewId();
   const [scope, setScope] = useState<Scope>(event.rrule ? 'one' : 'all');
 
   async function remove(): Promise<void> {
-    const writeId = services().phone.randomId();
-    const body = { writeId, version: event.version, scope, occurrenceDate: date };
+    const body = { writeId, before: fieldsOf(event), scope, occurrenceDate: date };
     await queueWrite({ kind: 'deleteEvent', id: event.id, body });
     onDeleted();
   }

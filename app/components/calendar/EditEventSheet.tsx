@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import { services } from '@/services/device/services';
+import { useNewId } from '@/hooks/use-new-id';
 import { queueWrite } from '@/stores/outbox-store';
 import { eventRecordId } from '@/utils/record-ids';
 
@@ -36,6 +36,7 @@ function fieldsInScope(occurrence: Occurrence, scope: Scope): EventFields {
 export function EditEventSheet({ occurrence, onMoved, onClose }: Props): ReactNode {
   const { event, date } = occurrence;
   const { t } = useTranslation();
+  const writeId = useNewId();
   const [chosenScope, setChosenScope] = useState<Scope>();
   const scope = event.rrule ? chosenScope : 'all';
 
@@ -49,8 +50,7 @@ export function EditEventSheet({ occurrence, onMoved, onClose }: Props): ReactNo
   }
 
   const save = async (fields: EventFields): Promise<void> => {
-    const writeId = services().phone.randomId();
-    const edit = { writeId, version: event.version, scope, occurrenceDate: date, fields };
+    const edit = { writeId, before: fieldsOf(event), scope, occurrenceDate: date, fields };
     await queueWrite({ kind: 'editEvent', id: event.id, body: edit });
     const edited = applyEventEdit(event, edit).at(-1) ?? event;
     onMoved(eventRecordId(edited.id, occurrenceNear(edited, date).date));

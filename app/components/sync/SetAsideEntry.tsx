@@ -18,12 +18,12 @@ import { showFailure } from '@/stores/toast-store';
 
 import { WriteSummary } from './WriteSummary';
 
-/** A write with all of its text. Where a retry would replace another's edit, that is shown too. */
+/** A write with all of its text. What a retry would replace or double is shown too. */
 export function SetAsideEntry({ entry }: { readonly entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const reasonOf = useReasonText();
-  const { write, replaces } = useRetry(entry.write);
+  const { write, label, rival } = useRetry(entry);
 
   return (
     <View style={styles.entry}>
@@ -32,12 +32,12 @@ export function SetAsideEntry({ entry }: { readonly entry: OutboxEntry }): React
         {t(`sync.setAside.kinds.${write.kind}`)}
       </Text>
       <WriteSummary write={write} title={entry.title || t('sync.untitled')} />
-      {replaces && (
+      {rival && (
         <View style={styles.rival}>
           <Text variant="capitals" tone="muted">
             {t('sync.setAside.inCalendarNow')}
           </Text>
-          <ChangeSummary change={{ kind: 'addEvent', event: replaces }} />
+          <ChangeSummary change={{ kind: 'addEvent', event: rival }} />
         </View>
       )}
       <ButtonRow>
@@ -48,7 +48,7 @@ export function SetAsideEntry({ entry }: { readonly entry: OutboxEntry }): React
           style={styles.button}
         />
         <Button
-          label={t(replaces ? 'sync.setAside.useMine' : 'common.retry')}
+          label={label}
           onPress={() => retryEntry(entry, write).catch(showFailure)}
           style={styles.button}
         />

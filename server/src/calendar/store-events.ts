@@ -33,8 +33,6 @@ function toColumns(
   const { title, place, note, sourcePhrase, ...clear } = event;
   return {
     ...clear,
-    endDate: event.endDate === event.date ? null : event.endDate,
-    childIds: event.wholeFamily ? [] : [...new Set(event.childIds)],
     lastDate: lastDayOf(event),
     sealed: sealer.seal(sealedEventSchema, event),
   };

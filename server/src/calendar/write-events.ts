@@ -4,7 +4,7 @@ import {
   type EventDeletion,
   type EventEdit,
 } from '@pencilled/core/event-edits';
-import type { CalendarEvent, EventFields } from '@pencilled/core/events';
+import { type CalendarEvent, type EventFields, haveSameFields } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 
 import type { Viewer } from '../access';
@@ -37,11 +37,11 @@ async function requireUnchanged(
   context: Context,
   viewer: Viewer,
   id: string,
-  { version, scope, occurrenceDate }: EventDeletion,
+  { before, scope, occurrenceDate }: EventDeletion,
 ): Promise<CalendarEvent> {
   const event = await findEvent(context, viewer, id);
   if (!event) throw new Refusal('notFound');
-  if (event.version !== version) throw new Refusal('editConflict');
+  if (!haveSameFields(before, event)) throw new Refusal('editConflict');
   if (scope !== 'all' && !startsOn(event, occurrenceDate)) throw new Refusal('notFound');
   return event;
 }

@@ -1,4 +1,4 @@
-import type { Change, Proposal } from '@pencilled/core/proposals';
+import type { Approval, Change, Proposal } from '@pencilled/core/proposals';
 import { and, eq } from 'drizzle-orm';
 
 import { type Caller, proposalAudience, requireMayDecide } from '../access';
@@ -10,11 +10,13 @@ import { publish } from '../live/publish';
 import { Refusal } from '../refusal';
 import { makeRecord } from './make-record';
 import { findProposalRow, loadProposal, sealedProposalSchema, toProposal } from './read-proposals';
+import { refuseDouble } from './refuse-double';
 
 interface Decision {
   readonly status: 'approved' | 'rejected';
   /** The card with the fields that were approved. */
   readonly approved?: Proposal;
+  readonly addAnyway?: boolean;
 }
 
 /** Once a document is in the vault, its card keeps neither its number nor any of its text. */
@@ -44,7 +46,7 @@ async function settle(
   id: string,
   decision: Decision,
 ): Promise<Proposal> {
-  const { status, approved } = decision;
+  const { status, approved, addAnyway } = decision;
   const sealed = approved && context.sealer.seal(sealedProposalSchema, cardToKeep(approved));
   const [row] = await context.db
     .update(proposals)
@@ -53,6 +55,7 @@ async function settle(
     .returning();
   if (!row) return answerLateDecision(context, caller, id, decision);
 
+  if (approved && !addAnyway) await refuseDouble(context, caller, approved.change);
   if (approved) await makeRecord(context, caller, approved);
   return toProposal(context, row);
 }
@@ -92,13 +95,14 @@ export async function approveProposal(
   context: Context,
   caller: Caller,
   id: string,
-  change: Change,
+  { addAnyway, ...change }: Approval,
 ): Promise<Proposal> {
   const row = await findProposalRow(context, caller, id);
   requireMayDecide(caller, row);
   const proposal = toProposal(context, row);
   if (targetOf(change) !== targetOf(proposal.change)) throw new Refusal('invalidInput');
-  return decide(context, caller, row, { status: 'approved', approved: { ...proposal, change } });
+  const approved = { ...proposal, change };
+  return decide(context, caller, row, { status: 'approved', approved, addAnyway });
 }
 
 export async function rejectProposal(

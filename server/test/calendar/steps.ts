@@ -23,8 +23,8 @@ export async function addEvent(parent, known = {}) {
 }
 
 export function deletionOf(event, known = {}) {
-  const { version, date } = event;
-  return { writeId: randomUUID(), version, scope: 'all', occurrenceDate: date, ...known };
+  const before = fieldsOf(event);
+  return { writeId: randomUUID(), before, scope: 'all', occurrenceDate: event.date, ...known };
 }
 
 export function editOf(event, changes, known = {}) {
