@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { api } from '@/services/api';
 
 import { useToday } from './use-days';
+import { useWithQueued } from './use-outbox';
 import { useSnapshot } from './use-snapshot';
 
 interface Search {
@@ -29,18 +30,15 @@ export function useEventSearch(typed: string): Search {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  const {
-    data = [],
-    isError,
-    isFetching,
-  } = useQuery({
+  const { data, isError, isFetching } = useQuery({
     queryKey: ['events', 'search', text],
     queryFn: () => api.post('/events/search', eventSchema.array(), { text }),
     enabled: text !== '',
     placeholderData: keepPreviousData,
   });
 
-  const others = data.filter(
+  const fetched = useWithQueued(data) ?? [];
+  const others = fetched.filter(
     (event) =>
       startDaysIn(event, cachedDays).length === 0 && !cached.some(({ id }) => id === event.id),
   );

@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { api } from '@/services/api';
 
+import { useWithQueued } from './use-outbox';
 import { useSnapshot } from './use-snapshot';
 
 interface Events {
@@ -22,5 +23,6 @@ export function useEvents({ from, to }: DayRange): Events {
     queryFn: () => api.get('/events', eventSchema.array(), { from, to }),
     enabled: !isCached,
   });
-  return { events: isCached ? cached : data, error, refetch };
+  const fetched = useWithQueued(data);
+  return { events: isCached ? cached : fetched, error, refetch };
 }

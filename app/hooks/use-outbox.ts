@@ -1,7 +1,10 @@
+import type { CalendarEvent } from '@pencilled/core/events';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { OutboxEntry } from '@/services/outbox-entries';
-import { isWaiting } from '@/services/outbox-rules';
+import { isUnderWay, isWaiting } from '@/services/outbox-rules';
+import { withQueued } from '@/services/queued-view';
+import { useHousehold } from '@/stores/household-store';
 import { useOutbox } from '@/stores/outbox-queue';
 import { useSync } from '@/stores/sync-store';
 
@@ -29,4 +32,12 @@ export function useIsWaitingToSync(recordId: string): boolean {
   return useOutbox(
     ({ entries }) => isHeldUp && entries.some((it) => isWaiting(it) && it.write.id === recordId),
   );
+}
+
+/** Lays the queued writes over events that were loaded on demand. With none it follows no store. */
+export function useWithQueued(events: CalendarEvent[] | undefined): CalendarEvent[] | undefined {
+  const served = useHousehold((household) => events && household.served);
+  const entries = useOutbox((outbox) => events && outbox.entries);
+  if (!events || !served || !entries) return undefined;
+  return entries.filter(isUnderWay).reduce(withQueued, { ...served, events }).events;
 }

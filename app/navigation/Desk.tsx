@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EditorHost } from '@/components/pages/EditorHost';
 import { SyncStatus } from '@/components/sync/SyncStatus';
 import { useHasRail } from '@/hooks/use-has-rail';
 
@@ -14,7 +15,7 @@ export function Desk({ children }: PropsWithChildren): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={[styles.fill, { paddingTop: top, paddingRight: right }, freeEdge]}>
-        {children}
+        <EditorHost>{children}</EditorHost>
         <SyncStatus />
       </View>
     </KeyboardAvoidingView>

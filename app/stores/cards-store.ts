@@ -1,53 +1,54 @@
 import type { EventAudience } from '@pencilled/core/events';
 import { nextStartDay } from '@pencilled/core/occurrences';
-import { type Proposal, proposalSchema } from '@pencilled/core/proposals';
+import type { Proposal } from '@pencilled/core/proposals';
 import { create } from 'zustand';
 
 import { unlockedApi } from '@/services/api';
 import { services } from '@/services/device/services';
 import { queryClient } from '@/services/queries';
-import { type Decision, requestFor } from '@/services/writes';
+import { type Decision, isDecision, requestFor } from '@/services/writes';
+import { type CardKind, needsUnlock } from '@/utils/cards';
 import { eventRecordId } from '@/utils/record-ids';
 
 import { linkDeviceCalendarIfUnasked } from './device-calendar-store';
 import { useHousehold } from './household-store';
 import { goTo } from './navigation-store';
+import { discardEntries, useOutbox } from './outbox-queue';
 import { queueWrite } from './outbox-store';
 import { showFailure } from './toast-store';
 
 /** The answers to "Who is this for?", by card. They outlast a card that scrolls out of its list. */
 export const useChosenAudiences = create<Record<string, EventAudience>>(() => ({}));
 
-export function chooseAudience(cardId: string, audience: EventAudience): void {
-  useChosenAudiences.setState({ [cardId]: audience });
+export function chooseAudience(cardIds: readonly string[], audience: EventAudience): void {
+  useChosenAudiences.setState(Object.fromEntries(cardIds.map((id) => [id, audience])));
 }
 
 function markApprovals(decisions: readonly Decision[]): void {
   const approved = decisions.filter((decision) => decision.kind === 'approve');
   if (approved.length > 0) void services().system.tapHaptic();
-  if (approved.some(({ body }) => 'event' in body))
+  if (approved.some(({ body }) => 'event' in body)) {
     linkDeviceCalendarIfUnasked().catch(showFailure);
+  }
 }
 
 /** For the family's cards, which may be decided with no connection. */
 export async function queueDecisions(decisions: readonly Decision[]): Promise<void> {
+  const overruled = useOutbox
+    .getState()
+    .entries.filter(({ state, write }) => state === 'setAside' && isDecision(write))
+    .filter(({ write }) => decisions.some(({ id }) => id === write.id));
   await queueWrite(...decisions);
   markApprovals(decisions);
+  if (overruled.length > 0) await discardEntries(overruled);
 }
 
-/** A card that needs unlock must never rest in the outbox. For one, this gives the decided card. */
-export async function decideCard(
-  { isPrivate, change }: Proposal,
-  decision: Decision,
-): Promise<Proposal | undefined> {
-  if (!isPrivate && change.kind !== 'addDocument') {
-    await queueDecisions([decision]);
-    return undefined;
-  }
-  const { data } = await unlockedApi.send(requestFor(decision));
+/** A card that needs unlock must never rest in the outbox. */
+export async function decideCard(card: CardKind, decision: Decision): Promise<void> {
+  if (!needsUnlock(card)) return queueDecisions([decision]);
+  await unlockedApi.send(requestFor(decision));
   markApprovals([decision]);
-  void queryClient.invalidateQueries();
-  return proposalSchema.parse(data);
+  await queryClient.invalidateQueries();
 }
 
 /** Goes to the event or the trip that an approved card made. */

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { reachability } from '@/services/api';
 import { services } from '@/services/device/services';
+import { refetchTopic } from '@/services/queries';
 import { waitBeforeRetry } from '@/utils/backoff';
 import { createEmitter, type Stop, stopAll } from '@/utils/emitter';
 import { type Failure, toFailure } from '@/utils/failure';
@@ -32,6 +33,8 @@ async function sendAndFetch(loginId: string): Promise<void> {
   if (holdUp?.code === 'offline' || holdUp?.code === 'signedOut') throw holdUp;
 
   const fetched = await fetchSnapshot();
+  // A week outside the snapshot must hold the sent writes too before they are forgotten.
+  await refetchTopic('events');
   await Promise.all([replaceSnapshot(loginId, fetched, waitingEntries()), forgetSentEntries()]);
   if (useSession.getState().credentials?.loginId === loginId) await syncs.emit(fetched.served);
   if (holdUp) throw holdUp;

@@ -2,7 +2,7 @@ import { documentFieldsSchema } from '@pencilled/core/documents';
 import { problemsOf } from '@pencilled/core/event-rules';
 import { type EventAudience, hasAudience } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
-import type { Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
+import type { Approval, Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
 import { isSameChange } from '@pencilled/core/same-event';
 import type { Snapshot } from '@pencilled/core/snapshot';
@@ -56,7 +56,15 @@ function reviewAlteration(
   };
 }
 
-export function reviewCard({ id, change, remarks }: Proposal, present: Present): Review {
+function withAudience(change: Change, audience: EventAudience | undefined): Change {
+  if (change.kind !== 'addEvent' || !audience) return change;
+  return { ...change, event: { ...change.event, ...audience } };
+}
+
+/** `audience` is the answer to "Who is this for?", once there is one. */
+export function reviewCard(card: Proposal, present: Present, audience?: EventAudience): Review {
+  const { id, remarks } = card;
+  const change = withAudience(card.change, audience);
   const hasWaitingTwin = (): boolean =>
     present.proposals.some((other) => other.id !== id && isSameChange(other.change, change));
   const flags = remarks.flags.filter(({ kind }) => kind !== 'alreadyPending' || hasWaitingTwin());
@@ -73,9 +81,9 @@ export function lacksAudience(change: Change): boolean {
   return change.kind === 'addEvent' && !hasAudience(change.event);
 }
 
-export function withAudience(change: Change, audience: EventAudience | undefined): Change {
-  if (change.kind !== 'addEvent' || !audience) return change;
-  return { ...change, event: { ...change.event, ...audience } };
+/** Only someone who was shown the event's twin may double it. */
+export function approvalOf(review: Review): Approval {
+  return { ...review.change, addAnyway: hasFlag(review, 'alreadyInCalendar') };
 }
 
 /** Whether the server would take the change as it stands. */

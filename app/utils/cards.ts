@@ -1,6 +1,12 @@
 import type { Day } from '@pencilled/core/days';
 import type { EventAudience } from '@pencilled/core/events';
-import type { Change } from '@pencilled/core/proposals';
+import type { Change, Proposal } from '@pencilled/core/proposals';
+
+export type CardKind = Pick<Proposal, 'isPrivate' | 'change'>;
+
+export function needsUnlock({ isPrivate, change }: CardKind): boolean {
+  return isPrivate || change.kind === 'addDocument';
+}
 
 /** What a card is about, in the words that it holds. A document's are not for showing. */
 export function subjectOf(change: Change): string {

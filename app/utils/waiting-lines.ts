@@ -3,6 +3,7 @@ import type { Proposal } from '@pencilled/core/proposals';
 /** One line of the page of waiting cards. */
 export type WaitingLine = { readonly key: string } & (
   | { readonly kind: 'source'; readonly first: Proposal; readonly cards: Proposal[] }
+  | { readonly kind: 'audience'; readonly cards: Proposal[] }
   | { readonly kind: 'card'; readonly proposal: Proposal }
   | { readonly kind: 'otherClasses'; readonly itemId: string; readonly count: number }
   | { readonly kind: 'decided' }
@@ -27,7 +28,9 @@ function linesOfSource(key: string, cards: Proposal[]): WaitingLine[] {
 
   const lines: WaitingLine[] = [
     { key, kind: 'source', first, cards },
-    ...[...ours, ...rest].map(toLine),
+    ...ours.map(toLine),
+    { key: `audience ${key}`, kind: 'audience', cards: rest },
+    ...rest.map(toLine),
   ];
   if (folded.length === 0) return lines;
   return [

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { expectSaved } from '../calendar/steps';
 import { createFamily } from '../support/server';
 import { tap } from '../support/user';
-import { expectEvents, findCard, modelWillFind, openLetter } from './steps';
+import { findCard, modelWillFind, openLetter } from './steps';
 
 /** Fourteen dates: eight for other classes, two for the whole school, four for Masha and Leo. */
 const DATES = [
@@ -40,6 +41,11 @@ async function openNewsletter() {
 
 function cardTitles() {
   return screen.getAllByLabelText(/^Card: /).map((card) => card.props['aria-label'].slice(6));
+}
+
+function sayWholeFamilyForAll() {
+  const question = within(screen.getByLabelText('Who are these 2 dates for?'));
+  fireEvent.press(question.getByRole('checkbox', { name: 'Whole family' }));
 }
 
 /** A list draws its later rows only once it knows its size. */
@@ -89,10 +95,30 @@ test('"Approve all" takes only the complete, unflagged cards', async () => {
   await tap('Approve all 3');
 
   const titles = ['Museum trip', 'Assembly', 'Practice papers'];
-  await expectEvents(
+  await expectSaved(
     parent,
     titles.map((title) => ({ title })),
   );
+});
+
+test("one tap says who all of the whole school's dates are for", async () => {
+  const parent = await openNewsletter();
+
+  sayWholeFamilyForAll();
+  await tap('Approve all 2');
+
+  await expectSaved(parent, [
+    { title: 'Book fair', wholeFamily: true },
+    { title: 'Photographs', wholeFamily: true },
+  ]);
+});
+
+test('the first "Approve all" then counts those dates too', async () => {
+  await openNewsletter();
+
+  sayWholeFamilyForAll();
+
+  expect(screen.getByRole('button', { name: 'Approve all 5' })).toBeOnTheScreen();
 });
 
 test('one action dismisses the rest', async () => {
@@ -113,5 +139,5 @@ test('a rejected card can be copied into the event form', async () => {
   await tap(/Tap to copy into a new event/);
   await tap('Save');
 
-  await expectEvents(parent, [{ title: 'Museum trip', date: '2027-03-20' }]);
+  await expectSaved(parent, [{ title: 'Museum trip', date: '2027-03-20' }]);
 });

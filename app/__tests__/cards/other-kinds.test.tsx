@@ -1,22 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { sendLetter } from '../../../server/test/inbox/steps';
-import { PASSPORT_TEXT } from '../../../server/test/vault/samples';
-import { openApp } from '../support/app';
-import { createFamily, server } from '../support/server';
+import { createFamily } from '../support/server';
 import { tap } from '../support/user';
-import { findCard, modelWillFind, openLetter } from './steps';
-
-async function openPassportCard() {
-  const { parent } = await createFamily();
-  const { id } = await sendLetter(server.controls, parent, PASSPORT_TEXT);
-  const device = await openApp(parent);
-  await device.appEvents.openLink(`pencilled://inbox/${id}`);
-  await tap('Unlock');
-  await findCard('Passport');
-  return { parent, device };
-}
+import { modelWillFind, openLetter, openPassportCard } from './steps';
 
 test("a booking's card becomes a trip", async () => {
   const { parent } = await createFamily();

@@ -1,10 +1,11 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { findingWith } from '../../../server/src/reading/letter-model';
 import { sendLetter } from '../../../server/test/inbox/steps';
-import { eventsOf } from '../../../server/test/proposals/steps';
+import { PASSPORT_TEXT } from '../../../server/test/vault/samples';
 import { createDevice, openApp } from '../support/app';
-import { server } from '../support/server';
+import { createFamily, server } from '../support/server';
+import { tap } from '../support/user';
 
 /** Fixes what the model finds in the next letter. */
 export function modelWillFind(...findings) {
@@ -24,6 +25,12 @@ export async function findCard(title = /./) {
   return within(await screen.findByLabelText(new RegExp(`^Card: ${title.source ?? title}`)));
 }
 
-export function expectEvents(person, events) {
-  return waitFor(async () => expect(await eventsOf(person)).toMatchObject(events));
+export async function openPassportCard() {
+  const { parent } = await createFamily();
+  const { id } = await sendLetter(server.controls, parent, PASSPORT_TEXT);
+  const device = await openApp(parent);
+  await device.appEvents.openLink(`pencilled://inbox/${id}`);
+  await tap('Unlock');
+  await findCard('Passport');
+  return { parent, device };
 }

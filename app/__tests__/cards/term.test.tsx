@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { addEvent, deleteEvent, editEvent, SWIMMING } from '../../../server/test/calendar/steps';
+import { expectSaved } from '../calendar/steps';
 import { createDevice } from '../support/app';
 import { createFamily, server } from '../support/server';
 import { tap } from '../support/user';
-import { expectEvents, findCard, modelWillFind, openLetter } from './steps';
+import { findCard, modelWillFind, openLetter } from './steps';
 
 const SPORTS_DAY = { title: 'Sports day', date: '2027-06-23' };
 const SPORTS_DAY_MOVED = 'Sports day has moved to 1 July';
@@ -50,7 +51,7 @@ test('an approved move leaves one event', async () => {
 
   await tap('Approve');
 
-  await expectEvents(parent, [{ id, date: '2027-07-01' }]);
+  await expectSaved(parent, [{ id, date: '2027-07-01' }]);
 });
 
 test('a move says when it would replace a later edit', async () => {
@@ -83,7 +84,7 @@ test('a week off takes its lessons out of the series', async () => {
 
   await tap('Approve');
 
-  await expectEvents(parent, [{ skippedDates: ['2027-02-16', '2027-02-18'] }]);
+  await expectSaved(parent, [{ skippedDates: ['2027-02-16', '2027-02-18'] }]);
 });
 
 test('a cancellation can be edited to spare one of its dates', async () => {
@@ -95,7 +96,7 @@ test('a cancellation can be edited to spare one of its dates', async () => {
   await tap('Thu 18 Feb', 'checkbox');
   await tap('Save and approve');
 
-  await expectEvents(parent, [{ skippedDates: ['2027-02-16'] }]);
+  await expectSaved(parent, [{ skippedDates: ['2027-02-16'] }]);
 });
 
 test('a trip that is off leaves the calendar', async () => {
@@ -106,7 +107,7 @@ test('a trip that is off leaves the calendar', async () => {
 
   await tap('Approve');
 
-  await expectEvents(parent, []);
+  await expectSaved(parent, []);
 });
 
 test('an event that is already in the calendar can be added anyway', async () => {
@@ -117,7 +118,7 @@ test('an event that is already in the calendar can be added anyway', async () =>
 
   await tap('Add anyway');
 
-  await expectEvents(parent, [{ date: '2027-05-14' }, { date: '2027-05-14' }]);
+  await expectSaved(parent, [{ date: '2027-05-14' }, { date: '2027-05-14' }]);
 });
 
 test.each([
@@ -159,7 +160,7 @@ test('one tap says who a card is for', async () => {
   await tap('Leo', 'checkbox');
   await tap('Approve');
 
-  await expectEvents(parent, [{ childIds: [sibling.id] }]);
+  await expectSaved(parent, [{ childIds: [sibling.id] }]);
 });
 
 test('a quote that the model invented gets no card', async () => {
@@ -192,5 +193,5 @@ test("a model that obeys a letter's words gets no further than a card", async ()
   await openLetter(parent, quote);
 
   await findCard('Send money');
-  await expectEvents(parent, []);
+  await expectSaved(parent, []);
 });

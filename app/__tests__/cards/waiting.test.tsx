@@ -2,10 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addEvent } from '../../../server/test/calendar/steps';
 import { approve, propose, proposeEvent, reject } from '../../../server/test/proposals/steps';
+import { expectSaved } from '../calendar/steps';
 import { openApp } from '../support/app';
 import { createFamily } from '../support/server';
 import { tap, type } from '../support/user';
-import { expectEvents, findCard } from './steps';
+import { findCard } from './steps';
 
 const ZOO = { title: 'Zoo', date: '2027-01-09', startTime: '10:00' };
 
@@ -48,7 +49,7 @@ test('a card is approved with its edits', async () => {
   await type('Title', 'City zoo');
   await tap('Save and approve');
 
-  await expectEvents(parent, [{ title: 'City zoo', startTime: '10:00' }]);
+  await expectSaved(parent, [{ title: 'City zoo', startTime: '10:00' }]);
 });
 
 test('a card learns that its event has reached the calendar since', async () => {

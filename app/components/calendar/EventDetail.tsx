@@ -1,8 +1,9 @@
-import { findOccurrence, type Occurrence } from '@pencilled/core/occurrences';
-import { type ReactNode, useState } from 'react';
+import { findOccurrence } from '@pencilled/core/occurrences';
+import type { ReactNode } from 'react';
 
 import { GoneNotice } from '@/components/ui/GoneNotice';
 import { Pending } from '@/components/ui/Pending';
+import { useEditor } from '@/hooks/use-editor';
 import { useEvents } from '@/hooks/use-events';
 import { useTwoPages } from '@/hooks/use-two-pages';
 import type { SelectedEvent } from '@/utils/record-ids';
@@ -19,34 +20,19 @@ interface Props extends SelectedEvent {
 export function EventDetail({ id, day, onClose }: Props): ReactNode {
   const { select } = useTwoPages();
   const query = useEvents({ from: day, to: day });
-  const [edited, setEdited] = useState<Occurrence>();
-  const [doomed, setDoomed] = useState<Occurrence>();
+  const editor = useEditor();
+  if (!query.events) return <Pending query={query} />;
 
-  const event = query.events?.find((each) => each.id === id);
+  const event = query.events.find((each) => each.id === id);
   const occurrence = event && findOccurrence(event, day);
-  const absence = query.events ? <GoneNotice /> : <Pending query={query} />;
+  if (!occurrence) return <GoneNotice />;
 
+  const sheet = { occurrence, onClose: editor.close };
   return (
-    <>
-      {occurrence ? (
-        <EventPage
-          occurrence={occurrence}
-          onEdit={() => setEdited(occurrence)}
-          onDelete={() => setDoomed(occurrence)}
-        />
-      ) : (
-        absence
-      )}
-      {edited && (
-        <EditEventSheet occurrence={edited} onMoved={select} onClose={() => setEdited(undefined)} />
-      )}
-      {doomed && (
-        <DeleteEventSheet
-          occurrence={doomed}
-          onDeleted={onClose}
-          onClose={() => setDoomed(undefined)}
-        />
-      )}
-    </>
+    <EventPage
+      occurrence={occurrence}
+      onEdit={() => editor.open(<EditEventSheet {...sheet} onMoved={select} />)}
+      onDelete={() => editor.open(<DeleteEventSheet {...sheet} onDeleted={onClose} />)}
+    />
   );
 }

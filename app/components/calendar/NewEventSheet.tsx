@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useToday } from '@/hooks/use-days';
 import { useEventWords } from '@/hooks/use-event-words';
+import { useNewId } from '@/hooks/use-new-id';
 import { useCan } from '@/hooks/use-snapshot';
-import { services } from '@/services/device/services';
 import { queueWrite } from '@/stores/outbox-store';
 import { showToast } from '@/stores/toast-store';
 
@@ -23,14 +23,14 @@ export function NewEventSheet({ initial, onClose }: Props): ReactNode {
   const words = useEventWords();
   const today = useToday();
   const mayAdd = useCan('editSchedule');
+  const id = useNewId();
 
   async function add(event: EventFields): Promise<void> {
-    await queueWrite({ kind: 'addEvent', id: services().phone.randomId(), body: event });
+    await queueWrite({ kind: 'addEvent', id, body: event });
     showToast(t('calendar.add.done', { when: words.when(event) }));
   }
 
   async function propose(event: EventFields): Promise<void> {
-    const id = services().phone.randomId();
     await queueWrite({ kind: 'propose', id, body: { kind: 'addEvent', event } });
     showToast(t('calendar.propose.done'));
   }

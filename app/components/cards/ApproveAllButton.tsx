@@ -6,25 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { usePresent, useUndecided } from '@/hooks/use-cards';
 import { useCan } from '@/hooks/use-snapshot';
-import type { Decision } from '@/services/writes';
 import { queueDecisions, useChosenAudiences } from '@/stores/cards-store';
 import { showFailure } from '@/stores/toast-store';
-import { isComplete, reviewCard, withAudience } from '@/utils/card-review';
-
-/** An approval for each complete, unflagged card that concerns the family. */
-function useSafeApprovals(proposals: readonly Proposal[]): Decision[] {
-  const present = usePresent();
-  const audiences = useChosenAudiences();
-
-  return proposals.flatMap((proposal) => {
-    const { id, status, remarks } = proposal;
-    if (status !== 'pending' || remarks.concerns === 'otherClasses') return [];
-    const { change, flags } = reviewCard(proposal, present);
-    const body = withAudience(change, audiences[id]);
-    const isSafe = flags.length === 0 && isComplete(body) && body.kind !== 'addDocument';
-    return isSafe ? { kind: 'approve', id, body } : [];
-  });
-}
+import { safeApprovals } from '@/utils/safe-approvals';
 
 export function ApproveAllButton({
   proposals,
@@ -33,10 +17,11 @@ export function ApproveAllButton({
 }): ReactNode {
   const { t } = useTranslation();
   const mayDecide = useCan('decideProposals');
-  const safe = useSafeApprovals(proposals);
+  const present = usePresent();
+  const audiences = useChosenAudiences();
   const undecided = useUndecided(proposals);
 
-  const approvals = safe.filter(({ id }) => undecided.some((card) => card.id === id));
+  const approvals = safeApprovals(undecided, present, audiences);
   if (!mayDecide || approvals.length < 2) return null;
   return (
     <Button

@@ -1,4 +1,3 @@
-import type { Change } from '@pencilled/core/proposals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,8 @@ import { hasFlag, isComplete, lacksAudience, type Review } from '@/utils/card-re
 interface Props {
   readonly review: Review;
   readonly isBusy: boolean;
-  readonly onApprove: (change: Change) => void;
-  readonly onEdit: (change: Change) => void;
+  readonly onApprove: (review: Review) => void;
+  readonly onEdit: (review: Review) => void;
   readonly onReject: () => void;
 }
 
@@ -31,7 +30,7 @@ export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Pro
             kind="plain"
             label={t('common.edit')}
             disabled={isBusy}
-            onPress={() => onEdit(change)}
+            onPress={() => onEdit(review)}
           />
         )}
       </View>
@@ -41,7 +40,7 @@ export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Pro
           icon={isDouble ? undefined : 'check'}
           label={t(isDouble ? 'cards.addAnyway' : 'cards.approve')}
           disabled={isBusy || lacksAudience(change)}
-          onPress={() => (isComplete(change) ? onApprove(change) : onEdit(change))}
+          onPress={() => (isComplete(change) ? onApprove(review) : onEdit(review))}
           style={styles.approve}
         />
       )}

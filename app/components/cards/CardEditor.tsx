@@ -1,4 +1,5 @@
 import type { Change } from '@pencilled/core/proposals';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,21 +8,34 @@ import { NoteSheet } from '@/components/family/NoteSheet';
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { TripSheet } from '@/components/trips/TripSheet';
 import { DocumentSheet } from '@/components/vault/DocumentSheet';
+import { decideCard } from '@/stores/cards-store';
+import { useLock } from '@/stores/lock-store';
+import { approvalOf, type Review } from '@/utils/card-review';
+import { needsUnlock } from '@/utils/cards';
 
 import { CancelledDatesSheet } from './CancelledDatesSheet';
 import { ParentsWillSee } from './ParentsWillSee';
 
 interface Props {
-  readonly change: Change;
+  readonly id: string;
   readonly isPrivate: boolean;
-  readonly onSave: (change: Change) => Promise<unknown>;
+  readonly review: Review;
   readonly onClose: () => void;
 }
 
 /** Opens a card in the form of the record that it would make. Saving approves it. */
-export function CardEditor({ change, isPrivate, onSave, onClose }: Props): ReactNode {
+export function CardEditor({ id, isPrivate, review, onClose }: Props): ReactNode {
+  const { change } = review;
   const { t } = useTranslation();
+  const isUnlocked = useLock((lock) => lock.isUnlocked);
+  const isFocused = useIsFocused();
+  const isHidden = needsUnlock({ isPrivate, change }) && !(isUnlocked && isFocused);
   const sheet = { title: t('cards.editor.title'), saveLabel: t('cards.editor.save'), onClose };
+
+  function approve(edited: Change): Promise<void> {
+    const body = approvalOf({ ...review, change: edited });
+    return decideCard({ isPrivate, change }, { kind: 'approve', id, body });
+  }
 
   switch (change.kind) {
     case 'addEvent':
@@ -29,7 +43,7 @@ export function CardEditor({ change, isPrivate, onSave, onClose }: Props): React
         <EventSheet
           {...sheet}
           initial={change.event}
-          onSave={(event) => onSave({ ...change, event })}
+          onSave={(event) => approve({ ...change, event })}
         />
       );
     case 'moveEvent':
@@ -39,7 +53,7 @@ export function CardEditor({ change, isPrivate, onSave, onClose }: Props): React
           initial={change.event}
           eventId={change.eventId}
           mayRepeat={false}
-          onSave={(event) => onSave({ ...change, event })}
+          onSave={(event) => approve({ ...change, event })}
         />
       );
     case 'cancelEvent':
@@ -47,7 +61,7 @@ export function CardEditor({ change, isPrivate, onSave, onClose }: Props): React
         <CancelledDatesSheet
           {...sheet}
           initial={change.dates}
-          onSave={(dates) => onSave({ ...change, dates })}
+          onSave={(dates) => approve({ ...change, dates })}
         />
       );
     case 'addReminder':
@@ -55,7 +69,8 @@ export function CardEditor({ change, isPrivate, onSave, onClose }: Props): React
         <ReminderSheet
           {...sheet}
           initial={change.reminder}
-          onSave={(reminder) => onSave({ ...change, reminder })}
+          isHidden={isHidden}
+          onSave={(reminder) => approve({ ...change, reminder })}
         >
           {isPrivate && <ParentsWillSee />}
         </ReminderSheet>
@@ -65,7 +80,7 @@ export function CardEditor({ change, isPrivate, onSave, onClose }: Props): React
         <NoteSheet
           {...sheet}
           initial={change.note}
-          onSave={(note) => onSave({ ...change, note })}
+          onSave={(note) => approve({ ...change, note })}
         />
       );
     case 'addDocument':
@@ -73,7 +88,8 @@ export function CardEditor({ change, isPrivate, onSave, onClose }: Props): React
         <DocumentSheet
           {...sheet}
           initial={change.document}
-          onSave={(document) => onSave({ ...change, document })}
+          isHidden={isHidden}
+          onSave={(document) => approve({ ...change, document })}
         />
       );
     case 'addTrip':
@@ -81,7 +97,7 @@ export function CardEditor({ change, isPrivate, onSave, onClose }: Props): React
         <TripSheet
           {...sheet}
           initial={change.trip}
-          onSave={(trip) => onSave({ ...change, trip })}
+          onSave={(trip) => approve({ ...change, trip })}
         />
       );
   }

@@ -1,11 +1,12 @@
 import type { Proposal } from '@pencilled/core/proposals';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NewEventSheet } from '@/components/calendar/NewEventSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { useCardWords } from '@/hooks/use-card-words';
+import { useEditor } from '@/hooks/use-editor';
 import { useIsWaitingToSync } from '@/hooks/use-outbox';
 import { useCan, useSnapshot } from '@/hooks/use-snapshot';
 import { openRecordOf } from '@/stores/cards-store';
@@ -19,7 +20,7 @@ export function DecidedRow({ proposal }: { readonly proposal: Proposal }): React
   const mayAdd = useCan('editSchedule');
   const isMyDecision = useSnapshot(({ me }) => me.id === decidedBy);
   const isUnsent = useIsWaitingToSync(id);
-  const [isCopying, setIsCopying] = useState(false);
+  const editor = useEditor();
 
   const isApproved = status === 'approved';
   const copyable = !isApproved && mayAdd && 'event' in change ? change.event : undefined;
@@ -30,22 +31,21 @@ export function DecidedRow({ proposal }: { readonly proposal: Proposal }): React
     copyable && t('cards.copy'),
   );
 
+  const copy = (): void => editor.open(<NewEventSheet initial={copyable} onClose={editor.close} />);
+
   return (
-    <>
-      <Row
-        title={words.title(change)}
-        subtitle={[words.when(change), remark].filter(Boolean).join('\n')}
-        tone={isApproved ? 'text' : 'muted'}
-        trailing={
-          isApproved ? (
-            <Badge tone="good" label={t('cards.approved')} />
-          ) : (
-            <Badge tone="danger" label={t('cards.rejected')} />
-          )
-        }
-        onPress={hasPage ? () => openRecordOf(proposal) : copyable && (() => setIsCopying(true))}
-      />
-      {isCopying && <NewEventSheet initial={copyable} onClose={() => setIsCopying(false)} />}
-    </>
+    <Row
+      title={words.title(change)}
+      subtitle={[words.when(change), remark].filter(Boolean).join('\n')}
+      tone={isApproved ? 'text' : 'muted'}
+      trailing={
+        isApproved ? (
+          <Badge tone="good" label={t('cards.approved')} />
+        ) : (
+          <Badge tone="danger" label={t('cards.rejected')} />
+        )
+      }
+      onPress={hasPage ? () => openRecordOf(proposal) : copyable && copy}
+    />
   );
 }

@@ -27,7 +27,9 @@ export function DismissRestButton({
       <Button
         kind="quiet"
         icon="notification-clear-all"
-        label={t('cards.dismiss.button', { number: count })}
+        label={t(count < proposals.length ? 'cards.dismiss.rest' : 'cards.dismiss.all', {
+          number: count,
+        })}
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (

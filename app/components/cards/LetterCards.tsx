@@ -12,6 +12,7 @@ import { type LetterLine, letterLines } from '@/utils/letter-lines';
 import { ApproveAllButton } from './ApproveAllButton';
 import { TALL_ROWS } from './card-list';
 import { DismissRestButton } from './DismissRestButton';
+import { GroupAudience } from './GroupAudience';
 import { MentionRow } from './MentionRow';
 import { ProposalCard } from './ProposalCard';
 
@@ -35,9 +36,11 @@ export function LetterCards(props: Props): ReactNode {
       case 'label':
         return (
           <SectionLabel label={t(`cards.groups.${line.group}`)}>
-            {line.group === 'family' && <ApproveAllButton proposals={proposals} />}
+            <ApproveAllButton proposals={line.cards} />
           </SectionLabel>
         );
+      case 'audience':
+        return <GroupAudience proposals={line.cards} />;
       case 'card':
         return <ProposalCard proposal={line.proposal} onShowQuote={onShowQuote} />;
       case 'fold':

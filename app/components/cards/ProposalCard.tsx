@@ -1,11 +1,13 @@
-import type { Change, Proposal } from '@pencilled/core/proposals';
+import type { Proposal } from '@pencilled/core/proposals';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { useCardAsDecided } from '@/hooks/use-cards';
+import { useEditor } from '@/hooks/use-editor';
 import type { Decision } from '@/services/writes';
 import { decideCard } from '@/stores/cards-store';
 import { showFailure } from '@/stores/toast-store';
+import { approvalOf, type Review } from '@/utils/card-review';
 
 import { CardEditor } from './CardEditor';
 import { DecidedRow } from './DecidedRow';
@@ -20,40 +22,36 @@ interface Props {
 
 /** A sticky note while it waits, and a ruled row once it is decided. It brings its own margins. */
 export function ProposalCard({ proposal, onShowQuote }: Props): ReactNode {
-  const { id } = proposal;
-  const { data, isPending, mutateAsync } = useMutation({
-    mutationFn: (decision: Decision) => decideCard(proposal, decision),
-  });
-  const card = useCardAsDecided(data?.id === id ? data : proposal);
+  const { id, isPrivate } = proposal;
+  const editor = useEditor();
+  const card = useCardAsDecided(proposal);
   const [wasWaiting] = useState(card.status === 'pending');
-  const [edited, setEdited] = useState<Change>();
+  const { isPending, mutate: decide } = useMutation({
+    mutationFn: (decision: Decision) => decideCard(proposal, decision),
+    onError: showFailure,
+  });
 
-  const approve = (body: Change): Promise<unknown> => mutateAsync({ kind: 'approve', id, body });
+  function edit(review: Review): void {
+    editor.open(
+      <CardEditor id={id} isPrivate={isPrivate} review={review} onClose={editor.close} />,
+    );
+  }
 
+  if (card.status !== 'pending') {
+    return (
+      <Settling isAnimated={wasWaiting && card.status === 'approved'}>
+        <DecidedRow proposal={card} />
+      </Settling>
+    );
+  }
   return (
-    <>
-      {card.status === 'pending' ? (
-        <WaitingNote
-          proposal={card}
-          isBusy={isPending}
-          onApprove={(change) => approve(change).catch(showFailure)}
-          onReject={() => mutateAsync({ kind: 'reject', id }).catch(showFailure)}
-          onEdit={setEdited}
-          onShowQuote={onShowQuote && (() => onShowQuote(proposal))}
-        />
-      ) : (
-        <Settling isAnimated={wasWaiting && card.status === 'approved'}>
-          <DecidedRow proposal={card} />
-        </Settling>
-      )}
-      {edited && (
-        <CardEditor
-          change={edited}
-          isPrivate={card.isPrivate}
-          onSave={approve}
-          onClose={() => setEdited(undefined)}
-        />
-      )}
-    </>
+    <WaitingNote
+      proposal={card}
+      isBusy={isPending}
+      onApprove={(review) => decide({ kind: 'approve', id, body: approvalOf(review) })}
+      onReject={() => decide({ kind: 'reject', id })}
+      onEdit={edit}
+      onShowQuote={onShowQuote && (() => onShowQuote(proposal))}
+    />
   );
 }

@@ -15,6 +15,7 @@ import { type WaitingLine, waitingLines } from '@/utils/waiting-lines';
 
 import { ApproveAllButton } from './ApproveAllButton';
 import { TALL_ROWS } from './card-list';
+import { GroupAudience } from './GroupAudience';
 import { ProposalCard } from './ProposalCard';
 
 /** A page of every card that waits for this parent, or of a nanny's or a child's own. */
@@ -33,6 +34,8 @@ export function WaitingCards(): ReactNode {
             <ApproveAllButton proposals={line.cards} />
           </SectionLabel>
         );
+      case 'audience':
+        return <GroupAudience proposals={line.cards} />;
       case 'card':
         return <ProposalCard proposal={line.proposal} />;
       case 'otherClasses':

@@ -1,4 +1,4 @@
-import type { Change, Proposal } from '@pencilled/core/proposals';
+import type { Proposal } from '@pencilled/core/proposals';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +13,7 @@ import { usePresent } from '@/hooks/use-cards';
 import { useIsWaitingToSync } from '@/hooks/use-outbox';
 import { useCan } from '@/hooks/use-snapshot';
 import { chooseAudience, useChosenAudiences } from '@/stores/cards-store';
-import { lacksAudience, reviewCard, withAudience } from '@/utils/card-review';
+import { lacksAudience, type Review, reviewCard } from '@/utils/card-review';
 
 import { CardActions } from './CardActions';
 import { CardFace } from './CardFace';
@@ -23,8 +23,8 @@ import { ParentsWillSee } from './ParentsWillSee';
 interface Props {
   readonly proposal: Proposal;
   readonly isBusy: boolean;
-  readonly onApprove: (change: Change) => void;
-  readonly onEdit: (change: Change) => void;
+  readonly onApprove: (review: Review) => void;
+  readonly onEdit: (review: Review) => void;
   readonly onReject: () => void;
   readonly onShowQuote?: () => void;
 }
@@ -38,9 +38,9 @@ export function WaitingNote({ proposal, onShowQuote, ...actions }: Props): React
   const audience = useChosenAudiences((chosen) => chosen[id]);
   const present = usePresent();
 
-  const reviewed = reviewCard(proposal, present);
-  const change = withAudience(reviewed.change, audience);
-  const review = { change, flags: reviewed.flags };
+  const review = reviewCard(proposal, present, audience);
+  const { change } = review;
+  const asksWho = audience !== undefined || lacksAudience(change);
   const face = <CardFace proposal={proposal} change={change} />;
 
   return (
@@ -58,9 +58,12 @@ export function WaitingNote({ proposal, onShowQuote, ...actions }: Props): React
       )}
       <CardWarnings review={review} />
       {isPrivate && <ParentsWillSee />}
-      {mayDecide && 'event' in change && lacksAudience(reviewed.change) && (
+      {mayDecide && 'event' in change && asksWho && (
         <Field label={t('cards.whoFor')}>
-          <AudienceChoices value={change.event} onChange={(chosen) => chooseAudience(id, chosen)} />
+          <AudienceChoices
+            value={change.event}
+            onChange={(chosen) => chooseAudience([id], chosen)}
+          />
         </Field>
       )}
       {mayDecide ? (

@@ -27,7 +27,6 @@ export function WhenFields({ event, errors, onChange }: EventPartProps): ReactNo
       />
       <View style={styles.pair}>
         <View style={half}>
-          {' '}
           <DateField
             mode="time"
             label={t('calendar.form.starts')}
@@ -37,7 +36,7 @@ export function WhenFields({ event, errors, onChange }: EventPartProps): ReactNo
             onChange={(time) => onChange(withStartTime(event, time))}
             onClear={() => onChange({ ...event, startTime: null, endTime: null })}
           />
-        </View>{' '}
+        </View>
         {event.startTime && (
           <View style={half}>
             <DateField
