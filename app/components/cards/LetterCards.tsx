@@ -21,13 +21,14 @@ interface Props {
   readonly proposals: readonly Proposal[];
   readonly mentions: readonly Mention[];
   readonly onShowQuote?: (quote: Pick<Card, 'sourcePhrase' | 'phraseStart'>) => void;
+  readonly header?: ReactElement;
   /** Shown when the letter has neither a card nor a mention. */
   readonly empty?: ReactElement;
 }
 
 /** A letter's cards, as a list that fills its page. */
 export function LetterCards(props: Props): ReactNode {
-  const { itemId, proposals, mentions, onShowQuote, empty } = props;
+  const { itemId, proposals, mentions, onShowQuote, header, empty } = props;
   const { t } = useTranslation();
   const [isUnfolded, setIsUnfolded] = useState(false);
 
@@ -64,6 +65,7 @@ export function LetterCards(props: Props): ReactNode {
       {...TALL_ROWS}
       data={letterLines(proposals, mentions, isUnfolded)}
       renderItem={({ item }) => renderLine(item)}
+      ListHeaderComponent={header}
       ListEmptyComponent={empty}
     />
   );
