@@ -72,6 +72,11 @@ const styles = StyleSheet.create({
   section: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   tabs: { flexDirection: 'row', gap: PAGE_GAP, marginHorizontal: PAGE_MARGIN },
-  spread: { flex: 1, flexDirection: 'row', padding: PAGE_MARGIN, paddingTop: 0 },
+  spread: {
+    flex: 1,
+    flexDirection: 'row',
+    marginBottom: PAGE_MARGIN,
+    paddingHorizontal: PAGE_MARGIN,
+  },
   bound: { paddingRight: 4 },
 });
