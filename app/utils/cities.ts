@@ -8,6 +8,8 @@ export interface City {
   readonly name: string;
   readonly country: string;
   readonly timeZone: string;
+  /** The best-known city among those that keep its time. */
+  readonly isChief: boolean;
 }
 
 /** The zones of one country whose clocks agree, with their former names. */
@@ -25,17 +27,22 @@ function cityNamesIn(timeZone: string, language: Language): string[] {
 
 function citiesOf(zones: ZoneGroup, language: Language): City[] {
   const country = (language === 'ru' && RUSSIAN_COUNTRIES[zones.countryCode]) || zones.countryName;
+  const [chief] = cityNamesIn(zones.name, language);
+  const toCity = (name: string, timeZone: string): City => ({
+    name,
+    country,
+    timeZone,
+    isChief: name === chief,
+  });
   const cities = zones.group
     .filter((timeZone) => PRESENT_ZONES.has(timeZone))
-    .flatMap((timeZone) =>
-      cityNamesIn(timeZone, language).map((name) => ({ name, country, timeZone })),
-    );
+    .flatMap((timeZone) => cityNamesIn(timeZone, language).map((name) => toCity(name, timeZone)));
   if (language === 'ru') return cities;
 
   const others = zones.mainCities.filter((main) =>
     cities.every(({ name }) => !searchable(main).startsWith(searchable(name))),
   );
-  return [...cities, ...others.map((name) => ({ name, country, timeZone: zones.name }))];
+  return [...cities, ...others.map((name) => toCity(name, zones.name))];
 }
 
 /** With a space before each word, and without case, accents or punctuation. */
@@ -55,8 +62,9 @@ export function searchCities(typed: string, interfaceLanguage: Language): City[]
     .filter(({ name }) => searchable(name).includes(wanted))
     .sort((one, other) => (one.name < other.name ? -1 : 1));
   const byFirstWord = byAnyWord.filter(({ name }) => searchable(name).startsWith(wanted));
+  const chiefs = wanted.trim() ? byFirstWord.filter(({ isChief }) => isChief) : [];
   const byCountry = cities.filter(({ country }) => searchable(country).includes(wanted));
-  return [...new Set([...byFirstWord, ...byAnyWord, ...byCountry])];
+  return [...new Set([...chiefs, ...byFirstWord, ...byAnyWord, ...byCountry])];
 }
 
 /** A phone may give a zone's former name, such as Europe/Kiev. */

@@ -1,4 +1,5 @@
 import type { Action } from '@pencilled/core/actions';
+import type { Answer, Citation } from '@pencilled/core/chat';
 import { type Day, hasReachedAge, wallClockAt } from '@pencilled/core/days';
 import type { CalendarEvent } from '@pencilled/core/events';
 import type { Member, Role } from '@pencilled/core/members';
@@ -63,6 +64,13 @@ const ROLE_ACTIONS: Record<Role, Action[]> = {
   child: [...AT_HOME, 'proposeEvents', 'shareRemindersWithParents'],
   nanny: [...AT_HOME, ...GROWN_UPS, 'proposeEvents', 'readChildNotes', 'proposeChildNotes'],
   driver: [...EVERYONE, ...GROWN_UPS],
+};
+
+const NEEDED_FOR_CITED: Partial<Record<Citation['kind'], Action>> = {
+  reminder: 'useFamilyChat',
+  note: 'useFamilyChat',
+  trip: 'manageTrips',
+  document: 'readDocuments',
 };
 
 const ADULT_AGE = 18;
@@ -168,6 +176,11 @@ export function visiblePrivateMessages(viewer: Viewer, loginId: string): Filter 
     eq(chatMessages.householdId, viewer.householdId),
     eq(chatMessages.privateLoginId, loginId),
   );
+}
+
+/** An answer given under an earlier role may hold what the present one does not read. */
+export function mayReadAnswer(viewer: Viewer, { citations }: Answer): boolean {
+  return citations.every(({ kind }) => can(viewer, NEEDED_FOR_CITED[kind] ?? 'readSchedule'));
 }
 
 /** Shared reminders come out of the family chat, so they are for those who are in it. */

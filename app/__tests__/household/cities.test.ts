@@ -5,6 +5,7 @@ import { cityOfZone, searchCities } from '@/utils/cities';
 test.each([
   ['manch', 'Europe/London'],
   ['  NEW york', 'America/New_York'],
+  ['New', 'America/New_York'],
   ['zurich', 'Europe/Zurich'],
   ['koln', 'Europe/Berlin'],
   ['nepal', 'Asia/Kathmandu'],

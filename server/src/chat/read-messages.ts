@@ -1,9 +1,10 @@
-import { type Message, type MessagePage, messageSchema } from '@pencilled/core/chat';
+import { type Answer, type Message, type MessagePage, messageSchema } from '@pencilled/core/chat';
 import type { Proposal } from '@pencilled/core/proposals';
 import { and, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
 
 import {
   type Caller,
+  mayReadAnswer,
   type Viewer,
   visibleFamilyMessages,
   visiblePrivateMessages,
@@ -40,11 +41,16 @@ export function listNewestRows(
     .limit(count);
 }
 
+function answerAsSeenBy(viewer: Viewer, answer: Answer, cards: Proposal[]): Answer {
+  const { beyondRole, pencilledIn } = REPLIES[viewer.household.language];
+  if (!mayReadAnswer(viewer, answer)) return { text: beyondRole, citations: [] };
+  const hasOnlyUnseenCards = answer.text === '' && cards.length === 0;
+  return hasOnlyUnseenCards ? { text: pencilledIn, citations: [] } : answer;
+}
+
 function toMessage(context: Context, viewer: Viewer, row: MessageRow, cards: Proposal[]): Message {
   const { id, authorId, inboxItemId, status, error, createdAt } = row;
   const { text, answer } = context.sealer.open(sealedMessageSchema, row.sealed);
-  const hasOnlyUnseenCards = answer?.text === '' && cards.length === 0;
-  const { pencilledIn } = REPLIES[viewer.household.language];
   return {
     id,
     authorId,
@@ -52,7 +58,7 @@ function toMessage(context: Context, viewer: Viewer, row: MessageRow, cards: Pro
     inboxItemId,
     status,
     error,
-    answer: hasOnlyUnseenCards ? { text: pencilledIn, citations: [] } : answer,
+    answer: answer && answerAsSeenBy(viewer, answer, cards),
     cards,
     createdAt: createdAt.toISOString(),
   };

@@ -7,6 +7,7 @@ const en = {
   remindersOnly:
     'In this chat I can only pencil in reminders, such as “Remind me to pack my bag tomorrow at 8”.',
   pencilledIn: 'I have pencilled that in for a parent to decide.',
+  beyondRole: 'This answer drew on records that your role no longer reads.',
   nothingOn: (days: string) => `Nothing is in the calendar for ${days}.`,
   nothingLikeThat: (days: string) => `The calendar has nothing like that for ${days}.`,
 };
@@ -21,6 +22,7 @@ const ru: typeof en = {
   remindersOnly:
     'В этом чате я предлагаю только напоминания, например: «Напомни собрать рюкзак завтра в 8».',
   pencilledIn: 'Записано карандашом, решение за родителями.',
+  beyondRole: 'В этом ответе были записи, недоступные в новой роли.',
   nothingOn: (days) => `В календаре ничего нет: ${days}.`,
   nothingLikeThat: (days) => `В календаре нет ничего такого: ${days}.`,
 };

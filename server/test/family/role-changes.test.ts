@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { makeInvite, tryInvite } from '../accounts/steps';
-import { createFamily } from '../support/server';
+import { privateChat } from '../chat/steps';
+import { controls, createFamily } from '../support/server';
 import { openSocket } from '../support/sockets';
-import { handOver, remove, setRole } from './steps';
+import { addNote, handOver, remove, setRole } from './steps';
 
 test('a new role holds from the next request', async () => {
   const { parent, nanny } = await createFamily();
@@ -20,6 +21,19 @@ test('a new role closes the sockets that were opened in the old one', async () =
   await setRole(parent, nanny, 'driver');
 
   await expect(socket.closed).resolves.toBeDefined();
+});
+
+test.each([
+  ['parent', 'Masha: Allergic to peanuts'],
+  ['driver', 'This answer drew on records that your role no longer reads.'],
+])("a nanny made a %s finds her old answer from a child's note as %j", async (role, text) => {
+  const { parent, child, nanny } = await createFamily();
+  await addNote(parent, child);
+  await privateChat(controls, nanny).ask('Does Masha have any allergies?');
+
+  await setRole(parent, nanny, role);
+
+  expect(await privateChat(controls, nanny).list()).toMatchObject([{ answer: { text } }]);
 });
 
 test('nobody is made a child', async () => {
@@ -71,4 +85,16 @@ test('a hand-over racing a removal leaves an owner who is a member', async () =>
 
   const { household, members } = await parent.snapshot();
   expect(members.map(({ id }) => id)).toContain(household.ownerId);
+});
+
+test('of two parents who demote each other at once, one stays a parent', async () => {
+  const { parent, otherParent, nanny } = await createFamily();
+  await setRole(parent, nanny, 'parent');
+
+  const responses = await Promise.all([
+    setRole(otherParent, nanny, 'driver'),
+    setRole(nanny, otherParent, 'driver'),
+  ]);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 403]);
 });
