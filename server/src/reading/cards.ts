@@ -1,18 +1,18 @@
 import { MAX_LETTER_CARDS } from '@pencilled/core/limits';
 import type { Card } from '@pencilled/core/proposals';
-import { isSameChange } from '@pencilled/core/same-event';
 
 import { Refusal } from '../refusal';
 import { applyBreak } from './checks/breaks';
+import { findChangedEvent } from './checks/changed-event';
 import { checkCancellation, checkMove } from './checks/changes';
 import { type Evidence, gatherEvidence, sourcePhraseOf } from './checks/evidence';
 import { type Checked, checkNewEvent, checkTrip } from './checks/new-records';
+import { withoutRepeats } from './checks/repeats';
 import type { Scan } from './dates/find-dates';
 import { type Letter, scanLetter } from './letter';
 import type { Finding } from './letter-model';
 import { addresseeFinderFor } from './people/addressees';
 import { type Audience, EVERYONE } from './people/audience';
-import { quoteFinderFor } from './quotes';
 
 function check(
   evidence: Evidence,
@@ -20,54 +20,24 @@ function check(
   letter: Letter,
   scan: Scan,
 ): Checked | undefined {
-  const { action, eventId } = evidence.finding;
-  const known = letter.events.find((event) => event.id === eventId);
+  const { action } = evidence.finding;
   if (action === 'trip') return checkTrip(evidence, letter, scan);
+  const known = findChangedEvent(evidence, audience, letter.events);
   if (action === 'cancel') return known && checkCancellation(evidence, known, letter, scan);
-  if (action === 'move' && known) return checkMove(evidence, known, letter, scan);
+  if (known) return checkMove(evidence, known, letter, scan);
   const childIds = audience.reasons.map((reason) => reason.childId);
   return checkNewEvent(evidence, childIds, letter, scan);
 }
 
-function isRepeatOf(earlier: Card, card: Card): boolean {
-  const areForOthers = [earlier, card].map(({ remarks }) => remarks.concerns === 'otherClasses');
-  return areForOthers[0] === areForOthers[1] && isSameChange(earlier.change, card.change);
-}
-
-function hasTime({ change }: Card): boolean {
-  return change.kind === 'addEvent' && change.event.startTime !== null;
-}
-
-/**
- * A letter often names an event twice. The first mention stands, unless a later one has
- * the time.
- */
-function withoutRepeats(cards: readonly Card[]): Card[] {
-  const kept: Card[] = [];
-  for (const card of cards) {
-    const twin = kept.find((earlier) => isRepeatOf(earlier, card));
-    if (!twin) kept.push(card);
-    else if (hasTime(card) && !hasTime(twin)) kept[kept.indexOf(twin)] = card;
-  }
-  return kept;
-}
-
-/**
- * Passes a model's findings through the checks. One whose quote is not in the text gets no
- * card.
- */
+/** Passes a model's findings through the checks. One with no quote in the text gets no card. */
 export function toCards(
   letter: Letter,
   findings: readonly Finding[],
   scan: Scan = scanLetter(letter),
 ): Card[] {
   if (findings.length > MAX_LETTER_CARDS) throw new Refusal('tooManyCards');
-  const findQuote = quoteFinderFor(scan.text);
   const findAddressees = addresseeFinderFor(letter, scan);
-  const quoted = findings.flatMap((finding) => {
-    const quote = findQuote(finding.quote);
-    return quote ? gatherEvidence(finding, quote, scan) : [];
-  });
+  const quoted = gatherEvidence(findings, scan);
 
   const cards = quoted.flatMap((evidence): Card | [] => {
     const audience = findAddressees(evidence);

@@ -1,26 +1,28 @@
 import type { CalendarEvent } from '@pencilled/core/events';
-import type { Card, Change } from '@pencilled/core/proposals';
+import type { Card } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
-import { isSameChange, isSameEvent } from '@pencilled/core/same-event';
+import { isSameEvent } from '@pencilled/core/same-event';
 
 import type { Viewer } from '../access';
 import { listEvents } from '../calendar/read-events';
 import type { Context } from '../context';
 import { listPendingProposals } from '../proposals/read-proposals';
+import { mayDouble } from './checks/repeats';
 
 function duplicateFlagOf(
-  change: Change,
+  card: Card,
   events: readonly CalendarEvent[],
   pending: readonly Card[],
 ): Flag | undefined {
+  const { change } = card;
   const known = change.kind === 'addEvent' && events.find((it) => isSameEvent(it, change.event));
   if (known) return { kind: 'alreadyInCalendar', eventId: known.id };
-  if (pending.some((card) => isSameChange(card.change, change))) return { kind: 'alreadyPending' };
+  if (pending.some((earlier) => mayDouble(earlier, card))) return { kind: 'alreadyPending' };
   return undefined;
 }
 
 /**
- * Flags the cards that the calendar or a pending card already covers. Call it in the transaction
+ * Flags the cards that the calendar or an earlier card already covers. Call it in the transaction
  * that saves them, so that two copies of a letter read at once still meet.
  */
 export async function flagDuplicates(
@@ -34,8 +36,8 @@ export async function flagDuplicates(
   const events = from ? await listEvents(context, viewer, { from, to: later.at(-1) ?? from }) : [];
   const pending = await listPendingProposals(context, viewer);
 
-  return cards.map((card) => {
-    const flag = duplicateFlagOf(card.change, events, pending);
+  return cards.map((card, index) => {
+    const flag = duplicateFlagOf(card, events, [...pending, ...cards.slice(0, index)]);
     if (!flag) return card;
     return { ...card, remarks: { ...card.remarks, flags: [...card.remarks.flags, flag] } };
   });

@@ -1,10 +1,11 @@
-import type { Day } from '@pencilled/core/days';
+import { type Day, weekdayOf } from '@pencilled/core/days';
 import type { EventFields } from '@pencilled/core/events';
 import { MAX_LETTER_CARDS } from '@pencilled/core/limits';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Card, Change } from '@pencilled/core/proposals';
 import type { Mention } from '@pencilled/core/remarks';
 import { keyWordsOf } from '@pencilled/core/same-event';
+import { firstOfWeekdays, repeatOf } from '@pencilled/core/series';
 
 import { sourcePhraseOf } from './checks/evidence';
 import type { Scan } from './dates/find-dates';
@@ -31,16 +32,21 @@ function quotes(card: Card, found: FoundDate, scan: Scan): boolean {
   return overlap(toOriginal(scan, found.clause), { start, end: start + card.sourcePhrase.length });
 }
 
+function isOnDay(event: EventFields, { date, repeat }: FoundDate): boolean {
+  if (!repeat) return date === event.endDate || startsOn(event, date);
+  return event.rrule !== null && repeatOf(event.rrule).weekdays.includes(weekdayOf(date));
+}
+
 /** Another event on the same day is not covered: the card must quote it or share its name. */
 function eventCovers(event: EventFields, found: FoundDate, isQuoted: boolean): boolean {
-  if (found.repeat && !event.rrule) return false;
   const lastDay = found.endDate ?? found.date;
   if (event.skippedDates.some((day) => found.date <= day && day <= lastDay)) return true;
 
-  const isOnDay = found.repeat || found.date === event.endDate || startsOn(event, found.date);
-  if (!isOnDay) return false;
+  if (!isOnDay(event, found)) return false;
+  if (isQuoted) return true;
+  if (found.startTime && event.startTime && found.startTime !== event.startTime) return false;
   const words = keyWordsOf(found.sentence.text);
-  return isQuoted || keyWordsOf(event.title).some((word) => words.includes(word));
+  return keyWordsOf(event.title).some((word) => words.includes(word));
 }
 
 function covers(card: Card, found: FoundDate, scan: Scan): boolean {
@@ -54,6 +60,12 @@ function covers(card: Card, found: FoundDate, scan: Scan): boolean {
   return daysOf(change).includes(found.date);
 }
 
+/** Each weekday of "Tuesdays and Thursdays" needs a card to cover it. */
+function byWeekday(found: FoundDate): FoundDate[] {
+  const days = found.repeat?.weekdays.map((weekday) => firstOfWeekdays([weekday], found.date));
+  return (days ?? [found.date]).map((date) => ({ ...found, date }));
+}
+
 /** A bare "today" is small talk far more often than it is a date. */
 function isComing(found: FoundDate, today: Day): boolean {
   if (!isLive(found) || (found.endDate ?? found.date) < today) return false;
@@ -64,6 +76,7 @@ function isComing(found: FoundDate, today: Day): boolean {
 export function findMentions(letter: Letter, cards: readonly Card[], scan: Scan): Mention[] {
   return scan.dates
     .filter((found) => isComing(found, letter.today))
+    .flatMap(byWeekday)
     .slice(0, cards.length + MAX_LETTER_CARDS)
     .filter((found) => !cards.some((card) => covers(card, found, scan)))
     .map((found) => ({

@@ -1,8 +1,10 @@
 import { fold } from './text/patterns';
-import type { Span } from './text/spans';
+import { cover, type Span } from './text/spans';
 
-const LAYOUT = /[\s\p{Cf}*>]/gu;
+const LAYOUT = /[\s\p{Cf}*>|]/gu;
 const QUOTATION_MARKS = /[«»“”„]/g;
+const FIRST_TO_LAST_WORD = /[\p{L}\p{N}].*[\p{L}\p{N}]/su;
+const MOST_PLACES = 20;
 
 /** Our own slice of a text, and where it starts. */
 export interface LocatedQuote {
@@ -35,15 +37,32 @@ function skeletonOf(text: string): Skeleton {
   return { letters, origins };
 }
 
-/** Prepares a text once for the search of many quotes. */
-export function quoteFinderFor(text: string): (quote: string) => Span | undefined {
+/** "4 May" is not a quote of "14 May". */
+function cutsNumber(text: string, { start, end }: Span): boolean {
+  return [start, end].some((edge) => /^\d\d$/.test(text.slice(edge - 1, edge + 1)));
+}
+
+/** Prepares a text once for the search of many quotes, each of which may be in several places. */
+export function quoteFinderFor(text: string): (quote: string) => Span[] {
   const { letters, origins } = skeletonOf(text);
-  return (quote) => {
+
+  function placesOf(quote: string): Span[] {
     const wanted = skeletonOf(quote).letters;
-    const index = wanted ? letters.indexOf(wanted) : -1;
-    const first = origins[index];
-    const last = origins[index + wanted.length - 1];
-    return first && last && { start: first.start, end: last.end };
+    const places: Span[] = [];
+    let index = wanted ? letters.indexOf(wanted) : -1;
+    while (index !== -1 && places.length < MOST_PLACES) {
+      const first = origins[index];
+      const last = origins[index + wanted.length - 1];
+      if (first && last) places.push(cover(first, last));
+      index = letters.indexOf(wanted, index + wanted.length);
+    }
+    return places.filter((place) => !cutsNumber(text, place));
+  }
+
+  return (quote) => {
+    const places = placesOf(quote);
+    // A model may put its quote in quotation marks, or round it off with a full stop.
+    return places.length > 0 ? places : placesOf(FIRST_TO_LAST_WORD.exec(quote)?.[0] ?? '');
   };
 }
 
@@ -53,6 +72,6 @@ export function quoteAt(text: string, { start, end }: Span): LocatedQuote {
 
 /** Undefined when the text does not hold the quote. */
 export function locateQuote(text: string, quote: string): LocatedQuote | undefined {
-  const span = quoteFinderFor(text)(quote);
+  const [span] = quoteFinderFor(text)(quote);
   return span && quoteAt(text, span);
 }

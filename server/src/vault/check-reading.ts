@@ -20,7 +20,7 @@ interface QuotedExpiry {
 
 /** The model's day stands only if its quote is in the text, and prints that day as an expiry. */
 function checkedExpiry(input: DocumentInput, answer: DocumentAnswer): QuotedExpiry | undefined {
-  const quote = quoteFinderFor(input.text)(answer.expiryQuote);
+  const [quote] = quoteFinderFor(input.text)(answer.expiryQuote);
   if (!quote) return undefined;
   const date = findPossibleExpiries(input.text, input.today).find(
     (possible) => overlap(possible, quote) && possible.days.includes(answer.expiresOn),

@@ -34,6 +34,15 @@ test('a move takes one lesson out of its series', () => {
   });
 });
 
+test('a lesson that was missed is the one that moves', () => {
+  const finding = { action: 'move', eventId: 'Swimming', date: '2027-01-30' };
+  const known = { ...CALENDAR, today: '2027-01-25' };
+
+  const card = cardFor('Swimming moves from 21 January to 30 January', finding, known);
+
+  expect(card.change.before.date).toBe('2027-01-21');
+});
+
 test('a move of an event that the family does not have adds it', () => {
   expect(cardFor('Sports day has moved to 1 July', MOVE).change.kind).toBe('addEvent');
 });

@@ -10,10 +10,11 @@ import { wordsOf } from './passages';
 const NO_NEWS = anyOf`
   as (?:usual|normal|planned), still on, unchanged, unaffected, back to normal,
   как обычно, по расписанию, без изменений, в силе, в обычном режиме`;
+const OFFICE_HOURS = anyOf`
+  office (?:is open|hours), opening hours, lines are open, (?:режим|часы) работы`;
 const SMALL_PRINT = anyOf`
-  office (?:is open|hours), opening hours, lines are open, valid (?:until|to|from), expires?,
-  free cancellation, date of birth, dob, born,
-  (?:режим|часы) работы, дата рождения, действител…, бесплатная отмена`;
+  valid (?:until|to|from), expires?, free cancellation, date of birth, dob, born,
+  дата рождения, действител…, бесплатная отмена`;
 const SMALL_TALK = anyOf`
   see you, (?:i|we)(?:'ll| will) (?:ask|check|send|let|tell|call|write|confirm|share|email|post),
   flyer, news…, bulletin,
@@ -27,6 +28,7 @@ export function isAnnounced(found: FoundDate, scan: Scan): boolean {
   if (found.replaces) return true;
   if (SMALL_PRINT.test(clause) || (NO_NEWS.test(clause) && !found.startTime)) return false;
   if (!isCounted(found)) return true;
+  if (OFFICE_HOURS.test(clause)) return false;
 
   const isNamed = eventNameIn(wordsOf(scan, found.clause)) !== undefined;
   if (found.endDate || (found.repeat && !found.startTime)) return isNamed || scan.isTimetable;

@@ -26,7 +26,7 @@ const AT = pattern`
     at, (?:trip|visit|outing|travel…) to, will visit, visiting`}) (?:the )?(?!${NO_PLACE})`;
 const RUSSIAN_DESTINATION = pattern`${anyOf`
   поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет,
-  идем`} (?=(?:во?|на) )`;
+  идем`} (?=(?:во?|на) (?!экскурси|поход|поездк))`;
 const DEPARTURE = pattern`${anyOf`
   departs?, departing, departure, вылет, отправление`}[\s:|,]*(?:from |из )?(?![\s|,]|${NO_PLACE})`;
 const ADDRESS =

@@ -11,11 +11,12 @@ import {
 } from '@pencilled/core/occurrences';
 
 import type { Scan } from '../dates/find-dates';
+import { passedWithin } from '../dates/resolve-day';
 import { CALLED_OFF, MOVED } from '../dates/wording';
 import type { Letter } from '../letter';
 import type { Finding } from '../letter-model';
 import { textOf } from '../text/spans';
-import { checkDays } from './days';
+import { checkDays, DAYS_JUST_PAST } from './days';
 import type { Evidence } from './evidence';
 import { type Checked, toLine, withValidEnd } from './new-records';
 import { checkTimes } from './times';
@@ -37,6 +38,12 @@ function movedTimes(
   return { startTime, endTime: end.toISOString().slice(11, 16) };
 }
 
+/** A lesson may be moved after it was missed. */
+function oldDayOf({ finding, found }: Evidence, today: Day): Day | null {
+  if (!found?.replaces) return finding.previousDate;
+  return passedWithin(DAYS_JUST_PAST, found.replaces, today) ?? found.replaces.date;
+}
+
 export function checkMove(
   evidence: Evidence,
   known: CalendarEvent,
@@ -46,7 +53,7 @@ export function checkMove(
   const { finding, found } = evidence;
   const keepsDay = !found && finding.date === finding.previousDate;
   const { date, endDate, flags } = checkDays(evidence, letter);
-  const oldDay = found?.replaces?.date ?? finding.previousDate ?? addDays(date, -HALF_A_WEEK);
+  const oldDay = oldDayOf(evidence, letter.today) ?? addDays(date, -HALF_A_WEEK);
   const before = fieldsOfOccurrence(occurrenceNear(known, oldDay));
   const event = withValidEnd({
     ...before,
@@ -56,9 +63,13 @@ export function checkMove(
     place: toLine(finding.place) || before.place,
   });
 
+  const isMadeAlready = isDeepStrictEqual(event, before);
+  if (found?.replaces && oldDay !== before.date && !isMadeAlready && flags.length === 0) {
+    flags.push({ kind: 'dateDisagrees', foundDate: oldDay });
+  }
   return {
     // A move that was already made is offered as an addition, which is then marked a duplicate.
-    change: isDeepStrictEqual(event, before)
+    change: isMadeAlready
       ? { kind: 'addEvent', event }
       : { kind: 'moveEvent', eventId: known.id, before, event },
     flags: [...(keepsDay ? [] : flags), ...checkTimes(evidence, scan)],

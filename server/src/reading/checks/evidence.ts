@@ -4,7 +4,7 @@ import { MAX_QUOTE_CHARACTERS } from '@pencilled/core/limits';
 import type { Scan } from '../dates/find-dates';
 import type { FoundDate } from '../dates/found-date';
 import type { Finding } from '../letter-model';
-import { type LocatedQuote, quoteAt } from '../quotes';
+import { type LocatedQuote, quoteAt, quoteFinderFor } from '../quotes';
 import { overlap, type Span } from '../text/spans';
 import { toOriginal } from '../text/tidy';
 
@@ -30,7 +30,7 @@ function likeness(found: FoundDate, finding: Finding, quote: Span): number {
   return signs.reduce((score, sign) => score * 2 + Number(sign), 0);
 }
 
-export function gatherEvidence(finding: Finding, quote: Span, scan: Scan): Evidence {
+function evidenceAt(finding: Finding, quote: Span, scan: Scan): Evidence {
   const [found] = scan.dates
     .filter(
       (each) => overlap(each.passage, quote) || (each.replaces && overlap(each.replaces, quote)),
@@ -40,9 +40,29 @@ export function gatherEvidence(finding: Finding, quote: Span, scan: Scan): Evide
 }
 
 /**
- * The letter's own slice for a passage. One that is too long is cut to whole words round
- * `focus`.
+ * Leaves out a finding whose quote is not in the text. Of a quote's several places it takes the one
+ * that best bears the finding out, and then one that no earlier finding took.
  */
+export function gatherEvidence(findings: readonly Finding[], scan: Scan): Evidence[] {
+  const findQuote = quoteFinderFor(scan.text);
+  const gathered: Evidence[] = [];
+
+  function worth({ found, finding, quote }: Evidence): number {
+    if (!found) return 0;
+    const isFree = gathered.every((earlier) => earlier.found !== found);
+    return likeness(found, finding, quote) * 2 + Number(isFree);
+  }
+
+  for (const finding of findings) {
+    const [best] = findQuote(finding.quote)
+      .map((quote) => evidenceAt(finding, quote, scan))
+      .sort((first, second) => worth(second) - worth(first));
+    if (best) gathered.push(best);
+  }
+  return gathered;
+}
+
+/** The letter's own slice for a passage. One too long is cut to whole words round `focus`. */
 export function sourcePhraseOf(text: string, scan: Scan, passage: Span, focus: Span): LocatedQuote {
   const whole = toOriginal(scan, passage);
   if (whole.end - whole.start <= MAX_QUOTE_CHARACTERS) return quoteAt(text, whole);

@@ -48,14 +48,17 @@ export function checkSeries(evidence: Evidence, claimed: Repeat, scan: Scan): Ch
   const rows = rowsOf(evidence, weekdays, scan);
   const date = firstOfWeekdays(weekdays, startOf(evidence, rows, scan));
   const ends = [ifWritten(claimed.until, date, scan), found?.repeat?.until];
-  const statedEnd = ends.find((day) => day && day >= date);
-  const repeat = { ...claimed, weekdays };
+  const [statedEnd, otherEnd] = new Set(ends.filter((day) => day && day >= date));
+  const every = found?.repeat?.every === 'otherWeek' ? 'otherWeek' : claimed.every;
+  const repeat: Repeat = { ...claimed, every, weekdays };
   const until = statedEnd ?? lastDayAfterWeeks(GUESSED_WEEKS, date, repeat);
 
   const flags: Flag[] = [];
   const written = [found && weekdayOf(found.date), ...rows.flatMap((row) => row.repeat?.weekdays)];
   if (!weekdays.every((weekday) => written.includes(weekday))) {
     flags.push({ kind: 'dateDisagrees', foundDate: found?.date ?? null });
+  } else if (otherEnd) {
+    flags.push({ kind: 'dateDisagrees', foundDate: otherEnd });
   }
   if (!statedEnd) flags.push({ kind: 'guessedSeriesEnd' });
   if (until < scan.today) flags.push({ kind: 'inThePast' });

@@ -1,7 +1,7 @@
 import { addDays, type Day, mondayOf, type Weekday, WEEKDAYS } from '@pencilled/core/days';
 
 const FIRST_YEAR = 1900;
-const LAST_YEAR = 2190;
+const LAST_YEAR = 2199;
 /** Enough to reach the next 29 February, or the next month with a 31st. */
 const TRIES = 9;
 

@@ -7,7 +7,7 @@ import {
   SHORT_MONTH,
   WEEKDAY,
 } from './calendar-words';
-import { fullYearOf } from './numeric-dates';
+import { FULL_YEAR, fullYearOf } from './numeric-dates';
 import { CURRENCY_BEFORE, isLabelled, isOtherNumber } from './other-numbers';
 import type { DayParts, Parser, Phrase } from './parsers';
 
@@ -17,7 +17,7 @@ const ANY_DAY = pattern`${NUMBER}${ORDINAL_ENDING}?`;
 const DAY = pattern`(?<!\d[:.]?)(?<day>${NUMBER})(?<ending>${ORDINAL_ENDING})?`;
 const NAMED_MONTH = pattern`(?<month>${MONTH})(?:(?<=${SHORT_MONTH})\.(?=,? \d))?`;
 const NOT_A_TIME = pattern`(?![:.]\d| ?[ap]\.?m\>| o'clock)`;
-const YEAR = pattern`(?:(?:,? |[-/]| in )(?<year>(?:19|20)\d\d)(?: ?г(?:ода)?)?\>)?`;
+const YEAR = pattern`(?:(?:,? |[-/]| in )(?<year>${FULL_YEAR})(?: ?г(?:ода)?)?\>)?`;
 const LINK = pattern`(?:${RANGE_WORD}|${LIST_WORD})(?:${WEEKDAY},? )?`;
 
 const VERB_AFTER_MAY = pattern`^ ${anyOf`

@@ -6,7 +6,10 @@ import type { DayParts, Parser, Phrase } from './parsers';
 const LAST_HOUR = 23;
 const MONTHS_IN_A_YEAR = 12;
 
-const SCORE_WORD = anyOf`scor…, got, marks?, won, spellings?, rat(?:ed|ing), 
+/** Up to 2159, a number is more likely a time with its colon left out. */
+export const FULL_YEAR = /(?:19|20)\d\d|21[6-9]\d/;
+
+const SCORE_WORD = anyOf`scor…, got, marks?, won, spellings?, rat(?:ed|ing),
   диктант…, результат…, оценк…, балл…, счет…`;
 /** Marks out of ten or twenty, and a pair of Russian marks. */
 const SCORE = /\/[12]0$|^[2-5]\/[2-5]$/;
@@ -63,7 +66,7 @@ export function numericDate(isMonthFirst: boolean): Parser<DayParts> {
   return {
     pattern: pattern`
       \<(?<!\d[.:/]|/)(?<first>\d\d?)(?<separator>[./]| / |-(?=\d\d?-20\d\d))(?<second>\d\d?)
-      (?:\k<separator>(?<year>(?:19|20)?\d\d))?(?: ?г\>|\>)(?![.:/]\d)`,
+      (?:\k<separator>(?<year>${FULL_YEAR}|\d\d))?(?: ?г\>|\>)(?![.:/]\d)`,
     read(phrase) {
       if (!isDay(phrase)) return undefined;
       const first = Number(phrase.parts.first);

@@ -5,8 +5,9 @@ export const CURRENCY_BEFORE = /[£$€₽№#] ?(?:\d+-|[\d.]+ и )?$/;
 
 const NUMBERED_THING = anyOf`
   rooms?, rm, section, pages?, chapters?, version, level, stage, sizes?, seats?, ages?, aged, ref,
-  years?, yrs?, grades?, flat, gate, platform, week, ext, каб, кабинет…, ауд, стр, страниц…, п,
-  пункт…, упр, упражнени…, задани…, номер…, дом, д, кв, размер…, балл, вагон…, места, ряд`;
+  years?, yrs?, grades?, flat, gate, platform, week, ext, issue, выпуск, каб, кабинет…, ауд, стр,
+  страниц…, п, пункт…, упр, упражнени…, задани…, номер…, дом, д, кв, размер…, балл, вагон…, места,
+  ряд`;
 const LABEL_BEFORE = pattern`
   (?<!(?:st|nd|rd|th|this|next) )${NUMBERED_THING}\.? (?:[\d.]+(?:-|/| and | & | и ))*$`;
 const LIST_LABEL_BEFORE = pattern`\<(?:years|grades|ages|rooms) (?:\d+(?:, | and | to | - ))+$`;

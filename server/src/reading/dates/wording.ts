@@ -40,7 +40,7 @@ export const DEADLINE_BEFORE = pattern`${DUE}:?(?: ${TIME_WORD})*,? $`;
 /** "Stayed for", "visited the" and "Booked:", but not "a packed lunch" or "closed on". */
 const REGULAR_PAST = pattern`
   \<(?!closed|needed|required|dressed|confirmed|expected|wanted|limited)[a-z]{3,}ed
-  (?=:| ${anyOf`for, to, the, an?, our, their, us, in, at, on, with, \d+`})`;
+  (?=:| ${anyOf`for, to, the, an?, our, their, his, her, us, in, at, on, with, \d+`})`;
 
 export const PAST_TENSE = pattern`${REGULAR_PAST}|${anyOf`
   was, were, had, did, took, went, came, won, lost, beat, ran, sang, met, made, began, gave, saw,

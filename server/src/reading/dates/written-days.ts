@@ -4,6 +4,7 @@ import { LIST_WORD, RANGE_WORD } from './calendar-words';
 import { MONTH_DATE_PARSERS } from './month-dates';
 import { numericDate, yearFirstDate } from './numeric-dates';
 import { runParsers, type WrittenDay } from './parsers';
+import { applySchoolYear } from './school-year';
 import { namedWeekday } from './weekdays';
 import { WORDED_DAY_PARSERS } from './worded-days';
 import { DEADLINE_BEFORE } from './wording';
@@ -111,5 +112,6 @@ export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenD
   ];
   const phrases = dropTimes(runParsers(parsers, folded), folded);
   const days = joinTrailingWeekdays(joinLeadingWords(phrases, folded), folded);
-  return applyEarlierMonths(applyMonthHeadings(shareMonths(days, folded)), folded);
+  const withMonths = applyEarlierMonths(applyMonthHeadings(shareMonths(days, folded)), folded);
+  return applySchoolYear(withMonths, folded);
 }

@@ -26,7 +26,7 @@ const UNFINISHED = pattern`(?:${anyOf`
   a, an, the, at, on, in, to, by, of, for, from, until, and, or, is, are, be, will, with, our, your,
   every, than, в, во, на, до, по, с, со, к, и, для, от, у, о, за, не`}(?<!\d ?[a-zа-я])|[@&])$`;
 const BROKEN_DATE = pattern`
-  \<\d\d?(?:st|nd|rd|th|-го)?\n${MONTH}(?!:?$| \d\d?\>)|
+  \<\d\d?(?:st|nd|rd|th|-го)?\n${MONTH}(?!:?$|\.? \d\d?\>)|
   (?<!\d\w?)[a-z],? ${MONTH}\n\d\d?(?:st|nd|rd|th)?[.,]`;
 const SENTENCE_MARK = /[.!?](?:$|\n| (?!\d))/;
 const VERB = anyOf`will, is, are, be, будет, [а-я]+тся, пройд[еу]т`;
