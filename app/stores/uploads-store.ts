@@ -11,7 +11,7 @@ import { type Stop, stopAll } from '@/utils/emitter';
 import { Failure, toFailure } from '@/utils/failure';
 import type { LocalFile } from '@/utils/local-file';
 import { oneAtATime } from '@/utils/one-at-a-time';
-import { type QueuedLetter, storedLetterSchema } from '@/utils/queued-letter';
+import { filesOfQueued, type QueuedLetter, storedLetterSchema } from '@/utils/queued-letter';
 
 import { signOuts, useSession } from './session-store';
 import { useSetup } from './setup-store';
@@ -30,9 +30,6 @@ interface NewLetter {
   readonly files?: readonly LocalFile[];
   readonly inChat?: boolean;
 }
-
-/** Keeps the stored queue well under Android's 2 MB for one value. */
-const MAX_QUEUED_CHARACTERS = 4 * MAX_LETTER_CHARACTERS;
 
 const storedSchema = z.array(storedLetterSchema);
 const stored = storedValue('uploads', storedSchema);
@@ -53,9 +50,9 @@ function mark(id: string, state: Pick<QueuedLetter, 'progress' | 'failure'>): vo
   useUploads.setState({ letters });
 }
 
-export async function removeQueuedLetter({ id, files }: QueuedLetter): Promise<void> {
-  await setQueue(queued().filter((letter) => letter.id !== id));
-  await removeFiles(files);
+export async function removeQueuedLetter(letter: QueuedLetter): Promise<void> {
+  await setQueue(queued().filter(({ id }) => id !== letter.id));
+  await removeFiles(filesOfQueued(letter));
 }
 
 async function send(letter: QueuedLetter): Promise<void> {
@@ -94,27 +91,20 @@ export function retryQueuedLetter({ id }: QueuedLetter): void {
   startSending();
 }
 
-function requireRoomFor(text: string): void {
-  if (text.length > MAX_LETTER_CHARACTERS) throw new Failure('textTooLong');
-  const total = queued().reduce((sum, letter) => sum + letter.text.length, text.length);
-  // So much text gathers only with no connection.
-  if (total > MAX_QUEUED_CHARACTERS) throw new Failure('offline');
-}
-
 /** Stores a letter on the phone and starts sending it. Gives the id that its item will have. */
 export async function queueLetter({
   text = '',
   files = [],
   inChat = false,
 }: NewLetter): Promise<string> {
-  requireRoomFor(text);
+  if (text.length > MAX_LETTER_CHARACTERS) throw new Failure('textTooLong');
   const { phone, files: disk } = services();
   const letter = {
     id: phone.randomId(),
-    text,
     inChat,
     loginId: useSession.getState().credentials?.loginId ?? null,
     createdAt: phone.now().toISOString(),
+    textFile: text ? await disk.keepText(text) : null,
     files: await Promise.all(files.map((file) => disk.keep(file))),
   };
   await setQueue([...queued(), letter]);
@@ -130,7 +120,7 @@ export function takeJustSent(id: string): boolean {
 }
 
 async function forgetQueue(): Promise<void> {
-  const files = queued().flatMap((letter) => letter.files);
+  const files = queued().flatMap(filesOfQueued);
   useUploads.setState({ letters: [] }, true);
   await Promise.all([stored.remove(), removeFiles(files)]);
 }

@@ -3,12 +3,13 @@ import type { ItemKind } from '@pencilled/core/inbox';
 import { z } from 'zod';
 
 import type { Failure } from './failure';
-import { isPicture, localFileSchema } from './local-file';
+import { isPicture, type LocalFile, localFileSchema } from './local-file';
 
 export const storedLetterSchema = z.object({
   /** The inbox item takes the same id, so sending it twice is harmless. */
   id: idSchema,
-  text: z.string(),
+  /** Text waits in a file, since it may be long, from the chat or of a document. */
+  textFile: localFileSchema.nullable(),
   files: z.array(localFileSchema),
   inChat: z.boolean(),
   /** Null for what was shared while signed out, which goes with whoever signs in. */
@@ -22,6 +23,10 @@ export interface QueuedLetter extends z.infer<typeof storedLetterSchema> {
   readonly progress?: number;
   /** Why the last try did not go through. */
   readonly failure?: Failure;
+}
+
+export function filesOfQueued({ textFile, files }: QueuedLetter): LocalFile[] {
+  return textFile ? [textFile] : files;
 }
 
 export function kindOfQueued({ files: [file] }: QueuedLetter): ItemKind {

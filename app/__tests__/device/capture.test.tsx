@@ -84,6 +84,14 @@ test('a kept copy outlives a sweep', async () => {
   expect(await files.sizeOf(kept)).toBe(4);
 });
 
+test('kept text outlives a sweep', async () => {
+  const kept = await files.keepText('Экскурсия 14 мая');
+
+  await files.sweep();
+
+  expect(await files.readText(kept)).toBe('Экскурсия 14 мая');
+});
+
 test("a kept copy is found after an update has moved the app's folders", async () => {
   const kept = await files.keep(await files.copy(pickedPdf()));
 

@@ -56,6 +56,24 @@ test("Android's file is the copy in the app's cache", () => {
   ]);
 });
 
+test.each([
+  ['with marks in its name', ['/cache/News #5.pdf'], ['file:///cache/News%20%235.pdf']],
+  ["in the phone's storage", ['/storage/emulated/0/a.pdf'], ['content://mail/0']],
+  [
+    'with the name of a later one',
+    ['/cache/a.pdf', '/cache/a.pdf'],
+    ['content://mail/0', 'file:///cache/a.pdf'],
+  ],
+])("Android's file %s gets an address that can be read", (_, paths, uris) => {
+  const files = paths.map((filePath, index) => ({
+    filePath,
+    contentUri: `content://mail/${index}`,
+    mimeType: 'application/pdf',
+  }));
+
+  expect(hear('onChange', { files }).files.map((file) => file.uri)).toEqual(uris);
+});
+
 test('a share that could not be taken is heard as empty', () => {
   expect(hear('onError', 'empty uri for file sharing')).toEqual({ text: '', files: [] });
 });

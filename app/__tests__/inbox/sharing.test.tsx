@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { signIn, wipePhone } from '@/stores/session-store';
@@ -8,9 +9,9 @@ import { createFamily } from '../support/server';
 import { tap } from '../support/user';
 import { TRIP_LETTER } from './steps';
 
-async function shareWithNoSignal(device) {
+async function shareWithNoSignal(device, share) {
   await device.appEvents.setConnected(false);
-  await device.shareSheet.share({ files: [await pdfOf(TRIP_LETTER)] });
+  await device.shareSheet.share(share ?? { files: [await pdfOf(TRIP_LETTER)] });
   await screen.findByText(/will be sent when the connection is back/);
 }
 
@@ -64,9 +65,21 @@ test('a letter that could not be sent offers Retry', async () => {
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-test('a letter shared with no signal is sent after a restart', async () => {
+test("an unsent letter's words stay out of async-storage", async () => {
   const device = await openApp((await createFamily()).parent);
-  await shareWithNoSignal(device);
+
+  await shareWithNoSignal(device, { text: TRIP_LETTER });
+
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toContain('museum');
+});
+
+test.each([
+  ['a PDF', undefined],
+  ['text', { text: TRIP_LETTER }],
+])('%s shared with no signal is sent after a restart', async (_, share) => {
+  const device = await openApp((await createFamily()).parent);
+  await shareWithNoSignal(device, share);
 
   await restartApp(device);
   await device.appEvents.setConnected(true);

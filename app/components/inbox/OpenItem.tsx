@@ -1,5 +1,5 @@
 import type { InboxItem, ItemContent, ItemDetail } from '@pencilled/core/inbox';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LetterCards } from '@/components/cards/LetterCards';
@@ -27,6 +27,14 @@ interface Props {
   readonly next?: InboxItem;
 }
 
+function Pane({ isShown, children }: PropsWithChildren<{ readonly isShown: boolean }>): ReactNode {
+  return (
+    <View aria-hidden={!isShown} style={isShown ? styles.pane : styles.hidden}>
+      {children}
+    </View>
+  );
+}
+
 /** A letter and its cards. Both stay mounted, so a fold or a tab loses neither's place. */
 export function OpenItem({ item, content, view, isSideBySide, caption, next }: Props): ReactNode {
   const shows = (tab: ItemView['tab']): boolean => isSideBySide || view.tab === tab;
@@ -43,15 +51,15 @@ export function OpenItem({ item, content, view, isSideBySide, caption, next }: P
         </Block>
       )}
       <View style={styles.panes}>
-        <View style={shows('letter') ? styles.pane : styles.hidden}>
+        <Pane isShown={shows('letter')}>
           {caption && (
             <Text variant="secondary" tone="muted" style={styles.caption}>
               {caption}
             </Text>
           )}
           <LetterPane item={item} content={content} view={view} isInView={shows('letter')} />
-        </View>
-        <View style={shows('cards') ? styles.pane : styles.hidden}>
+        </Pane>
+        <Pane isShown={shows('cards')}>
           <LetterCards
             itemId={item.id}
             proposals={content.proposals}
@@ -61,7 +69,7 @@ export function OpenItem({ item, content, view, isSideBySide, caption, next }: P
             empty={<ItemNotice item={item} />}
           />
           {next && <NextItemBanner next={next} />}
-        </View>
+        </Pane>
       </View>
     </>
   );
@@ -70,6 +78,7 @@ export function OpenItem({ item, content, view, isSideBySide, caption, next }: P
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  hidden: { display: 'none' },
+  // With `display: 'none'`, iOS would drop the pane's views and so forget how far it was scrolled.
+  hidden: { position: 'absolute', inset: 0, zIndex: -1, opacity: 0, pointerEvents: 'none' },
   caption: { marginHorizontal: 16, marginTop: 12 },
 });

@@ -29,6 +29,10 @@ export interface Files {
   copyAsJpeg(picture: LocalFile): Promise<LocalFile>;
   /** Moves a passing copy to where it outlives a restart. */
   keep(file: LocalFile): Promise<LocalFile>;
+  /** Writes some text to where it outlives a restart. */
+  keepText(text: string): Promise<LocalFile>;
+  /** Rejects if the file is gone. */
+  readText(file: LocalFile): Promise<string>;
   /** Deletes a copy that is the app's own. Any other file is left alone. */
   remove(file: LocalFile): Promise<void>;
   /** Deletes every passing copy, and what a camera, a picker or a recorder left behind. */
@@ -105,6 +109,14 @@ export const files: Files = {
   },
 
   keep: (file) => moveInto(folder(Paths.document, KEPT_FOLDER), file),
+
+  async keepText(text) {
+    const file = new File(folder(Paths.document, KEPT_FOLDER), randomUUID());
+    file.write(text);
+    return { uri: file.uri, name: 'letter.txt', mimeType: 'text/plain' };
+  },
+
+  readText: (file) => locate(file).text(),
 
   async remove(file) {
     const located = locate(file);

@@ -1,6 +1,7 @@
 import * as Linking from 'expo-linking';
 import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from 'expo-share-intent';
 import { AppState, Platform } from 'react-native';
+import { z } from 'zod';
 
 import type { Stop } from '@/utils/emitter';
 import type { LocalFile } from '@/utils/local-file';
@@ -18,12 +19,30 @@ export interface ShareSheet {
 
 const EXTENSION_LINK = /^[\w+.-]+:\/\/dataUrl=\w+[^#]*#(media|file|text|weburl)$/;
 
+const androidFileSchema = z.object({ contentUri: z.string(), filePath: z.string().nullish() });
+/** The module ends a list of one file with an entry that is no file. */
+const androidShareSchema = z.object({ files: z.array(androidFileSchema.nullable().catch(null)) });
+
+/**
+ * Android's module copies a file into our cache under its own name, so a later file of that name
+ * overwrites it. For one in the phone's storage it gives a path that we may not read.
+ */
+function androidUrisIn(value: unknown): string[] {
+  const files = androidShareSchema.safeParse(value).data?.files.flatMap((file) => file ?? []) ?? [];
+  return files.map(({ contentUri, filePath }, index) => {
+    const isOverwritten = files.slice(index + 1).some((later) => later.filePath === filePath);
+    if (!filePath || filePath.startsWith('/storage/') || isOverwritten) return contentUri;
+    return `file://${filePath.split('/').map(encodeURIComponent).join('/')}`;
+  });
+}
+
 function toShare(value: string): Share {
   const { text, files } = parseShareIntent(value, {});
+  const androidUris = androidUrisIn(value);
   return {
     text: text ?? '',
-    files: (files ?? []).map(({ path, fileName, mimeType }) => ({
-      uri: path,
+    files: (files ?? []).map(({ path, fileName, mimeType }, index) => ({
+      uri: androidUris[index] ?? path,
       name: fileName || 'file',
       mimeType: mimeType || 'application/octet-stream',
     })),

@@ -55,6 +55,10 @@ export function createFilesStandIn(): FilesStandIn {
       passing.delete(file.uri);
       return file;
     },
+    async keepText(text) {
+      return { uri: write(new Blob([text])), name: 'letter.txt', mimeType: 'text/plain' };
+    },
+    readText: async (file) => read(file).text(),
     async remove({ uri }) {
       blobs.delete(uri);
     },

@@ -8,6 +8,8 @@ interface LetterTexts {
   readonly newsletter: string;
   readonly timetable: string;
   readonly note: string;
+  readonly poster: string;
+  readonly booking: string;
 }
 
 /** The demo's letters, with their dates moved to suit the day on which it is seeded. */
@@ -23,6 +25,9 @@ export function letterTexts(language: Language, today: Day): LetterTexts {
   const picnic = spell(inWeek(19, 4));
   const firstLesson = spell(inWeek(1, 4));
   const lastLesson = spell(inWeek(10, 4));
+  const fair = spell(inWeek(6, 5));
+  const outward = spell(inWeek(8, 5));
+  const homeward = spell(inWeek(8, 6));
 
   const en = {
     newsletter: `Spring newsletter
@@ -44,6 +49,17 @@ Football for Year 6 is every Friday 16:00–17:00 from ${firstLesson} until ${la
     note: `Lost property
 
 The lost property box is full again. Please put a name in every coat and jumper.`,
+    poster: `Book fair
+Saturday ${fair}, 11:00–14:00
+School library
+Everyone is welcome`,
+    booking: `Your booking is confirmed: train to York
+
+Outward: Saturday ${outward}
+09:03 London → 10:55 York
+
+Return: Sunday ${homeward}
+17:02 York → 18:58 London`,
   };
 
   const ru = {
@@ -66,6 +82,17 @@ ${written}
     note: `Потерянные вещи
 
 В гардеробе скопилось много забытых вещей. Пожалуйста, подпишите куртки и сменную обувь.`,
+    poster: `Книжная ярмарка
+Суббота, ${fair}, 11:00–14:00
+Школьная библиотека
+Приходите всей семьёй`,
+    booking: `Электронный билет: поезд Москва — Ярославль
+
+Туда: ${outward}
+07:35 Москва → 10:55 Ярославль
+
+Обратно: ${homeward}
+18:15 Ярославль → 21:37 Москва`,
   };
 
   return { en, ru }[language];

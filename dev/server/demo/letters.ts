@@ -4,6 +4,7 @@ import { itemDetailSchema } from '@pencilled/core/inbox';
 import { PageSizes, PDFDocument } from 'pdf-lib';
 
 import { chime } from '../../chime';
+import { drawPoster } from '../specimens/poster';
 import type { Demo, DemoPerson } from './demo';
 import { letterTexts } from './letter-texts';
 
@@ -13,10 +14,12 @@ async function sendText(sender: DemoPerson, text: string): Promise<string> {
   return id;
 }
 
-async function sendFile(sender: DemoPerson, content: Uint8Array): Promise<void> {
+async function sendFile(sender: DemoPerson, content: Uint8Array): Promise<string> {
+  const id = randomUUID();
   const form = new FormData();
   form.append('file', new Blob([Uint8Array.from(content)]), 'letter');
-  await sender.call('POST', `/inbox/files?id=${randomUUID()}`, form);
+  await sender.call('POST', `/inbox/files?id=${id}`, form);
+  return id;
 }
 
 async function toPdf(text: string): Promise<Uint8Array> {
@@ -28,21 +31,29 @@ async function toPdf(text: string): Promise<Uint8Array> {
   return document.save();
 }
 
-async function approveFor(child: DemoPerson, parent: DemoPerson, itemId: string): Promise<void> {
+/** Approves an item's events for some children, or else for everyone, and rejects its other cards. */
+async function settle(parent: DemoPerson, itemId: string, childIds: string[] = []): Promise<void> {
   const { content } = itemDetailSchema.parse(await parent.call('GET', `/inbox/${itemId}`));
   for (const { id, change } of content?.proposals ?? []) {
-    if (change.kind !== 'addEvent') continue;
-    const event = { ...change.event, childIds: [child.id], wholeFamily: false };
-    await parent.call('POST', `/proposals/${id}/approval`, { ...change, event });
+    if (change.kind === 'addEvent') {
+      const event = { ...change.event, childIds, wholeFamily: childIds.length === 0 };
+      await parent.call('POST', `/proposals/${id}/approval`, { ...change, event });
+    } else {
+      await parent.call('POST', `/proposals/${id}/rejection`);
+    }
   }
 }
 
 export async function seedLetters(demo: Demo): Promise<void> {
-  const { newsletter, timetable, note } = letterTexts(demo.language, demo.today);
+  const { newsletter, timetable, note, poster, booking } = letterTexts(demo.language, demo.today);
   const parent = demo.person('parent');
 
   demo.turnClockBack(70);
   await sendText(demo.person('otherParent'), note);
+  demo.turnClockBack(60);
+  const bookingId = await sendText(demo.person('otherParent'), booking);
+  demo.turnClockBack(42);
+  const posterId = await sendFile(parent, await drawPoster(poster));
   demo.turnClockBack(20);
   const timetableId = await sendText(demo.person('nanny'), timetable);
   demo.turnClockBack(1.25);
@@ -54,5 +65,7 @@ export async function seedLetters(demo: Demo): Promise<void> {
 
   demo.turnClockBack(0);
   await demo.runQueuedJobs();
-  await approveFor(demo.person('sibling'), parent, timetableId);
+  await settle(parent, bookingId);
+  await settle(parent, posterId);
+  await settle(parent, timetableId, [demo.person('sibling').id]);
 }

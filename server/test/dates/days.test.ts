@@ -131,6 +131,16 @@ test.each(['Pay by 7 May', 'Forms are due on 7 May', 'Оплатите не по
   },
 );
 
+test.each([
+  ['The grading is a week on Saturday', '2027-01-16'],
+  ['Осмотр «14» мая 2027 г.', '2027-05-14'],
+  ['Костюмы приносим к 22-му', '2027-01-22'],
+  ['The fair planned for 12 March is being held on 19 March', '2027-03-19'],
+  ['Собрание, назначенное на 12.03, пройдёт 19.03', '2027-03-19'],
+])('"%s" leaves the one day %s', (text, when) => {
+  expect(whensIn(text)).toEqual([when]);
+});
+
 test("a date's position is in the text as it was given", () => {
   expect(datesIn('Trip   on\r\n14  May')).toMatchObject([{ start: 11, end: 18 }]);
 });

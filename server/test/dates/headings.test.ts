@@ -21,3 +21,11 @@ test("an issue's number does not start a span", () => {
 
   expect(whensIn(text)).toEqual(['2027-02-12']);
 });
+
+test.each([
+  ['Week beginning 17 May\nMonday - Fair\nFriday - Disco', ['2027-05-17', '2027-05-21']],
+  ['W/c 4 January\nFriday - Disco', ['2027-01-08']],
+  ['Неделя книги (17–21 мая)\nСреда — викторина', ['2027-05-17..2027-05-21', '2027-05-19']],
+])('weekdays under a week are of that week: %j', (text, whens) => {
+  expect(whensIn(text)).toEqual(whens);
+});

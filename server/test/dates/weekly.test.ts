@@ -58,3 +58,16 @@ test("next week's plan is no timetable", () => {
     { date: '2027-01-15', repeat: null },
   ]);
 });
+
+test('bare weekdays with a starting day are a series', () => {
+  expect(datesIn('Judo Mon/Wed 5pm starting 1 March')).toMatchObject([
+    { date: '2027-03-01', repeat: { weekdays: ['MO', 'WE'] } },
+  ]);
+});
+
+test('«16.05» in a timetable of dotted times is a time', () => {
+  expect(datesIn('Расписание\nпн 15.20\nчт 16.05')).toMatchObject([
+    { startTime: '15:20' },
+    { startTime: '16:05' },
+  ]);
+});

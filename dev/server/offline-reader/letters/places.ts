@@ -1,3 +1,4 @@
+import { capitalise } from '@pencilled/core/day-words';
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
 import { MOVED } from '@pencilled/server/reading/dates/wording';
@@ -114,5 +115,6 @@ export function placeOf(found: FoundDate, scan: Scan): string | null {
   const shared = repeat || replaces || isOneOfSittings ? [sentence] : [];
   const corrected = replaces && scan.isChat ? [replaces.sentence] : [];
   const passages = [clause, ...shared, ...near, ...corrected].map((area) => wordsOf(scan, area));
-  return passages.map((words) => placeIn(words.replace(REASON, ''))).find(Boolean) ?? null;
+  const place = passages.map((words) => placeIn(words.replace(REASON, ''))).find(Boolean);
+  return place ? capitalise(place) : null;
 }

@@ -88,7 +88,7 @@ export function findDatelines(folded: string, days: readonly WrittenDay[], today
   const mayHaveOwnDate = !isNotice(folded, days, lines.length);
 
   return lines.flatMap((line, index): Dateline | [] => {
-    const [written] = spansIn(days, line);
+    const written = spansIn(days, line).find(({ day }) => day);
     if (!written || written.start - line.start > LONGEST_LEAD) return [];
     const before = folded.slice(line.start, written.start);
     const dated = { written, line, index, before, after: folded.slice(written.end, line.end) };

@@ -54,9 +54,9 @@ function startsNextCell(phrase: Phrase): boolean {
   return followsDash || isOtherNumber(phrase) || COUNTED_THING.test(after);
 }
 
-/** 14 May, 14th of May 2027, «14-го мая». */
+/** 14 May, 14th of May 2027, «14-го мая», and a form's «14» мая. */
 const dayThenMonth: Parser<DayParts> = {
-  pattern: pattern`\<${DAY}(?: (?:day )?of |[-/ ])?${NAMED_MONTH}${YEAR}`,
+  pattern: pattern`\<${DAY}(?: (?:day )?of |["»”] ?|[-/ ])?${NAMED_MONTH}${YEAR}`,
   read: (phrase) =>
     isNumberOfSomethingElse(phrase) || NAME_BEFORE.test(phrase.before)
       ? undefined
@@ -93,6 +93,7 @@ const dayAlone: Parser<DayParts> = {
     const { parts, before, after } = phrase;
     if (COUNTED_THING.test(after)) return undefined;
     if (parts.ofMonth || parts.ending?.endsWith('го')) return toParts(phrase);
+    if (parts.ending?.endsWith('му') && !/^ [а-я]/.test(after)) return toParts(phrase);
     const isDay = parts.ending
       ? DAY_WORD_BEFORE.test(before)
       : WEEKDAY_STARTS_LINE.test(before) && /^(?:\t|:| - )/.test(after);

@@ -25,6 +25,8 @@ const CLOCK_RANGE_AFTER = pattern`^${RANGE_WORD}(?=\d\d?\.)${CLOCK_ONLY}`;
 const DATE_BEFORE = pattern`
   (?:(?:${MONTH}|\d{4}|\d\))\.?,?|\d\.\d\d|завтра|сегодня)[ \t](?:[кс] )?$`;
 const WEEKDAY_BEFORE = pattern`${WEEKDAY} [кс] $`;
+const ROW_BEFORE = pattern`${WEEKDAY} $`;
+const TIMED_ROW = pattern`${WEEKDAY} (?=\d\d?\.)${CLOCK_ONLY}`;
 const TIME_AFTER = /^\.?,?[ \t](?:в |с )?\d\d?[:.]\d\d/;
 const USUAL_TIME = /^(?:0?[7-9]|1\d|20)\.(?:05|10)$/;
 
@@ -47,6 +49,7 @@ function isDottedDay({ parts, before, after }: Phrase): boolean {
   if (TIME_AFTER.test(after)) return true;
   if (CLOCK_RANGE_BEFORE.test(before) || CLOCK_RANGE_AFTER.test(after)) return false;
   if (DATE_BEFORE.test(before) || WEEKDAY_BEFORE.test(before)) return false;
+  if (ROW_BEFORE.test(before) && TIMED_ROW.test(before + after)) return false;
   return !/^[^\n]* (?:стр|упр)/.test(after);
 }
 

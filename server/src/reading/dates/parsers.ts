@@ -32,6 +32,8 @@ export interface DayParts {
   readonly day?: number;
   readonly weekday?: Weekday;
   readonly week?: 'last' | 'this' | 'next';
+  /** The first day of the week that a weekday is listed under. */
+  readonly weekOf?: DayParts;
   readonly every?: 'week' | 'otherWeek';
   /** «10.05» may yet turn out to be five past ten. */
   readonly mayBeTime?: boolean;

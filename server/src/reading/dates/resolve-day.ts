@@ -30,7 +30,7 @@ function weekAround(sentence: Sentence, { sentences }: Page): DayParts['week'] {
 }
 
 /** "Friday the 14th" is the next 14th that is a Friday, if one is near. */
-function nextDayOfMonth(day: number, { weekday }: WrittenDay, from: Day): Day | undefined {
+function nextDayOfMonth(day: number, { weekday }: DayParts, from: Day): Day | undefined {
   const next = nextOccurrence({ day }, from);
   let candidate = next;
   for (let tries = 0; weekday && candidate && tries < MONTHS_TO_TRY; tries += 1) {
@@ -40,13 +40,21 @@ function nextDayOfMonth(day: number, { weekday }: WrittenDay, from: Day): Day | 
   return next;
 }
 
-function dayOf(written: WrittenDay, sentence: Sentence, from: Day, page: Page): Day | undefined {
+function dayOf(written: DayParts, sentence: Sentence, from: Day, page: Page): Day | undefined {
   const { year, month, day, weekday, countFrom } = written;
   if (countFrom) return countFrom(from);
   if (year && month && day) return dayFrom(year, month, day);
   if (month && day) return nextOccurrence({ month, day }, page.today);
   if (day) return nextDayOfMonth(day, written, from);
   if (!weekday) return undefined;
+  if (written.weekOf) {
+    // The week may be under way.
+    const start = dayOf(written.weekOf, sentence, from, {
+      ...page,
+      today: addDays(page.today, -6),
+    });
+    return start && firstOfWeekdays([weekday], start);
+  }
   if (written.every) return firstOfWeekdays([weekday], addDays(page.today, 1));
 
   const week = written.week ?? weekAround(sentence, page);
@@ -55,8 +63,9 @@ function dayOf(written: WrittenDay, sentence: Sentence, from: Day, page: Page): 
   return firstOfWeekdays([weekday], week ? from : addDays(from, 1));
 }
 
-function basisOf({ year, day, countFrom }: WrittenDay): FoundDate['basis'] {
+function basisOf({ year, day, countFrom, weekOf }: DayParts): FoundDate['basis'] {
   if (countFrom) return 'relative';
+  if (weekOf) return basisOf(weekOf);
   if (!day) return 'weekday';
   return year ? 'fullDate' : 'dayAndMonth';
 }

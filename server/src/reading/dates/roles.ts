@@ -21,6 +21,9 @@ const ISSUED_BEFORE = pattern`${anyOf`
   дата (?:заказа|покупки|оформления|выдачи|бронирования)`}:?\s(?:on )?$`;
 const DEADLINE_AFTER = pattern`^[^.]{0,30}${anyOf`
   deadline, last day to, due(?! to), крайний срок, последний день (?:сдачи|оплаты|записи|приема)`}`;
+const PLANNED_BEFORE = pattern`${anyOf`
+  (?<!is |are |been )(?:planned|scheduled) for, (?:назначенн|запланированн)… на`} $`;
+const TAKES_PLACE = anyOf`held, tak(?:es?|ing) place, пройд[еу]т, состо[ия]тся`;
 const NEW_DAY_BEFORE = pattern`${anyOf`to, until, now, new date, на, теперь`}[^,;]{0,24}$`;
 
 /** "I booked it for Friday" and «записали на пятницу в 10» look ahead in the past tense. */
@@ -80,8 +83,12 @@ function roleOf(found: FoundDate, page: Page): FoundDate['role'] {
 function formerOf(dates: readonly FoundDate[], { folded }: Page): FoundDate | undefined {
   const marked = dates.find((found) => found.role === 'former');
   const [first, second] = dates;
-  if (marked || !first || !second || !MOVED.test(first.sentence.text)) return marked;
+  if (marked || !first || !second) return marked;
   const between = folded.slice(first.end, second.start);
+  const wasPlanned = PLANNED_BEFORE.test(surroundingsOf(folded, first).before);
+  if (wasPlanned && TAKES_PLACE.test(between) && !/ (?:and|и|а) /.test(between)) return first;
+  if (!MOVED.test(first.sentence.text)) return undefined;
+
   const isSecondNew =
     NEW_DAY_BEFORE.test(between) || MOVED.test(folded.slice(first.end, second.clause.end));
   const isFirstNew =

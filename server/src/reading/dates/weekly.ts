@@ -5,7 +5,7 @@ import { anyOf, pattern } from '../text/patterns';
 import type { Sentence } from '../text/sentences';
 import { cover, joinNeighbours, type Span, spansIn, surroundingsOf } from '../text/spans';
 import { areListed } from './clauses';
-import type { FoundDate, Page } from './found-date';
+import { type FoundDate, isCounted, type Page } from './found-date';
 import type { WrittenDay } from './parsers';
 import { isTerm } from './series-bounds';
 import { CALLED_OFF, MOVED } from './wording';
@@ -22,6 +22,7 @@ const HABIT = pattern`${anyOf`
   (?:classes|lessons|sessions|practices|rehearsals) (?:are|run|take place|will (?:be|run|take place)),
   (?:club|group|choir|squad|team) (?:meets|runs|trains|rehearses), we (?:train|rehearse),
   (?:занятия|тренировки|репетиции)(?: проходят| проводятся| будут проходить|(?=:))`}`;
+const STARTING_BEFORE = pattern`${anyOf`(?<!week )(?:starting|beginning)(?: on)?, начиная со?`} $`;
 const AND_BEFORE = /(?: and| и|,) (?:on |во? )?$/;
 
 /** A heading says so, or several rows each hold a bare weekday and a time. */
@@ -76,7 +77,12 @@ export function joinWeekly(dates: readonly FoundDate[], page: Page): FoundDate[]
   }
 
   const tomorrow = addDays(page.today, 1);
-  const areAllWeekly = saysWeekly || dates.some(isTerm) || isTimetableRow(first.sentence, page);
+  const hasBounds = dates.some(
+    (found) =>
+      isTerm(found) ||
+      (!isCounted(found) && STARTING_BEFORE.test(surroundingsOf(page.folded, found).before)),
+  );
+  const areAllWeekly = saysWeekly || hasBounds || isTimetableRow(first.sentence, page);
   const hasSeries = dates.some((found) => found.repeat);
   const marked = dates.map((found) => {
     if (found.basis !== 'weekday') return found;

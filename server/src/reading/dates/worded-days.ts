@@ -1,4 +1,5 @@
 import { addDays, addMonths, type Day, eachDay, weekdayOf } from '@pencilled/core/days';
+import { firstOfWeekdays } from '@pencilled/core/series';
 import { GB } from 'chrono-node/en';
 import { casual as russian, type ParsedResult } from 'chrono-node/ru';
 
@@ -63,6 +64,15 @@ function nearDay(words: RegExp, daysAhead: number): Parser<DayParts> {
   return { pattern: words, read: () => ({ countFrom: (day) => addDays(day, daysAhead) }) };
 }
 
+/** "A week on Saturday". */
+const weekAfterWeekday: Parser<DayParts> = {
+  pattern: pattern`\<(?<!(?:once|twice|times|days?|hours?|\d) )a week (?:on|from) (?<name>${WEEKDAY})`,
+  read({ parts: { name = '' } }) {
+    const weekday = weekdayNamed(name);
+    return weekday && { countFrom: (day) => firstOfWeekdays([weekday], addDays(day, 8)) };
+  },
+};
+
 /** "The 20th of next month". */
 const dayOfNextMonth: Parser<DayParts> = {
   pattern: pattern`\<(?<day>\d\d?)(?:st|nd|rd|th)? (?:day )?of (?:the )?next month`,
@@ -88,6 +98,7 @@ const weekdayOfMonth: Parser<DayParts> = {
 export const WORDED_DAY_PARSERS = [
   spelledOutDate,
   countedDay,
+  weekAfterWeekday,
   dayOfNextMonth,
   weekdayOfMonth,
   nearDay(anyOf`yesterday, last night, вчера`, -1),

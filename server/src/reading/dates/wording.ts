@@ -5,7 +5,8 @@ export const MOVED = anyOf`
   change of (?:date|time), postpon…, reschedul…, rearrang…, re-?booked, switch…,
   (?:put|pushed) back, push (?:\S+ ){0,5}back, (?:bring|brought) (?:\S+ ){0,5}forward,
   shift(?:ed|ing), changed, will now, (?:is|are|'s) now(?! open| available| on sale),
-  now (?:on|at|starts?|takes?), instead, new (?:date|time)(?=:| is| of| for| will be (?!\S+ed)),
+  now (?:on|at|starts?|takes?), instead, rather than(?= \d),
+  new (?:date|time)(?=:| is| of| for| will be (?!\S+ed)),
   (?:hour|minutes) (?:later|earlier), (?<!не )(?:по)?(?:позже|раньше), время (?:прежнее|то же),
   перен[ео]с…, изменен[ао], измени(?:л…)?, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время),
   теперь`;
@@ -48,7 +49,7 @@ export const PAST_TENSE = pattern`${REGULAR_PAST}|${anyOf`
   congratulations, был[аио]?, (?:про|при)ш(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо,
   благодарим, поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли,
   (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|получи|выигра|участвова)л[ао]?,
-  (?:оплачен|получен|оформлен|выдан|утвержден|создан)[аоы]?`}`;
+  (?:оплачен|получен|оформлен|выдан|утвержден|создан)[аоы]?, [а-я]{3,}[лч]ен[оы]`}`;
 
 export const STILL_TO_COME = pattern`${MOVED}|${anyOf`
   will, (?<=')ll, be, is, are, please, next, cancel…, due, planned, scheduled, booking, invit…,

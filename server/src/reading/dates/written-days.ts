@@ -1,10 +1,10 @@
 import { pattern } from '../text/patterns';
 import { cover, joinNeighbours, surroundingsOf, textBetween } from '../text/spans';
 import { LIST_WORD, RANGE_WORD } from './calendar-words';
+import { applyMonthHeadings, applySchoolYear, applyWeekHeadings } from './headings';
 import { MONTH_DATE_PARSERS } from './month-dates';
 import { numericDate, yearFirstDate } from './numeric-dates';
 import { runParsers, type WrittenDay } from './parsers';
-import { applySchoolYear } from './school-year';
 import { namedWeekday } from './weekdays';
 import { WORDED_DAY_PARSERS } from './worded-days';
 import { DEADLINE_BEFORE } from './wording';
@@ -17,7 +17,7 @@ const LATER_CELL = /^[^.:\n]{4,80}(?:, |\t)$/;
 const LINK = pattern`^\)?(?:${RANGE_WORD}|${LIST_WORD})$`;
 
 export function isWeekdayAlone(written: WrittenDay): boolean {
-  return written.weekday !== undefined && !written.day && !written.countFrom;
+  return written.weekday !== undefined && !written.day && !written.countFrom && !written.weekOf;
 }
 
 /** In «16.03 — олимпиада, 10.10» a cell that could be either is the time of the row's day. */
@@ -78,18 +78,6 @@ function shareMonths(days: readonly WrittenDay[], folded: string): WrittenDay[] 
   return passAlong(passAlong(days).toReversed()).toReversed();
 }
 
-function applyMonthHeadings(days: readonly WrittenDay[]): WrittenDay[] {
-  let heading: WrittenDay | undefined;
-  return days.flatMap((written) => {
-    if (written.month && !written.day) {
-      heading = written;
-      return [];
-    }
-    if (!heading || !written.day || written.month) return written;
-    return { ...written, month: heading.month, year: heading.year };
-  });
-}
-
 /** After "the party is on 21 May", "reply by the 14th" is in May and "by the 28th" in April. */
 function applyEarlierMonths(days: readonly WrittenDay[], folded: string): WrittenDay[] {
   return days.map((written, index) => {
@@ -113,5 +101,5 @@ export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenD
   const phrases = dropTimes(runParsers(parsers, folded), folded);
   const days = joinTrailingWeekdays(joinLeadingWords(phrases, folded), folded);
   const withMonths = applyEarlierMonths(applyMonthHeadings(shareMonths(days, folded)), folded);
-  return applySchoolYear(withMonths, folded);
+  return applyWeekHeadings(applySchoolYear(withMonths, folded), folded);
 }
