@@ -53,7 +53,7 @@ test('a Russian newsletter gives each of its events', async () => {
   expect(changes.map((change) => change.event)).toMatchObject([
     { title: 'Экскурсия в планетарий', startTime: '08:40', endTime: '13:00', childIds: ['Masha'] },
     { title: 'Оплатить экскурсию', date: '2027-02-04', childIds: ['Masha'] },
-    { title: 'Родительское собрание', place: 'в актовом зале', childIds: ['Leo'] },
+    { title: 'Родительское собрание', place: 'В актовом зале', childIds: ['Leo'] },
     { title: 'Весенние каникулы', date: '2027-03-27', endDate: '2027-04-04', childIds: [] },
   ]);
 });

@@ -76,3 +76,7 @@ test('a bare day after a full date is in the same month', () => {
     '2027-05-14',
   ]);
 });
+
+test("a deadline with no month is not put before the letter's own date", () => {
+  expect(whensIn('7 January 2027\n\nPlease pay by the 28th.')).toEqual(['2027-01-28']);
+});

@@ -57,6 +57,16 @@ test("a letter cannot take the id of another household's item", async () => {
   await expect(postLetter(outsider, 'Mine now', { id })).rejects.toThrow('notFound');
 });
 
+test("a nanny's request does not start the reading of a parent's item", async () => {
+  const { parent, nanny } = await createFamily();
+  await parent.put('/consent', { agreed: false });
+  const { id } = await postLetter(parent);
+
+  await nanny.request('POST', `/inbox/${id}/reading`);
+
+  expect((await parent.get(`/inbox/${id}`)).status).toBe('new');
+});
+
 test('a nanny sees the cards of her own letter', async () => {
   const { nanny } = await createFamily();
 
@@ -133,6 +143,13 @@ test('a nanny who sent an identity document cannot open it', async () => {
   const { id } = await sendPassport(nanny);
 
   expect((await nanny.unlocked.get(`/inbox/${id}`)).content).toBeNull();
+});
+
+test('a nanny who sent an identity document cannot fetch its pages', async () => {
+  const { nanny } = await createFamily();
+  const { id } = await sendPassport(nanny);
+
+  await expect(nanny.unlocked.get(`/inbox/${id}/pages/1`)).rejects.toThrow('notFound');
 });
 
 test('a pasted passport needs unlock before any model has seen it', async () => {

@@ -18,7 +18,7 @@ import { boundSeries } from './series-bounds';
 import { isTicket } from './tickets';
 import { findTimes } from './times';
 import { isTimetable, joinWeekly } from './weekly';
-import { findWrittenDays } from './written-days';
+import { completeDays, findWrittenDays } from './written-days';
 
 type Refiner = (dates: readonly FoundDate[], page: Page) => FoundDate[];
 
@@ -69,7 +69,8 @@ export function scanText(original: string, { today, isMonthFirst }: DateSettings
   const datedParts = reachOf(datelines);
 
   const folded = blankOut(allFolded, datelines, '\n');
-  const days = allDays.filter((day) => spansIn(datelines, day).length === 0);
+  const daysOfBody = allDays.filter((day) => spansIn(datelines, day).length === 0);
+  const days = completeDays(daysOfBody, folded);
   const sentences = findSentences(folded);
   const times = findTimes(folded, days);
   const isChat = datelines.some((dateline) => dateline.isMessage);

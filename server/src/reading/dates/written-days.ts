@@ -100,6 +100,11 @@ export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenD
   ];
   const phrases = dropTimes(runParsers(parsers, folded), folded);
   const days = joinTrailingWeekdays(joinLeadingWords(phrases, folded), folded);
-  const withMonths = applyEarlierMonths(applyMonthHeadings(shareMonths(days, folded)), folded);
+  return applyMonthHeadings(shareMonths(days, folded));
+}
+
+/** Fills in what a day leaves to the days above it. A letter's own date must not be among them. */
+export function completeDays(days: readonly WrittenDay[], folded: string): WrittenDay[] {
+  const withMonths = applyEarlierMonths(days, folded);
   return applyWeekHeadings(applySchoolYear(withMonths, folded), folded);
 }
