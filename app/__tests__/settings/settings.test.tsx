@@ -53,6 +53,22 @@ test("a parent changes the household's language", async () => {
   await waitFor(async () => expect((await nanny.snapshot()).household.language).toBe('ru'));
 });
 
+test("a new language does not undo the other parent's new name", async () => {
+  const { parent, otherParent } = await createFamily();
+  await openApp(parent);
+  await openTopic('Household');
+  await tap('Edit');
+  await otherParent.put('/household', { name: 'Us' });
+  await screen.findByText('Us', { includeHiddenElements: true });
+
+  await tap('Русский', 'radio');
+  await tap('Save');
+
+  await waitFor(async () =>
+    expect((await parent.snapshot()).household).toMatchObject({ name: 'Us', language: 'ru' }),
+  );
+});
+
 test("a new time zone moves the phone's briefs", async () => {
   const { parent } = await createFamily();
   await addEvent(parent, { date: '2027-01-09' });

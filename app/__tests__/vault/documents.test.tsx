@@ -5,7 +5,7 @@ import { Image } from 'expo-image';
 import { PASSPORT_TEXT, SMALL_PHOTO } from '../../../server/test/vault/samples';
 import { documentsOf, fileDocument } from '../../../server/test/vault/steps';
 import { openLetter } from '../cards/steps';
-import { createDevice, openApp } from '../support/app';
+import { createDevice, openApp, WIDE } from '../support/app';
 import { createFamily, server } from '../support/server';
 import { openSection, tap, type } from '../support/user';
 import { openPassport, openVault } from './steps';
@@ -31,6 +31,16 @@ test('Today tells a parent what expires soon', async () => {
   expect(await screen.findByRole('button', { name: /passport/ })).toHaveTextContent(
     /Leo’s passport88 days$/,
   );
+});
+
+test('a wide vault opens on what to renew within a year', async () => {
+  const { parent, child, sibling } = await createFamily();
+  await fileDocument(parent, child, { expiresOn: '2028-01-08' });
+  await fileDocument(parent, sibling, { expiresOn: '2028-01-07' });
+
+  await openVault(parent, { size: WIDE });
+
+  expect(screen.getByText(/’s passport/)).toHaveTextContent('Leo’s passport');
 });
 
 test('a number is masked until it is tapped', async () => {

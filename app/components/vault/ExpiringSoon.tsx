@@ -1,21 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { DOCUMENT_ICONS } from '@/constants/documents';
 import { useToday } from '@/hooks/use-days';
-import { useDocumentWords } from '@/hooks/use-document-words';
 import { useSnapshot } from '@/hooks/use-snapshot';
-import { goTo } from '@/stores/navigation-store';
 import { isExpiringSoon } from '@/utils/time-left';
 
-import { ExpiryBadge } from './ExpiryBadge';
+import { ExpiryRow } from './ExpiryRow';
 
 /** Today's group. The snapshot holds expiries for parents only, and never a number. */
 export function ExpiringSoon(): ReactNode {
   const { t } = useTranslation();
-  const words = useDocumentWords();
   const today = useToday();
   const expiries = useSnapshot((snapshot) => snapshot.expiries);
   const soon = expiries.filter(({ expiresOn }) => isExpiringSoon(expiresOn, today));
@@ -25,13 +20,7 @@ export function ExpiringSoon(): ReactNode {
     <>
       <SectionLabel label={t('vault.expiringSoon')} />
       {soon.map((expiry) => (
-        <Row
-          key={expiry.id}
-          icon={DOCUMENT_ICONS[expiry.type]}
-          title={words.owned(expiry)}
-          trailing={<ExpiryBadge expiresOn={expiry.expiresOn} />}
-          onPress={() => goTo('documents', expiry.id)}
-        />
+        <ExpiryRow key={expiry.id} expiry={expiry} />
       ))}
     </>
   );

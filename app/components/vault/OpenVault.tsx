@@ -15,6 +15,7 @@ import { documentsQuery } from '@/services/documents';
 import { DocumentActions } from './DocumentActions';
 import { DocumentDetail } from './DocumentDetail';
 import { DocumentList } from './DocumentList';
+import { Renewals } from './Renewals';
 
 interface Props {
   readonly pages: Pages;
@@ -47,13 +48,7 @@ export function OpenVault({ pages, onFile }: Props): ReactNode {
   function detail(): ReactNode {
     if (selected) return <DocumentDetail key={selected.id} document={selected} onFile={onFile} />;
     if (pages.selectedId) return documents ? <GoneNotice /> : <Pending query={query} />;
-    return (
-      <Notice
-        icon="shield-lock-outline"
-        title={t('vault.about.title')}
-        text={t('vault.about.text')}
-      />
-    );
+    return <Renewals />;
   }
 
   return (
