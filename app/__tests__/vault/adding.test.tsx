@@ -123,7 +123,7 @@ test('an empty card names what is missing', async () => {
 test('a half-added document survives the background', async () => {
   const { parent, device } = await startAdding();
   await reachCard(device);
-  await type('Name', 'Old passport');
+  await type('What to call it', 'Old passport');
 
   await leaveAndReturn(device);
   await tap('Unlock');

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HouseholdNumber } from '@/components/gate/HouseholdNumber';
 import { NoStoreBanner } from '@/components/gate/NoStoreBanner';
 import { SubscriptionOffer } from '@/components/gate/SubscriptionOffer';
 import { Block } from '@/components/ui/Block';
@@ -31,8 +30,8 @@ export function SubscriptionTopic(): ReactNode {
             onPress={purchase.start}
           />
         </ButtonRow>
+        {purchase.isUnavailable && <NoStoreBanner />}
       </Block>
-      <Block>{purchase.isUnavailable ? <NoStoreBanner /> : <HouseholdNumber />}</Block>
     </TopicPage>
   );
 }

@@ -32,7 +32,7 @@ export function DocumentView({ document, actions = [] }: Props): ReactNode {
       <Row
         icon="calendar-clock-outline"
         title={expiresOn ? formatDay(expiresOn, 'date') : t('vault.neverExpires')}
-        subtitle={expiresOn ? t('vault.form.expiresOn') : undefined}
+        subtitle={expiresOn ? t('vault.detail.expiry') : undefined}
         trailing={<ExpiryBadge expiresOn={expiresOn} />}
       />
       {number !== '' && <NumberRow number={number} />}
