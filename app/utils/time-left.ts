@@ -25,8 +25,8 @@ export function timeLeft(expiresOn: Day, today: Day): TimeLeft {
   return { unit: 'years', count: Math.floor(months / 12), tone: 'good' };
 }
 
-/** An expired document stays on Today for a month. After that it is kept on purpose. */
-export function isExpiringSoon(expiresOn: Day, today: Day): boolean {
+/** An expired document still counts for a month. After that it is kept on purpose. */
+export function isExpiringSoon(expiresOn: Day, today: Day, daysAhead = SOON_DAYS): boolean {
   const days = daysBetween(today, expiresOn);
-  return days >= -URGENT_DAYS && days <= SOON_DAYS;
+  return days >= -URGENT_DAYS && days <= daysAhead;
 }

@@ -3,11 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { PASSPORT_TEXT, SMALL_PHOTO } from '../../../server/test/vault/samples';
-import { documentsOf, fileDocument } from '../../../server/test/vault/steps';
+import { fileDocument } from '../../../server/test/vault/steps';
 import { openLetter } from '../cards/steps';
 import { createDevice, openApp, WIDE } from '../support/app';
 import { createFamily, server } from '../support/server';
-import { openSection, tap, type } from '../support/user';
+import { openSection, tap } from '../support/user';
 import { openPassport, openVault } from './steps';
 
 test('documents stand under their owners, the most urgent first', async () => {

@@ -174,6 +174,15 @@ test('an adult child lists only their own documents', async () => {
   expect(await documentsOf(sibling)).toMatchObject([{ id: own }]);
 });
 
+test("an adult child's phone keeps no expiry, not even their own", async () => {
+  const { parent, sibling } = await createFamily();
+  await fileDocument(parent, sibling);
+
+  controls.setClock(LEOS_18TH_BIRTHDAY);
+
+  expect((await sibling.snapshot()).expiries).toEqual([]);
+});
+
 test("an adult child cannot open a parent's page", async () => {
   const { parent, sibling } = await createFamily();
   const id = await fileDocument(parent, parent, { files: [await photoOf('page')] });
