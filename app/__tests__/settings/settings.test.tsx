@@ -59,7 +59,7 @@ test("a new language does not undo the other parent's new name", async () => {
   await openTopic('Household');
   await tap('Edit');
   await otherParent.put('/household', { name: 'Us' });
-  await screen.findByText('Us', { includeHiddenElements: true });
+  await screen.findAllByText('Us', { includeHiddenElements: true });
 
   await tap('Русский', 'radio');
   await tap('Save');
