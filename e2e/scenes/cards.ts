@@ -18,6 +18,9 @@ const WORDS = {
     off: 'No swimming 15–19 February',
     series: 'Year 6 chess club meets every Tuesday at 15:30',
     wrongWeekday: 'The spring concert is on Friday 15 May',
+    photographs: 'School photographs',
+    schoolConcert: 'The spring concert is on 19 March',
+    schoolPhotographs: 'School photographs are on 24 March',
     otherClass: 'Year 1 visit the farm on 3 March',
     mention: 'The book fair is on 11 June',
   },
@@ -35,6 +38,9 @@ const WORDS = {
     off: 'С 15 по 19 февраля плавания не будет',
     series: 'Шахматы для 5Б — по вторникам в 15:30',
     wrongWeekday: 'Весенний концерт состоится в пятницу, 15 мая',
+    photographs: 'Фотосъёмка',
+    schoolConcert: 'Весенний концерт состоится 19 марта',
+    schoolPhotographs: '24 марта в школе фотосъёмка',
     otherClass: '1В едет на ферму 3 марта',
     mention: '11 июня — книжная ярмарка',
   },
@@ -122,6 +128,23 @@ export const scenes = [
         { quote: words.series, title: words.chess, date: '2027-01-12', startTime: '15:30', repeat },
         { quote: words.wrongWeekday, title: words.concert, date: '2027-05-15' },
       ]);
+    },
+  },
+  {
+    name: 'cards-school',
+    who: 'parent',
+    hasOwnFamily: {},
+    async open(scene) {
+      const { page, t, language } = scene;
+      const words = WORDS[language];
+      await openLetter(scene, words, [
+        { quote: words.schoolConcert, title: words.concert, date: '2027-03-19' },
+        { quote: words.schoolPhotographs, title: words.photographs, date: '2027-03-24' },
+      ]);
+      await page
+        .getByRole('checkbox', { name: t('common.wholeFamily') })
+        .first()
+        .click();
     },
   },
   {

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Approval, Change, Proposal } from '@pencilled/core/proposals';
 import { and, eq } from 'drizzle-orm';
 
@@ -26,15 +28,21 @@ function cardToKeep(card: Proposal): Proposal {
   return { ...card, change, sourcePhrase: '', phraseStart: null };
 }
 
+/** The same parent may have approved the card with other edits on a second phone. */
+function isReplay(caller: Caller, decided: Proposal, { status, approved }: Decision): boolean {
+  if (decided.decidedBy !== caller.id || decided.status !== status) return false;
+  return !approved || isDeepStrictEqual(cardToKeep(approved).change, decided.change);
+}
+
 /** A replay of one's own decision is harmless. Anyone else is told who came first. */
 async function answerLateDecision(
   context: Context,
   caller: Caller,
   id: string,
-  { status }: Decision,
+  decision: Decision,
 ): Promise<Proposal> {
   const proposal = await loadProposal(context, caller, id);
-  if (proposal.decidedBy === caller.id && proposal.status === status) return proposal;
+  if (isReplay(caller, proposal, decision)) return proposal;
   const family = await listMembers(context, caller);
   const first = family.find((member) => member.id === proposal.decidedBy);
   throw new Refusal('alreadyDecided', first && { name: first.displayName });

@@ -3,6 +3,11 @@ import { randomUUID } from 'node:crypto';
 
 import { someEvent } from '../calendar/steps';
 
+export const REMINDER = {
+  kind: 'addReminder',
+  reminder: { text: 'Buy a present', date: '2027-01-09', time: '10:00' },
+};
+
 export function propose(person, change, id = randomUUID()) {
   return person.put(`/proposals/${id}`, change);
 }
@@ -26,4 +31,8 @@ export async function eventsOf(person) {
 
 export async function statusOf(person, card) {
   return (await person.get(`/proposals/${card.id}`)).status;
+}
+
+export async function snapshotTagOf(person) {
+  return (await person.request('GET', '/snapshot')).headers.etag;
 }
