@@ -7,7 +7,6 @@ type Group = 'family' | 'school' | 'mentions';
 /** One line of a letter's list of cards. */
 export type LetterLine = { readonly key: string } & (
   | { readonly kind: 'label'; readonly group: Group; readonly cards: readonly Proposal[] }
-  | { readonly kind: 'audience'; readonly cards: readonly Proposal[] }
   | { readonly kind: 'card'; readonly proposal: Proposal }
   | { readonly kind: 'fold'; readonly count: number }
   | { readonly kind: 'dismissal' }
@@ -18,14 +17,9 @@ function toLine(proposal: Proposal): LetterLine {
   return { key: proposal.id, kind: 'card', proposal };
 }
 
-/** `cards` are those that the label's "Approve all" may take. */
-function labelled(group: Group, cards: readonly Proposal[], lines: LetterLine[]): LetterLine[] {
+function labelled(group: Group, lines: LetterLine[]): LetterLine[] {
+  const cards = lines.flatMap((line) => (line.kind === 'card' ? line.proposal : []));
   return lines.length > 0 ? [{ key: group, kind: 'label', group, cards }, ...lines] : [];
-}
-
-function schoolLines(cards: readonly Proposal[]): LetterLine[] {
-  if (cards.length === 0) return [];
-  return [{ key: 'audience', kind: 'audience', cards }, ...cards.map(toLine)];
 }
 
 /**
@@ -42,22 +36,19 @@ export function letterLines(
     return card ? toLine(card) : { key: `mention ${index}`, kind: 'mention', mention };
   });
   const found = proposals.filter(({ id }) => !mentioned.some(({ key }) => key === id));
-  const concerning = (whom: Remarks['concerns']): Proposal[] =>
-    found.filter(({ remarks }) => remarks.concerns === whom);
+  const concerning = (whom: Remarks['concerns']): LetterLine[] =>
+    found.filter(({ remarks }) => remarks.concerns === whom).map(toLine);
 
   const ours = concerning('ourChildren');
-  const school = concerning('everyone');
   const others = concerning('otherClasses');
   const fold: LetterLine = { key: 'fold', kind: 'fold', count: others.length };
   const dismissal: LetterLine = { key: 'dismissal', kind: 'dismissal' };
   return [
-    ...labelled('family', proposals, ours.map(toLine)),
-    ...(ours.length > 0
-      ? labelled('school', school, schoolLines(school))
-      : labelled('family', proposals, schoolLines(school))),
+    ...labelled('family', ours),
+    ...labelled(ours.length > 0 ? 'school' : 'family', concerning('everyone')),
     ...(others.length > 0 ? [fold] : []),
-    ...(isUnfolded ? others.map(toLine) : []),
+    ...(isUnfolded ? others : []),
     ...(proposals.length > 1 ? [dismissal] : []),
-    ...labelled('mentions', [], mentioned),
+    ...labelled('mentions', mentioned),
   ];
 }

@@ -48,18 +48,6 @@ function sayWholeFamilyForAll() {
   fireEvent.press(question.getByRole('checkbox', { name: 'Whole family' }));
 }
 
-/** A list draws its later rows only once it knows its size. */
-function scrollDown() {
-  const row = screen.getByText('For your family');
-  fireEvent.scroll(row, {
-    nativeEvent: {
-      contentOffset: { x: 0, y: 1 },
-      contentSize: { width: 390, height: 2_000 },
-      layoutMeasurement: { width: 390, height: 2_000 },
-    },
-  });
-}
-
 test("the family's own cards come first, with other classes folded away", async () => {
   await openNewsletter();
 
@@ -84,7 +72,6 @@ test("other classes' cards unfold", async () => {
   await openNewsletter();
 
   await tap(/^For other classes/);
-  scrollDown();
 
   await waitFor(() => expect(cardTitles()).toContain('Farm visit'));
 });

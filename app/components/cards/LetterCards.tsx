@@ -36,12 +36,13 @@ export function LetterCards(props: Props): ReactNode {
     switch (line.kind) {
       case 'label':
         return (
-          <SectionLabel label={t(`cards.groups.${line.group}`)}>
-            <ApproveAllButton proposals={line.cards} />
-          </SectionLabel>
+          <>
+            <SectionLabel label={t(`cards.groups.${line.group}`)}>
+              <ApproveAllButton proposals={line.group === 'family' ? proposals : line.cards} />
+            </SectionLabel>
+            <GroupAudience proposals={line.cards} />
+          </>
         );
-      case 'audience':
-        return <GroupAudience proposals={line.cards} />;
       case 'card':
         return <ProposalCard proposal={line.proposal} onShowQuote={onShowQuote} />;
       case 'fold':
