@@ -71,6 +71,14 @@ function expectNothingClipped(page, message) {
 
 test.use(PHONES.ru);
 
+test('a control that sticks out of its page is noticed', async ({ page }) => {
+  await page.setContent(
+    '<div style="width: 99px; overflow: hidden"><button style="width: 120px">Одобрить</button></div>',
+  );
+
+  expect(await page.evaluate(findClipped)).toEqual(['Одобрить']);
+});
+
 for (const scene of SCENES) {
   test(`nothing in ${scene.name} is cut off in Russian`, async ({ page, server, openApp }) => {
     await openScene(scene, 'ru', { page, server, openApp });
