@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { tokens } from '@/services/api';
+import { tokens, unlockedApi } from '@/services/api';
 import { queryClient } from '@/services/queries';
 
 import { addPrivateReminder } from '../../../server/test/chat/steps';
@@ -98,15 +98,15 @@ test('a touch starts the two minutes afresh', async () => {
 });
 
 test('a response that arrives after a lock is dropped', async () => {
-  await arriveAtLock();
+  await openUnlocked();
   const reminders = holdResponses('/private/reminders');
-  await unlock();
+  const outcome = unlockedApi.send({ url: '/private/reminders' }).catch(({ code }) => code);
   await reminders.arrived;
 
   await tap('Lock now');
   await reminders.release();
 
-  expect(loadedData()).not.toContain('goggles');
+  expect(await outcome).toBe('locked');
 });
 
 test('an unlock token that arrives after the app was left is dropped', async () => {
