@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AudienceChoices } from '@/components/calendar/AudienceChoices';
-import { Field } from '@/components/form/Field';
+import { Text } from '@/components/ui/Text';
 import { useUndecided } from '@/hooks/use-cards';
 import { useCan } from '@/hooks/use-snapshot';
 import { chooseAudience, useChosenAudiences } from '@/stores/cards-store';
@@ -26,14 +26,13 @@ export function GroupAudience(props: { readonly proposals: readonly Proposal[] }
   const question = t('cards.whoForAll', { number: ids.length });
   return (
     <View role="group" aria-label={question} style={styles.question}>
-      <Field label={question}>
-        <AudienceChoices
-          value={otherAnswers.length === 0 ? answer : NOBODY}
-          onChange={(chosen) => chooseAudience(ids, chosen)}
-        />
-      </Field>
+      <Text variant="control">{question}</Text>
+      <AudienceChoices
+        value={otherAnswers.length === 0 ? answer : NOBODY}
+        onChange={(chosen) => chooseAudience(ids, chosen)}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ question: { marginHorizontal: 16, marginTop: 4 } });
+const styles = StyleSheet.create({ question: { gap: 8, marginHorizontal: 16, marginVertical: 8 } });
