@@ -16,7 +16,7 @@ import { familyRoutes } from './family/routes';
 import { acceptUploads } from './files/uploads';
 import { householdRoutes } from './household/routes';
 import { requireSessions } from './http/authentication';
-import { answerErrorsWithCodes } from './http/errors';
+import { answerErrorsWithCodes, answerWithCode } from './http/errors';
 import { healthRoutes } from './http/health';
 import { logRequests } from './http/logging';
 import type { Routes, Server } from './http/server';
@@ -50,11 +50,16 @@ const ROUTES: Routes[] = [
   noticeRoutes,
 ];
 
+/** Time for a large upload on a poor connection. With none, an abandoned one stays in memory. */
+const RECEIVING_TIMEOUT_MS = 600_000;
+
 export async function buildServer(dependencies: Dependencies): Promise<Server> {
   const server = Fastify({
     loggerInstance: dependencies.log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: dependencies.trustedProxies,
+    requestTimeout: RECEIVING_TIMEOUT_MS,
+    frameworkErrors: answerWithCode,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);

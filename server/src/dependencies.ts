@@ -4,6 +4,7 @@ import { pino } from 'pino';
 import type { Dependencies } from './context';
 import { connect } from './db/connect';
 import { migrateDatabase } from './db/migrate';
+import { requireStoredKeys } from './db/stored-keys';
 import { describeFailure } from './failures';
 import type { ModelChoice } from './model-choice';
 import { createSocketPush } from './notices/push';
@@ -22,13 +23,15 @@ export async function openDependencies(
     throw new SetupError(`DATABASE_URL is wrong: PostgreSQL cannot be used there (${cause})`);
   });
   await migrateDatabase({ pool, log });
+  const sealer = createSealer(settings.SEALING_KEYS);
+  await requireStoredKeys({ db, sealer });
 
   return {
     pool,
     db,
     log,
+    sealer,
     ...modelChoice,
-    sealer: createSealer(settings.SEALING_KEYS),
     clock: { now: () => new Date() },
     push: createSocketPush(db),
     trialDays: settings.TRIAL_DAYS,

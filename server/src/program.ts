@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { SetupError } from './settings';
 
 /** Runs an entry point. A fault in the set-up ends it with its message and no stack. */
@@ -11,9 +13,7 @@ export async function runProgram(main: () => Promise<void>): Promise<void> {
   }
 }
 
-/** Lets work in hand finish when the process is asked to end. */
-export function stopOnSignal(stop: () => Promise<void>): void {
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void stop().then(() => process.exit(0)));
-  }
+/** The same signal a second time ends the process at once. */
+export function whenAskedToEnd(): Promise<unknown> {
+  return Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 }

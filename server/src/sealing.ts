@@ -13,6 +13,7 @@ export interface Sealer {
   /** Seals the fields of `value` that the schema names, as one value. */
   seal<Value>(schema: z.ZodType<Value>, value: NoInfer<Value>): Buffer;
   open<Value>(schema: z.ZodType<Value>, sealed: Buffer): Value;
+  hasKey(keyId: Buffer): boolean;
   /** A keyed hash, for a value so short or so guessable that a plain hash would give it away. */
   hash(value: string | Uint8Array): Buffer;
   /** The value's hash under every key, to find one stored before a key was added. */
@@ -20,7 +21,7 @@ export interface Sealer {
 }
 
 const CIPHER = 'aes-256-gcm';
-const KEY_ID_END = 4;
+export const KEY_ID_END = 4;
 const NONCE_END = KEY_ID_END + 12;
 const TAG_END = NONCE_END + 16;
 
@@ -67,6 +68,7 @@ export function createSealer(keys: readonly [Buffer, ...Buffer[]]): Sealer {
     openBytes,
     seal: (schema, value) => sealBytes(Buffer.from(JSON.stringify(schema.parse(value)))),
     open: (schema, sealed) => schema.parse(JSON.parse(openBytes(sealed).toString())),
+    hasKey: (keyId) => keysById.has(keyId.readUInt32BE()),
     hash: (value) => hashUnder(currentKey, value),
     possibleHashes: (value) => keys.map((key) => hashUnder(key, value)),
   };

@@ -19,6 +19,15 @@ test('an unknown path is answered with a code', async () => {
   expect(response).toMatchObject({ status: 404, body: { code: 'notFound' } });
 });
 
+test.each([
+  ['a broken escape', '/events/%E0'],
+  ['an overlong id', `/events/${'a'.repeat(200)}`],
+])('a path with %s is answered with a code', async (_, path) => {
+  const response = await stranger.request('GET', path);
+
+  expect(response).toMatchObject({ status: 400, body: { code: 'invalidInput' } });
+});
+
 test('a body of the wrong shape is answered with a code', async () => {
   const response = await stranger.request('POST', '/households', { name: 7 });
 

@@ -13,18 +13,37 @@ export interface Connection {
   readonly db: Database;
 }
 
-const POOL_SIZE = 12;
-const CONNECT_TIMEOUT_MS = 15_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+const POOL_OPTIONS: pg.PoolConfig = {
+  max: 12,
+  connectionTimeoutMillis: 15_000,
+  // A machine that loses power closes nothing. These find out that the database's has gone.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // And this frees the households that a vanished server had locked.
+  idle_in_transaction_session_timeout: 60_000,
+};
+
+/** Left to itself, Drizzle never gives back a connection on which `begin` fails. */
+function transactionsOn(pool: pg.Pool): Database['transaction'] {
+  const databases = new WeakMap<pg.PoolClient, Database>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = databases.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    databases.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
+}
 
 export function connect(databaseUrl: string, log: FastifyBaseLogger): Connection {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
+  const pool = new pg.Pool({ ...POOL_OPTIONS, connectionString: databaseUrl });
   // A cut connection with no listener would end the process. The pool replaces it by itself.
   const report = (error: Error): void => log.warn(describeFailure(error), 'connection lost');
   pool.on('error', report);
   pool.on('connect', (client) => client.on('error', report));
-  return { pool, db: drizzle(pool, { casing: 'snake_case' }) };
+
+  const db: Database = drizzle(pool, DRIZZLE_OPTIONS);
+  db.transaction = transactionsOn(pool);
+  return { pool, db };
 }

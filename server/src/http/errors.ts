@@ -1,5 +1,5 @@
 import { ERROR_STATUS, type ErrorCode } from '@pencilled/core/errors';
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { describeFailure } from '../failures';
 import { Refusal } from '../refusal';
@@ -12,14 +12,19 @@ function codeFor(status = 500): ErrorCode {
 }
 
 /** Every error leaves as `{ code, details }`. Its message stays here: it may hold family text. */
-export function answerErrorsWithCodes(server: Server): void {
-  server.setErrorHandler<FastifyError | Refusal>((error, request, reply) => {
-    const { code, details } =
-      error instanceof Refusal ? error : new Refusal(codeFor(error.statusCode));
-    if (code === 'serverFault') request.log.error(describeFailure(error), 'request failed');
-    return reply.status(ERROR_STATUS[code]).type('application/json').send({ code, details });
-  });
+export function answerWithCode(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { code, details } =
+    error instanceof Refusal ? error : new Refusal(codeFor(error.statusCode));
+  if (code === 'serverFault') request.log.error(describeFailure(error), 'request failed');
+  return reply.status(ERROR_STATUS[code]).type('application/json').send({ code, details });
+}
 
+export function answerErrorsWithCodes(server: Server): void {
+  server.setErrorHandler(answerWithCode);
   server.setNotFoundHandler(() => {
     throw new Refusal('notFound');
   });

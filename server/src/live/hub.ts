@@ -9,7 +9,8 @@ export interface Hub {
   deliver(broadcast: Broadcast): void;
   /** Drops the sockets that did not answer the last ping, and pings the rest. */
   ping(): void;
-  closeAll(): void;
+  /** Waits for no goodbye, which a phone that has lost its signal would never say. */
+  dropAll(): void;
 }
 
 export function createHub(): Hub {
@@ -47,8 +48,8 @@ export function createHub(): Hub {
       }
     },
 
-    closeAll() {
-      for (const socket of allSockets()) socket.close();
+    dropAll() {
+      for (const socket of allSockets()) socket.terminate();
     },
   };
 }

@@ -33,13 +33,20 @@ export async function listen({ pool, log }: Dependencies, handlers: Handlers): P
     log.warn(describeFailure(error), 'not listening for changes');
   }
 
+  /** During an upgrade, a newer process may broadcast something that this one does not know. */
+  function passOn({ payload = '' }: pg.Notification): void {
+    try {
+      handlers.onBroadcast(broadcastSchema.parse(JSON.parse(payload)));
+    } catch (error) {
+      log.warn(describeFailure(error), 'broadcast not passed on');
+    }
+  }
+
   async function open(): Promise<void> {
-    client = new pg.Client({ ...pool.options, keepAlive: true });
+    client = new pg.Client(pool.options);
     client.on('error', report);
     client.once('end', reopenSoon);
-    client.on('notification', ({ payload = '' }) => {
-      handlers.onBroadcast(broadcastSchema.parse(JSON.parse(payload)));
-    });
+    client.on('notification', passOn);
     try {
       await client.connect();
       await client.query(`listen ${CHANNEL}`);

@@ -13,15 +13,16 @@ const MAX_FRAME_BYTES = 256;
 const PING_MS = 30_000;
 
 export async function acceptSockets(server: Server, dependencies: Dependencies): Promise<void> {
+  const hub = createHub();
   await server.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES, handleProtocols: () => SOCKET_PROTOCOL },
+    preClose: async () => hub.dropAll(),
   });
   const findCaller = prepareCallerLookup(dependencies);
-  const hub = createHub();
   // A phone catches up when it reconnects, so closing its socket mends any missed frame.
   const listener = await listen(dependencies, {
     onBroadcast: hub.deliver,
-    onInterrupted: hub.closeAll,
+    onInterrupted: hub.dropAll,
   });
   const pings = setInterval(hub.ping, PING_MS);
 

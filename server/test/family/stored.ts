@@ -1,5 +1,7 @@
 import { context } from '../support/server';
 
+export const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
 const { rows: tables } = await context.pool.query(
   "select table_name as name from information_schema.columns where column_name = 'household_id'",
 );

@@ -1,12 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { rowsOfHousehold } from '../family/stored';
+import { ANY_ID, rowsOfHousehold } from '../family/stored';
 import { createFamily, personWith, server, stranger } from '../support/server';
 import { NEW_HOUSEHOLD } from './requests/accounts';
 import { REQUESTS } from './requests/all';
 import { CASES, WORDS } from './table';
-
-const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 async function createOutsider() {
   const outsider = personWith((await stranger.post('/households', NEW_HOUSEHOLD)).credentials);

@@ -3,6 +3,7 @@ import { afterAll, beforeEach, inject } from 'vitest';
 
 import { startTestServer } from '../../../dev/server/testing/test-server';
 import { toClient, toFamily, toPerson } from '../../../dev/test/support/people';
+import { injectInto } from './inject';
 
 const testServer = await startTestServer(inject('template'));
 export const { server, controls, dependencies: context } = testServer;
@@ -10,15 +11,7 @@ export const { server, controls, dependencies: context } = testServer;
 beforeEach(() => controls.reset());
 afterAll(() => testServer.close());
 
-async function send({ method, url, headers, body }) {
-  const response = await server.inject({ method, url, headers, body });
-  const isJson = response.body && String(response.headers['content-type']).includes('json');
-  return {
-    status: response.statusCode,
-    headers: response.headers,
-    body: isJson ? response.json() : response.rawPayload,
-  };
-}
+const send = injectInto(server);
 
 /** Someone with no session. */
 export const stranger = toClient(send);

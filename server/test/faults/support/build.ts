@@ -1,0 +1,5 @@
+import { bundleServer } from '../../../../scripts/server-bundle';
+
+export default async function setup() {
+  await bundleServer();
+}
