@@ -21,7 +21,6 @@ const MEMORY_CAP_MB = 1_024;
 afterEach(async () => {
   for (const server of [first, second]) {
     expect(await server.stranger.get('/health')).toEqual({ ok: true });
-    console.log('PEAK', server.name, await server.peakMemoryMb());
     expect(await server.peakMemoryMb()).toBeLessThan(MEMORY_CAP_MB);
   }
 });

@@ -23,7 +23,8 @@ async function listSealedIds(client) {
   );
   const ids = {};
   for (const { name } of tables) {
-    ids[name] = (await client.query(`select id from public.${name}`)).rows.map(({ id }) => id);
+    const { rows } = await client.query(`select id from public.${name} where sealed is not null`);
+    ids[name] = rows.map(({ id }) => id);
   }
   return ids;
 }
