@@ -97,6 +97,22 @@ test('a letter waits as new after the subscription has ended', async () => {
   expect((await sendLetter(controls, parent)).status).toBe('new');
 });
 
+test('a letter from someone who has not consented never shows as being read', async () => {
+  const { parent } = await createFamily({ consent: false });
+
+  expect((await postLetter(parent)).status).toBe('new');
+});
+
+test('a subscription that ends while a letter waits keeps it from the model', async () => {
+  const { parent } = await createFamily();
+  await postLetter(parent);
+
+  controls.setClock('2027-03-01T09:00:00Z');
+  await controls.runQueuedJobs();
+
+  expect(controls.modelCalls()).toEqual([]);
+});
+
 test('withdrawing consent keeps a waiting letter from the model', async () => {
   const { parent } = await createFamily();
   await postLetter(parent);

@@ -60,6 +60,19 @@ test("an event from the other parent's letter is recognised while its card waits
   ]);
 });
 
+test('an event that one letter gives two names is flagged the second time', async () => {
+  const { parent } = await createFamily();
+  const quote = 'Trip on 14 May, 9:00';
+  const findings = ['Museum trip', 'Castle trip'].map((title) =>
+    findingWith({ quote, title, date: '2027-05-14', startTime: '09:00' }),
+  );
+  await controls.scriptModel('findInLetter', { answer: { title: '', kind: 'letter', findings } });
+
+  const { content } = await sendLetter(controls, parent, quote);
+
+  expect(content.proposals[1].remarks.flags).toEqual([{ kind: 'alreadyPending' }]);
+});
+
 test("another household's card is no duplicate", async () => {
   const { parent } = await createFamily();
   const neighbours = await createFamily();
