@@ -7,12 +7,20 @@ import server from '../server/package.json';
 /** Holds `main.js` and `admin.js`. They find the migrations and the packages beside this folder. */
 export const SERVER_BUNDLE_FOLDER = 'server/dist';
 
+const PROGRAMS: Record<string, string> = {
+  main: 'server/src/main.ts',
+  admin: 'server/src/admin.ts',
+};
+
 /** Builds the server as it is shipped, and returns the sources that went into it. */
-export async function bundleServer(): Promise<string[]> {
-  await rm(SERVER_BUNDLE_FOLDER, { recursive: true, force: true });
+export async function bundleServer(
+  folder = SERVER_BUNDLE_FOLDER,
+  programs = PROGRAMS,
+): Promise<string[]> {
+  await rm(folder, { recursive: true, force: true });
   const { metafile } = await build({
-    entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/files/pdf-thread.js'],
-    outdir: SERVER_BUNDLE_FOLDER,
+    entryPoints: { ...programs, 'files/pdf-thread': 'server/src/files/pdf-thread.js' },
+    outdir: folder,
     platform: 'node',
     target: 'node20',
     format: 'esm',
