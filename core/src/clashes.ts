@@ -1,7 +1,7 @@
 import { addDays, type Day } from './days';
 import type { CalendarEvent, EventFields } from './events';
 import type { DayRange } from './fields';
-import { extraDaysOf, type Occurrence, occurrencesIn, startDaysIn } from './occurrences';
+import { extraDaysOf, mayTouch, type Occurrence, occurrencesIn, startDaysIn } from './occurrences';
 
 /** Another event that needs the same people at the same time. */
 export interface Clash {
@@ -51,9 +51,13 @@ export function clashesOf(
   others: readonly CalendarEvent[],
   range: DayRange,
 ): Clash[] {
-  const rivals = others.filter((other) => areRivals(event, other));
+  const dates = startDaysIn(event, range);
+  const [from, ...later] = dates;
+  if (!from) return [];
+  const span = { from, to: addDays(later.at(-1) ?? from, extraDaysOf(event)) };
+  const rivals = others.filter((other) => mayTouch(other, span) && areRivals(event, other));
 
-  return startDaysIn(event, range).flatMap((date) =>
+  return dates.flatMap((date) =>
     occurrencesIn(rivals, { from: date, to: addDays(date, extraDaysOf(event)) })
       .filter((other) => overlaps(event, date, other))
       .map((other) => ({ other, memberIds: sharedMembers(event, other.event) })),

@@ -20,10 +20,16 @@ export function extraDaysOf(event: Pick<EventFields, 'date' | 'endDate'>): numbe
   return event.endDate ? daysBetween(event.date, event.endDate) : 0;
 }
 
+/** A quick test that rules out most of a large calendar. It is exact for all but a series. */
+export function mayTouch(event: EventDates, range: DayRange): boolean {
+  if (event.date > range.to) return false;
+  return Boolean(event.rrule) || (event.endDate ?? event.date) >= range.from;
+}
+
 /** The first day of each of an event's occurrences that touches the range. */
 export function startDaysIn(event: EventDates, range: DayRange): Day[] {
-  if (event.date > range.to) return [];
-  if (!event.rrule) return (event.endDate ?? event.date) >= range.from ? [event.date] : [];
+  if (!mayTouch(event, range)) return [];
+  if (!event.rrule) return [event.date];
 
   const from = event.endDate ? addDays(range.from, -extraDaysOf(event)) : range.from;
   const days = seriesDays(event.rrule, event.date, { from, to: range.to });
@@ -79,15 +85,17 @@ export function touchesDay({ date, lastDate }: Occurrence, day: Day): boolean {
 }
 
 export function byStart(first: Occurrence, second: Occurrence): number {
-  const firstStart = first.date + (first.event.startTime ?? '');
-  const secondStart = second.date + (second.event.startTime ?? '');
-  if (firstStart === secondStart) return 0;
-  return firstStart < secondStart ? -1 : 1;
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  const firstTime = first.event.startTime ?? '';
+  const secondTime = second.event.startTime ?? '';
+  if (firstTime === secondTime) return 0;
+  return firstTime < secondTime ? -1 : 1;
 }
 
 /** Every occurrence that touches the range, in order, with a day's all-day ones first. */
 export function occurrencesIn(events: readonly CalendarEvent[], range: DayRange): Occurrence[] {
   return events
+    .filter((event) => mayTouch(event, range))
     .flatMap((event) => startDaysIn(event, range).map((date) => occurrenceOn(event, date)))
     .sort(byStart);
 }

@@ -1,7 +1,8 @@
+import type { Day } from '@pencilled/core/days';
 import { searchEvents } from '@pencilled/core/event-search';
 import { type CalendarEvent, eventSchema } from '@pencilled/core/events';
 import type { DayRange } from '@pencilled/core/fields';
-import { and, eq, gte, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNull, lte, or, type SQL } from 'drizzle-orm';
 
 import { eventAsSeenBy, type Viewer } from '../access';
 import type { Context } from '../context';
@@ -15,9 +16,32 @@ export const sealedEventSchema = eventSchema.pick({
   sourcePhrase: true,
 });
 
-export function toEvent({ sealer }: Context, row: EventRow): CalendarEvent {
-  const { householdId, createdAt, lastDate, sealed, ...clear } = row;
-  return { ...clear, ...sealer.open(sealedEventSchema, sealed) };
+const { householdId, createdAt, lastDate, ...EVENT_COLUMNS } = getTableColumns(events);
+
+/** Each field is named, because spreading thousands of rows is several times slower. */
+export function toEvent(
+  { sealer }: Context,
+  row: Pick<EventRow, keyof typeof EVENT_COLUMNS>,
+): CalendarEvent {
+  const { title, place, note, sourcePhrase } = sealer.open(sealedEventSchema, row.sealed);
+  return {
+    id: row.id,
+    version: row.version,
+    title,
+    place,
+    note,
+    sourcePhrase,
+    sourceItemId: row.sourceItemId,
+    date: row.date,
+    endDate: row.endDate,
+    startTime: row.startTime,
+    endTime: row.endTime,
+    rrule: row.rrule,
+    skippedDates: row.skippedDates,
+    childIds: row.childIds,
+    wholeFamily: row.wholeFamily,
+    takerId: row.takerId,
+  };
 }
 
 /** Events that may have an occurrence in the range. */
@@ -29,21 +53,35 @@ async function selectEvents(
   context: Context,
   viewer: Viewer,
   filter?: SQL,
+  limit?: number,
 ): Promise<CalendarEvent[]> {
-  const rows = await context.db
-    .select()
+  const query = context.db
+    .select(EVENT_COLUMNS)
     .from(events)
     .where(and(eq(events.householdId, viewer.householdId), filter))
     .orderBy(events.date, events.id);
+  const rows = await (limit ? query.limit(limit) : query);
   return rows.map((row) => eventAsSeenBy(viewer, toEvent(context, row)));
 }
 
+/** By their first day. With a limit, only the earliest so many. */
 export function listEvents(
   context: Context,
   viewer: Viewer,
   range: DayRange,
+  limit?: number,
 ): Promise<CalendarEvent[]> {
-  return selectEvents(context, viewer, touching(range));
+  return selectEvents(context, viewer, touching(range), limit);
+}
+
+export async function listEventsOn(
+  context: Context,
+  viewer: Viewer,
+  days: readonly Day[],
+): Promise<CalendarEvent[]> {
+  if (days.length === 0) return [];
+  const filters = [...new Set(days)].map((day) => touching({ from: day, to: day }));
+  return selectEvents(context, viewer, or(...filters));
 }
 
 export async function findEvent(

@@ -14,7 +14,7 @@ import { askModel, requireAssistant } from '../model/gateway';
 import { announceCards } from '../notices/announcements';
 import { createProposals } from '../proposals/create-proposals';
 import { flagDuplicates } from '../reading/duplicates';
-import { loadLetter } from '../reading/letter';
+import { loadLetter, MOST_EVENTS_SHOWN } from '../reading/letter';
 import { type Reading, readLetter } from '../reading/read-letter';
 import { Refusal } from '../refusal';
 import { hasMachineReadableZone } from '../vault/machine-zone';
@@ -85,7 +85,8 @@ async function findCards(
   if (item.subject === 'identityDocument' || hasMachineReadableZone(text)) {
     return readAsDocument(context, reader, item, text);
   }
-  const reading = await readLetter(await loadLetter(context, reader, text), (input) =>
+  const letter = await loadLetter(context, reader, text, MOST_EVENTS_SHOWN);
+  const reading = await readLetter(letter, (input) =>
     askModel(context, reader.id, (model, signal) => model.findInLetter(input, signal)),
   );
   return reading.kind === 'identityDocument'

@@ -4,7 +4,7 @@ import type { Flag } from '@pencilled/core/remarks';
 import { isSameEvent } from '@pencilled/core/same-event';
 
 import type { Viewer } from '../access';
-import { listEvents } from '../calendar/read-events';
+import { listEventsOn } from '../calendar/read-events';
 import type { Context } from '../context';
 import { listPendingProposals } from '../proposals/read-proposals';
 import { mayDouble } from './checks/repeats';
@@ -32,8 +32,7 @@ export async function flagDuplicates(
 ): Promise<Card[]> {
   if (cards.length === 0) return [];
   const days = cards.flatMap(({ change }) => (change.kind === 'addEvent' ? change.event.date : []));
-  const [from, ...later] = days.sort();
-  const events = from ? await listEvents(context, viewer, { from, to: later.at(-1) ?? from }) : [];
+  const events = await listEventsOn(context, viewer, days);
   const pending = await listPendingProposals(context, viewer);
 
   return cards.map((card, index) => {

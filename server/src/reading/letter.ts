@@ -12,7 +12,7 @@ import type { LetterInput } from './letter-model';
 
 const MONTHS_AHEAD = 13;
 /** The nearest so many, so that a very full calendar does not overflow a model's input. */
-const MOST_EVENTS_SHOWN = 500;
+export const MOST_EVENTS_SHOWN = 500;
 const MONTH_FIRST_ZONES = /^(America|US|Canada)\/|^Pacific\/Honolulu$/;
 
 export type LetterMember = Pick<Member, 'id' | 'role' | 'displayName' | 'otherNames' | 'classes'>;
@@ -34,7 +34,12 @@ function comingDays(today: Day): DayRange {
   return { from: today, to: addMonths(today, MONTHS_AHEAD) };
 }
 
-export async function loadLetter(context: Context, viewer: Viewer, text: string): Promise<Letter> {
+export async function loadLetter(
+  context: Context,
+  viewer: Viewer,
+  text: string,
+  mostEvents?: number,
+): Promise<Letter> {
   const { today, household } = viewer;
   return {
     text,
@@ -42,7 +47,7 @@ export async function loadLetter(context: Context, viewer: Viewer, text: string)
     timeZone: household.timeZone,
     language: household.language,
     members: await listMembers(context, viewer),
-    events: await listEvents(context, viewer, comingDays(today)),
+    events: await listEvents(context, viewer, comingDays(today), mostEvents),
   };
 }
 
@@ -63,15 +68,13 @@ export function toLetterInput(letter: Letter): LetterInput {
     children: letter.members
       .filter(isChild)
       .map(({ displayName, otherNames, classes }) => ({ displayName, otherNames, classes })),
-    events: letter.events
-      .slice(0, MOST_EVENTS_SHOWN)
-      .map(({ id, title, date, endDate, startTime, rrule }) => ({
-        id,
-        title,
-        date,
-        endDate,
-        startTime,
-        rrule,
-      })),
+    events: letter.events.map(({ id, title, date, endDate, startTime, rrule }) => ({
+      id,
+      title,
+      date,
+      endDate,
+      startTime,
+      rrule,
+    })),
   };
 }
