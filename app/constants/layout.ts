@@ -2,6 +2,7 @@
 export const SPLIT_WIDTH = 600;
 /** A window this wide has a rail in place of the bottom bar. */
 export const RAIL_WIDTH = 900;
+export const RAIL_TAB_WIDTH = 84;
 /** Forms, sheets and running text grow no wider. */
 export const READABLE_WIDTH = 520;
 /** The desk that shows beside a page, and between two. */

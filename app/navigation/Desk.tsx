@@ -5,16 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EditorHost } from '@/components/pages/EditorHost';
 import { SyncStatus } from '@/components/sync/SyncStatus';
+import { RAIL_TAB_WIDTH } from '@/constants/layout';
 import { useHasRail } from '@/hooks/use-has-rail';
 
-/** Keeps a section clear of the keyboard, and of each screen edge that the bar does not hold. */
+/** Keeps a section clear of the keyboard, the rail and the screen's edges. */
 export function Desk({ children }: PropsWithChildren): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const freeEdge = useHasRail() ? { paddingBottom: bottom } : { paddingLeft: left };
+  const barEdges = useHasRail()
+    ? { paddingLeft: left + RAIL_TAB_WIDTH, paddingBottom: bottom }
+    : { paddingLeft: left };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={[styles.fill, { paddingTop: top, paddingRight: right }, freeEdge]}>
+      <View style={[styles.fill, { paddingTop: top, paddingRight: right }, barEdges]}>
         <EditorHost>{children}</EditorHost>
         <SyncStatus />
       </View>

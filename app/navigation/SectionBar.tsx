@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 
+import { RAIL_TAB_WIDTH } from '@/constants/layout';
 import { type Section, SECTIONS_UNDER_MORE, sectionSchema } from '@/constants/sections';
 import { useHasRail } from '@/hooks/use-has-rail';
 import { useSections } from '@/hooks/use-sections';
@@ -9,8 +10,6 @@ import { themedStyles } from '@/hooks/use-theme';
 import { forgetWantedPlace, goTo, useNavigationStore } from '@/stores/navigation-store';
 
 import { SectionTab } from './SectionTab';
-
-const RAIL_TAB_WIDTH = 84;
 
 /** Goes where `goTo` asked. A place in a section that this member lacks is ignored. */
 function useWantedPlace(navigation: BottomTabBarProps['navigation'], sections: Section[]): void {
@@ -45,12 +44,12 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps): Re
     .map((section) => <SectionTab key={section} section={section} isOpen={section === marked} />);
 
   if (hasRail) {
-    const margins = { marginTop: insets.top, marginLeft: insets.left, marginBottom: insets.bottom };
+    const { top, left, bottom } = insets;
     return (
       <ScrollView
         role="tablist"
         showsVerticalScrollIndicator={false}
-        style={[styles.rail, margins]}
+        style={[styles.rail, { top, left, bottom }]}
       >
         {tabs}
       </ScrollView>
@@ -66,7 +65,8 @@ export function SectionBar({ state, navigation, insets }: BottomTabBarProps): Re
 }
 
 const useStyles = themedStyles((colours) => ({
-  rail: { flexGrow: 0, width: RAIL_TAB_WIDTH, paddingLeft: 8 },
+  // The navigator's own `tabBarPosition` would move the screens' views, and lose their scrolling.
+  rail: { position: 'absolute', width: RAIL_TAB_WIDTH, paddingLeft: 8 },
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,

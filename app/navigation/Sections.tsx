@@ -3,7 +3,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 
 import type { Section, SectionParams } from '@/constants/sections';
-import { useHasRail } from '@/hooks/use-has-rail';
 import { useSections } from '@/hooks/use-sections';
 import { AssistantScreen } from '@/screens/AssistantScreen';
 import { DocumentsScreen } from '@/screens/DocumentsScreen';
@@ -39,7 +38,6 @@ const SCREENS: Record<Section, ComponentType> = {
 export function Sections(): ReactNode {
   const theme = useNavigationTheme();
   const sections = useSections();
-  const hasRail = useHasRail();
 
   return (
     <NavigationContainer
@@ -50,7 +48,7 @@ export function Sections(): ReactNode {
       <Tabs.Navigator
         tabBar={(props) => <SectionBar {...props} />}
         screenLayout={({ children }) => <Desk>{children}</Desk>}
-        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+        screenOptions={{ headerShown: false }}
       >
         {sections.map((section) => (
           <Tabs.Screen key={section} name={section} component={SCREENS[section]} />

@@ -14,12 +14,12 @@ async function unfoldAndFold(page) {
   }
 }
 
-/** Opens Settings, which is longer than the window, scrolled to its last topic. */
-async function scrollToLastTopic(page) {
+/** Opens Settings, which is longer than the window, and scrolls it part of the way. */
+async function scrollSettings(page) {
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Settings/ }).click();
-  const row = page.getByRole('button', { name: /^Sign out or leave/ });
-  await row.scrollIntoViewIfNeeded();
+  const row = page.getByRole('button', { name: /^Subscription/ });
+  await row.evaluate((element) => element.scrollIntoView());
   return { row, place: await row.boundingBox() };
 }
 
@@ -40,7 +40,7 @@ test('typing goes on in the same field after the window is resized', async ({
 
 test('a list keeps its scroll position across a fold', async ({ page, server, openApp }) => {
   await openApp((await server.createFamily()).parent);
-  const { row, place } = await scrollToLastTopic(page);
+  const { row, place } = await scrollSettings(page);
 
   await unfoldAndFold(page);
 
@@ -49,7 +49,7 @@ test('a list keeps its scroll position across a fold', async ({ page, server, op
 
 test('leaving a detail returns to the list where it was', async ({ page, server, openApp }) => {
   await openApp((await server.createFamily()).parent);
-  const { row, place } = await scrollToLastTopic(page);
+  const { row, place } = await scrollSettings(page);
   await row.click();
 
   await page.getByRole('button', { name: 'Back' }).click();
