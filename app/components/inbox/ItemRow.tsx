@@ -22,7 +22,7 @@ const ICONS: Record<ItemKind | 'booking' | 'identityDocument', IconName> = {
   photo: 'camera',
   pdf: 'file-pdf-box',
   voice: 'microphone',
-  booking: 'airplane',
+  booking: 'ticket-confirmation',
   identityDocument: 'passport',
 };
 

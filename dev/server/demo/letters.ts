@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { itemDetailSchema } from '@pencilled/core/inbox';
+import { inboxPageSchema, itemDetailSchema } from '@pencilled/core/inbox';
 import { PageSizes, PDFDocument } from 'pdf-lib';
 
 import { chime } from '../../chime';
@@ -14,12 +14,24 @@ async function sendText(sender: DemoPerson, text: string): Promise<string> {
   return id;
 }
 
-async function sendFile(sender: DemoPerson, content: Uint8Array): Promise<string> {
-  const id = randomUUID();
+async function sendFile(sender: DemoPerson, content: Uint8Array): Promise<void> {
   const form = new FormData();
   form.append('file', new Blob([Uint8Array.from(content)]), 'letter');
-  await sender.call('POST', `/inbox/files?id=${id}`, form);
-  return id;
+  await sender.call('POST', `/inbox/files?id=${randomUUID()}`, form);
+}
+
+/** What is sent without consent waits for a parent. Reading a photo would slow the seeding. */
+async function sendUnread(sender: DemoPerson, content: Uint8Array): Promise<void> {
+  await sender.call('PUT', '/consent', { agreed: false });
+  await sendFile(sender, content);
+  await sender.call('PUT', '/consent', { agreed: true });
+}
+
+/** A running server's own worker may have taken a job first. */
+async function finishReading(demo: Demo): Promise<void> {
+  await demo.runQueuedJobs();
+  const { items } = inboxPageSchema.parse(await demo.person('parent').call('GET', '/inbox'));
+  if (items.some(({ status }) => status === 'processing')) await finishReading(demo);
 }
 
 async function toPdf(text: string): Promise<Uint8Array> {
@@ -53,7 +65,7 @@ export async function seedLetters(demo: Demo): Promise<void> {
   demo.turnClockBack(60);
   const bookingId = await sendText(demo.person('otherParent'), booking);
   demo.turnClockBack(42);
-  const posterId = await sendFile(parent, await drawPoster(poster));
+  await sendUnread(demo.person('driver'), await drawPoster(poster));
   demo.turnClockBack(20);
   const timetableId = await sendText(demo.person('nanny'), timetable);
   demo.turnClockBack(1.25);
@@ -64,8 +76,7 @@ export async function seedLetters(demo: Demo): Promise<void> {
   else await sendText(parent, newsletter);
 
   demo.turnClockBack(0);
-  await demo.runQueuedJobs();
+  await finishReading(demo);
   await settle(parent, bookingId);
-  await settle(parent, posterId);
   await settle(parent, timetableId, [demo.person('sibling').id]);
 }

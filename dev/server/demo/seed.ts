@@ -16,7 +16,6 @@ import { seedCalendar } from './calendar';
 import { seedChats } from './chats';
 import { type Demo, toDemoPerson } from './demo';
 import { seedFamilyRecords } from './family-records';
-import { letterTexts } from './letter-texts';
 import { seedLetters } from './letters';
 import { seedVault } from './vault';
 
@@ -33,13 +32,8 @@ export async function hasDemoFamily({ db }: Context, language: Language): Promis
 /** Always reads with the offline reader, so seeding sends nothing to a hosted model. */
 export async function seedDemoFamily(given: Dependencies, language: Language): Promise<Family> {
   let hoursBack = 0;
-  const model = {
-    ...createOfflineModel(),
-    // The one photo is drawn from these words. Reading it back is slow, and needs Russian data.
-    transcribePicture: async (): Promise<string> => letterTexts(language, demo.today).poster,
-  };
   const clock = { now: () => subHours(given.clock.now(), hoursBack) };
-  const dependencies = { ...given, clock, model };
+  const dependencies = { ...given, clock, model: createOfflineModel() };
   const server = await buildServer(dependencies);
   const family = await createFamily(dependencies, { cast: language });
   const demo: Demo = {

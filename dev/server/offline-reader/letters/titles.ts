@@ -10,6 +10,8 @@ import { sentencesAbove, sentencesBelow, wordsOf } from './passages';
 import { taskIn } from './tasks';
 
 const LONGEST_TITLE = 60;
+/** Anything shorter is more likely a smudge at the edge of a photo. */
+const SHORTEST_HEADING = 4;
 const LINES_OF_A_HEAD = 4;
 
 const SCHOOL_CLOSED = anyOf`
@@ -100,6 +102,7 @@ export function headingOf(scan: Scan): string | undefined {
   const [heading] = top
     .slice(0, bodyStart)
     .filter(({ text }) => text.length <= LONGEST_TITLE && !LETTERHEAD.test(text))
-    .flatMap((line) => cellsOf(wordsOf(scan, line)));
+    .flatMap((line) => cellsOf(wordsOf(scan, line)))
+    .filter((cell) => cell.length >= SHORTEST_HEADING);
   return heading && toTitle(heading);
 }
