@@ -100,7 +100,10 @@ test('a touch starts the two minutes afresh', async () => {
 test('a response that arrives after a lock is dropped', async () => {
   await openUnlocked();
   const reminders = holdResponses('/private/reminders');
-  const outcome = unlockedApi.send({ url: '/private/reminders' }).catch(({ code }) => code);
+  const outcome = unlockedApi.send({ url: '/private/reminders' }).then(
+    ({ data }) => data,
+    ({ code }) => code,
+  );
   await reminders.arrived;
 
   await tap('Lock now');

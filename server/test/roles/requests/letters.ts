@@ -47,9 +47,11 @@ export const LETTER_REQUESTS = {
     people.parent.post(`/proposals/${(await nannysCard(people)).id}/rejection`),
   ),
   "GET /proposals/:id (nanny's)": nannysCard,
-  "POST /proposals/:id/approval (nanny's)": async (people) => ({
-    ...(await nannysCard(people)),
-    body: NEW_EVENT,
-  }),
+  "POST /proposals/:id/approval (nanny's)": async ({ nanny, caller, parent }) => {
+    // Each parent approves another day's event, or the second would be refused as a double.
+    const date = caller === parent ? '2027-02-01' : '2027-02-02';
+    const body = { ...NEW_EVENT, event: { ...NEW_EVENT.event, date } };
+    return { ...(await propose(nanny, body)), body };
+  },
   "POST /proposals/:id/rejection (nanny's)": nannysCard,
 };
