@@ -32,7 +32,9 @@ async function* drawPages({ bytes, longestSide }) {
 
 if (!parentPort) throw new Error('This file runs only as a worker thread');
 for await (const message of drawPages(workerData)) {
-  parentPort.postMessage(message);
+  // A page's pixels are handed over, which spares two copies of some ten megabytes.
+  const pixels = message.kind === 'page' && message.pixels.buffer;
+  parentPort.postMessage(message, pixels instanceof ArrayBuffer ? [pixels] : []);
   // Waiting to be asked for the next page keeps all but two out of memory.
   await once(parentPort, 'message');
 }
