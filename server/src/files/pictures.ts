@@ -1,4 +1,5 @@
 import { MAX_PICTURE_MEGAPIXELS } from '@pencilled/core/limits';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import { Refusal } from '../refusal';
@@ -15,6 +16,9 @@ export const PICTURE_TYPE = 'image/jpeg';
 const MAX_PIXELS = MAX_PICTURE_MEGAPIXELS * 1_000_000;
 const SHORTER_SIDE = 2_000;
 const JPEG_QUALITY = 82;
+
+/** A small file can hold a picture that takes hundreds of megabytes to decode. */
+const twoAtOnce = pLimit(2);
 
 // Each picture is seen once, so a cache would only hold family pictures in memory.
 sharp.cache(false);
@@ -41,5 +45,5 @@ export async function stripPhoto(bytes: Buffer): Promise<Buffer> {
   const photo = sharp(bytes, { limitInputPixels: MAX_PIXELS })
     .autoOrient()
     .resize(SHORTER_SIDE, SHORTER_SIDE, { fit: 'outside', withoutEnlargement: true });
-  return toJpeg(photo).catch(refuseAsBroken);
+  return twoAtOnce(() => toJpeg(photo)).catch(refuseAsBroken);
 }

@@ -6,6 +6,7 @@ import type { Server } from '../http/server';
 import { Refusal } from '../refusal';
 import { checkFile } from './check-file';
 import type { FileContent, Upload } from './upload';
+import { limitUploadsAtOnce } from './upload-room';
 
 const MAX_DETAILS_BYTES = 4_096;
 
@@ -20,6 +21,7 @@ export async function acceptUploads(server: Server): Promise<void> {
     },
     throwFileSizeLimit: false,
   });
+  limitUploadsAtOnce(server);
 }
 
 /** One at a time, so that a request holds a single unchecked file in memory. */

@@ -136,16 +136,28 @@ test("a letter past the hour's use of the model fails by name", { retry: 1 }, as
   expect(item.error).toBe('assistantRateReached');
 });
 
-test.each([
-  ['files of 20 MB', () => recordingOf(20 * MB)],
-  ['pictures of 50 megapixels', () => blankPicture(10_000, 5_000)],
-])('a fresh server keeps four %s sent at once', async (_, makeFile) => {
+async function sendTwelveAtOnce(file) {
   await first.kill();
   await first.start();
   const parent = await createParent(first);
-  const file = await makeFile();
+  const responses = await Promise.all(Array.from({ length: 12 }, () => postFiles(parent, [file])));
+  return { parent, statuses: new Set(responses.map(({ status }) => status)) };
+}
 
-  const responses = await Promise.all(Array.from({ length: 4 }, () => postFiles(parent, [file])));
+test('twelve pictures of 50 megapixels sent at once fit in memory', async () => {
+  const { statuses } = await sendTwelveAtOnce(await blankPicture(10_000, 5_000));
 
-  expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+  expect(statuses).toEqual(new Set([200]));
+});
+
+test('of twelve 20 MB files sent at once, those with no room are told to wait', async () => {
+  const { statuses } = await sendTwelveAtOnce(recordingOf(20 * MB));
+
+  expect(statuses).toEqual(new Set([200, 429]));
+});
+
+test('there is room for a file again after a crowd of them', async () => {
+  const { parent } = await sendTwelveAtOnce(recordingOf(20 * MB));
+
+  expect((await postFiles(parent, [recordingOf(20 * MB)])).status).toBe(200);
 });
