@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 /** A layer of the app may import only from the layers after it. */
@@ -60,6 +61,12 @@ export default defineConfig([
     files: ['app/**/*.{ts,tsx}', 'core/src/**', 'server/src/**'],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: [devImports] }] },
+  },
+  {
+    // Tests are not type-checked, so lint looks for their unknown names.
+    files: TESTS.map((tests) => [tests, '**/*.{ts,tsx}']),
+    languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } },
+    rules: { 'no-undef': 'error' },
   },
   ...layerRules,
 ]);

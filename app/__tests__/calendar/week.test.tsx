@@ -91,7 +91,7 @@ test.each([
 test('one tap leads back to this week', async () => {
   const { parent } = await createFamily();
   await openWeek(parent);
-  await goToNovember();
+  await tap('Next week');
 
   await tap('This week');
 

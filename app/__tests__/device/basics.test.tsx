@@ -19,7 +19,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.pencilled' } } }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { APPLICATION_DETAILS_SETTINGS: 'android.settings.APPLICATION_DETAILS_SETTINGS' },
   startActivityAsync: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({
