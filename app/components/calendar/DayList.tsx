@@ -27,7 +27,8 @@ export function DayList({ ref, schedule, day, header, footer, rowsInView }: Prop
       ref={ref}
       data={rows}
       initialNumToRender={rowsInView}
-      windowSize={3}
+      maxToRenderPerBatch={rowsInView}
+      windowSize={2}
       keyExtractor={({ event, date }) => event.id + date}
       renderItem={({ item }) => <ScheduleRow schedule={schedule} occurrence={item} day={day} />}
       ListHeaderComponent={
