@@ -317,8 +317,10 @@ ALTER TABLE "travellers" ADD CONSTRAINT "travellers_household_id_households_id_f
 ALTER TABLE "travellers" ADD CONSTRAINT "travellers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "travellers" ADD CONSTRAINT "travellers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "logins_household_id_index" ON "logins" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "logins_member_id_index" ON "logins" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "logins_admitted_by_index" ON "logins" USING btree ("admitted_by");--> statement-breakpoint
+CREATE INDEX "sessions_household_id_index" ON "sessions" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "sessions_login_id_index" ON "sessions" USING btree ("login_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_household_id_position_index" ON "chat_messages" USING btree ("household_id","position") WHERE private_login_id is null;--> statement-breakpoint
 CREATE INDEX "chat_messages_private_login_id_position_index" ON "chat_messages" USING btree ("private_login_id","position");--> statement-breakpoint
@@ -344,6 +346,8 @@ CREATE INDEX "inbox_items_earlier_copy_id_index" ON "inbox_items" USING btree ("
 CREATE INDEX "inbox_items_reader_id_index" ON "inbox_items" USING btree ("reader_id");--> statement-breakpoint
 CREATE INDEX "inbox_items_progress_at_index" ON "inbox_items" USING btree ("progress_at") WHERE "inbox_items"."status" = 'processing';--> statement-breakpoint
 CREATE INDEX "members_household_id_index" ON "members" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "model_calls_household_id_index" ON "model_calls" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "model_calls_member_id_index" ON "model_calls" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "notes_household_id_index" ON "notes" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "notes_child_id_index" ON "notes" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "notes_author_id_index" ON "notes" USING btree ("author_id");--> statement-breakpoint
@@ -360,6 +364,7 @@ CREATE INDEX "proposals_private_login_id_index" ON "proposals" USING btree ("pri
 CREATE INDEX "proposals_author_id_index" ON "proposals" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "proposals_decided_by_index" ON "proposals" USING btree ("decided_by");--> statement-breakpoint
 CREATE INDEX "reminders_household_id_private_owner_id_index" ON "reminders" USING btree ("household_id","private_owner_id");--> statement-breakpoint
+CREATE INDEX "reminders_private_owner_id_index" ON "reminders" USING btree ("private_owner_id");--> statement-breakpoint
 CREATE INDEX "reminders_date_index" ON "reminders" USING btree ("date") WHERE not done;--> statement-breakpoint
 CREATE INDEX "checklist_items_traveller_id_index" ON "checklist_items" USING btree ("traveller_id");--> statement-breakpoint
 CREATE INDEX "checklist_items_household_id_index" ON "checklist_items" USING btree ("household_id");--> statement-breakpoint

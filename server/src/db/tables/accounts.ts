@@ -19,7 +19,11 @@ export const logins = pgTable(
     /** Of that code together with the claim of the phone that used it. */
     claimHash: bytes(),
   },
-  (table) => [index().on(table.memberId), index().on(table.admittedBy)],
+  (table) => [
+    index().on(table.householdId),
+    index().on(table.memberId),
+    index().on(table.admittedBy),
+  ],
 );
 
 /** A login on one device. */
@@ -36,5 +40,5 @@ export const sessions = pgTable(
     unlockHash: bytes(),
     unlockExpiresAt: timestamp(WITH_ZONE),
   },
-  (table) => [index().on(table.loginId)],
+  (table) => [index().on(table.householdId), index().on(table.loginId)],
 );

@@ -19,6 +19,7 @@ export const reminders = pgTable(
   },
   (table) => [
     index().on(table.householdId, table.privateOwnerId),
+    index().on(table.privateOwnerId),
     index()
       .on(table.date)
       .where(sql`not done`),
