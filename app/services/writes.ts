@@ -15,9 +15,14 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('propose'), id, body: memberChangeSchema }),
   z.object({ kind: z.literal('approve'), id, body: approvalSchema }),
   z.object({ kind: z.literal('reject'), id }),
-  z.object({ kind: z.literal('saveReminder'), id, body: reminderSchema.omit({ id: true }) }),
+  z.object({
+    kind: z.literal('saveReminder'),
+    id,
+    writeId: id,
+    body: reminderSchema.omit({ id: true }),
+  }),
   z.object({ kind: z.literal('deleteReminder'), id }),
-  z.object({ kind: z.literal('saveContact'), id, body: contactFieldsSchema }),
+  z.object({ kind: z.literal('saveContact'), id, writeId: id, body: contactFieldsSchema }),
   z.object({ kind: z.literal('deleteContact'), id }),
 ]);
 export type Write = z.infer<typeof writeSchema>;
@@ -48,5 +53,10 @@ const ROUTES: Record<Write['kind'], { method: string; path: string }> = {
 
 export function requestFor(write: Write): AxiosRequestConfig {
   const { method, path } = ROUTES[write.kind];
-  return { method, url: path.replace(':id', write.id), data: 'body' in write ? write.body : {} };
+  return {
+    method,
+    url: path.replace(':id', write.id),
+    params: 'writeId' in write ? { writeId: write.writeId } : {},
+    data: 'body' in write ? write.body : {},
+  };
 }

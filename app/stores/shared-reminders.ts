@@ -6,7 +6,7 @@ import { queueWrite } from './outbox-store';
 import { showFailure } from './toast-store';
 
 export function saveSharedReminder({ id, ...body }: Reminder): Promise<void> {
-  return queueWrite({ kind: 'saveReminder', id, body });
+  return queueWrite({ kind: 'saveReminder', id, writeId: services().phone.randomId(), body });
 }
 
 export function addSharedReminder(fields: ReminderFields): Promise<void> {

@@ -90,6 +90,7 @@ function take(step, device) {
     case 'contact':
       return queueWrite({
         kind: 'saveContact',
+        writeId: randomUUID(),
         id: randomUUID(),
         body: { name: 'School', phone: '0123 456', relation: '' },
       });

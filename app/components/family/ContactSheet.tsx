@@ -27,7 +27,14 @@ export function ContactSheet({ contact, onClose }: Props): ReactNode {
     <FormSheet
       title={t(contact ? 'family.contacts.edit' : 'family.contacts.new')}
       form={form}
-      onSave={(body) => queueWrite({ kind: 'saveContact', id: contact?.id ?? newId, body })}
+      onSave={(body) =>
+        queueWrite({
+          kind: 'saveContact',
+          id: contact?.id ?? newId,
+          writeId: services().phone.randomId(),
+          body,
+        })
+      }
       onClose={onClose}
     >
       <FormText

@@ -9,29 +9,11 @@ import { startsOn } from '@pencilled/core/occurrences';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
-import { eventWrites } from '../db/tables/events';
-import { changeHousehold } from '../household/changes';
+import { writeOnce } from '../household/write-once';
 import { Refusal } from '../refusal';
 import { addEvent } from './change-events';
 import { findEvent } from './read-events';
 import { replaceEvent, requireValidEvent } from './store-events';
-
-/** Does a phone's write unless it was done before, whatever has become of the event since. */
-function writeOnce(
-  outer: Context,
-  { householdId }: Viewer,
-  writeId: string,
-  write: (context: Context) => Promise<void>,
-): Promise<void> {
-  return changeHousehold(outer, householdId, async (context) => {
-    const noted = await context.db
-      .insert(eventWrites)
-      .values({ householdId, writeId })
-      .onConflictDoNothing()
-      .returning();
-    if (noted.length > 0) await write(context);
-  });
-}
 
 async function requireUnchanged(
   context: Context,

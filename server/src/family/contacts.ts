@@ -1,4 +1,4 @@
-import { type Contact, type ContactFields, contactFieldsSchema } from '@pencilled/core/contacts';
+import { type Contact, contactFieldsSchema } from '@pencilled/core/contacts';
 import { MAX_CONTACTS } from '@pencilled/core/limits';
 import { and, eq } from 'drizzle-orm';
 
@@ -6,6 +6,7 @@ import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { contacts } from '../db/tables/contacts';
 import { changeHousehold } from '../household/changes';
+import { writeOnce } from '../household/write-once';
 import { Refusal } from '../refusal';
 
 /** In alphabetical order. */
@@ -18,16 +19,17 @@ export async function listContacts({ db, sealer }: Context, viewer: Viewer): Pro
 
 export function saveContact(
   outer: Context,
-  { householdId }: Viewer,
-  id: string,
-  contact: ContactFields,
+  viewer: Viewer,
+  contact: Contact,
+  writeId: string,
 ): Promise<void> {
-  return changeHousehold(outer, householdId, async ({ db, sealer, clock }) => {
+  const { householdId } = viewer;
+  return writeOnce(outer, viewer, writeId, async ({ db, sealer, clock }) => {
     const sealed = sealer.seal(contactFieldsSchema, contact);
     const isOurs = eq(contacts.householdId, householdId);
     const saved = await db
       .insert(contacts)
-      .values({ id, householdId, sealed, createdAt: clock.now() })
+      .values({ id: contact.id, householdId, sealed, createdAt: clock.now() })
       .onConflictDoUpdate({ target: contacts.id, set: { sealed }, setWhere: isOurs })
       .returning({ id: contacts.id });
     if (saved.length === 0) throw new Refusal('notFound');

@@ -2,6 +2,7 @@ import { contactFieldsSchema } from '@pencilled/core/contacts';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
 import { noteEditSchema, noteSchema } from '@pencilled/core/notes';
 
+import { writeQuery } from '../household/write-once';
 import type { Routes } from '../http/server';
 import { deleteContact, saveContact } from './contacts';
 import { deleteNote, listNotes, saveNote } from './notes';
@@ -9,8 +10,14 @@ import { deleteNote, listNotes, saveNote } from './notes';
 export const contactRoutes: Routes = (server, context) => {
   server.put('/contacts/:id', {
     config: { action: 'editContacts' },
-    schema: { params: idParams, body: contactFieldsSchema, response: { 200: nothingSchema } },
-    handler: (request) => saveContact(context, request.member, request.params.id, request.body),
+    schema: {
+      params: idParams,
+      querystring: writeQuery,
+      body: contactFieldsSchema,
+      response: { 200: nothingSchema },
+    },
+    handler: ({ member, params, query, body }) =>
+      saveContact(context, member, { ...body, id: params.id }, query.writeId),
   });
 
   server.delete('/contacts/:id', {

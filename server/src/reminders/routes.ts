@@ -1,9 +1,10 @@
 import { idParams, nothingSchema } from '@pencilled/core/fields';
 import { reminderSchema, remindersSchema } from '@pencilled/core/reminders';
 
+import { writeQuery } from '../household/write-once';
 import type { Routes } from '../http/server';
 import { listPrivateReminders } from './read-reminders';
-import { deleteReminder, saveReminder } from './write-reminders';
+import { deleteReminder, savePrivateReminder, saveSharedReminder } from './write-reminders';
 
 const deletion = { params: idParams, response: { 200: nothingSchema } };
 const saving = { ...deletion, body: reminderSchema.omit({ id: true }) };
@@ -11,9 +12,9 @@ const saving = { ...deletion, body: reminderSchema.omit({ id: true }) };
 export const reminderRoutes: Routes = (server, context) => {
   server.put('/reminders/:id', {
     config: { action: 'editSchedule' },
-    schema: saving,
-    handler: ({ member, params, body }) =>
-      saveReminder(context, member, { ...body, id: params.id, isPrivate: false }),
+    schema: { ...saving, querystring: writeQuery },
+    handler: ({ member, params, query, body }) =>
+      saveSharedReminder(context, member, { ...body, id: params.id }, query.writeId),
   });
 
   server.delete('/reminders/:id', {
@@ -33,7 +34,7 @@ export const reminderRoutes: Routes = (server, context) => {
     config: { action: 'usePrivateSpace', needsUnlock: true },
     schema: saving,
     handler: ({ member, params, body }) =>
-      saveReminder(context, member, { ...body, id: params.id, isPrivate: true }),
+      savePrivateReminder(context, member, { ...body, id: params.id }),
   });
 
   server.delete('/private/reminders/:id', {

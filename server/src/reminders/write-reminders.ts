@@ -7,6 +7,7 @@ import { type Viewer, visiblePrivateReminders, visibleSharedReminders } from '..
 import { type Context, inTransaction } from '../context';
 import { reminders } from '../db/tables/reminders';
 import { changeHousehold } from '../household/changes';
+import { writeOnce } from '../household/write-once';
 import { publish } from '../live/publish';
 import { sealedReminderSchema } from './read-reminders';
 
@@ -69,12 +70,25 @@ export function addReminder(
   return putReminder(context, viewer, { ...reminder, id, done: false });
 }
 
-export function saveReminder(
+export function saveSharedReminder(
   outer: Context,
   viewer: Viewer,
-  reminder: Reminder & Target,
+  reminder: Reminder,
+  writeId: string,
 ): Promise<void> {
-  return changeList(outer, viewer, reminder, (context) => putReminder(context, viewer, reminder));
+  return writeOnce(outer, viewer, writeId, (context) =>
+    putReminder(context, viewer, { ...reminder, isPrivate: false }),
+  );
+}
+
+export function savePrivateReminder(
+  outer: Context,
+  viewer: Viewer,
+  reminder: Reminder,
+): Promise<void> {
+  return inTransaction(outer, (context) =>
+    putReminder(context, viewer, { ...reminder, isPrivate: true }),
+  );
 }
 
 export function deleteReminder(outer: Context, viewer: Viewer, target: Target): Promise<void> {

@@ -1,16 +1,7 @@
-import {
-  boolean,
-  date,
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { bytes, CASCADE, SET_NULL } from '../columns';
-import { familyColumns, households } from './households';
+import { bytes, SET_NULL } from '../columns';
+import { familyColumns } from './households';
 import { inboxItems } from './inbox';
 import { members } from './members';
 
@@ -40,15 +31,3 @@ export const events = pgTable(
   ],
 );
 export type EventRow = typeof events.$inferSelect;
-
-/** Each add, edit and deletion that a phone has made, so that a replay of it changes nothing. */
-export const eventWrites = pgTable(
-  'event_writes',
-  {
-    householdId: uuid()
-      .notNull()
-      .references(() => households.id, CASCADE),
-    writeId: uuid().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.householdId, table.writeId] })],
-);
