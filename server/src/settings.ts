@@ -17,7 +17,10 @@ const addressSchema = z.union(
 
 export const serverSettingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'it must be a postgres:// address' }),
-  SEALING_KEYS: listSchema.pipe(z.tuple([keySchema], keySchema)),
+  SEALING_KEYS: z
+    .string(KEY_HINT)
+    .pipe(listSchema)
+    .pipe(z.tuple([keySchema], keySchema)),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRIAL_DAYS: z.coerce.number().int().min(0).default(30),
