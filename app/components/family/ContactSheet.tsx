@@ -8,6 +8,7 @@ import { FormText } from '@/components/form/FormText';
 import { TextField } from '@/components/form/TextField';
 import { useNewId } from '@/hooks/use-new-id';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { services } from '@/services/device/services';
 import { queueWrite } from '@/stores/outbox-store';
 
 interface Props {
