@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openApp } from '../support/app';
 import { createFamily } from '../support/server';
@@ -77,6 +77,9 @@ test('an unsent move from outside the cache shows on its new day', async () => {
   await pick('Date', '2027-01-08');
   await tap('Save');
 
-  expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
-  expect(await screen.findByText(/^Friday 8 January/)).toBeOnTheScreen();
+  // The page is drawn afresh for the new day, so both are looked for in one moment.
+  await waitFor(() => {
+    expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+    expect(screen.getByText(/^Friday 8 January/)).toBeOnTheScreen();
+  });
 });
