@@ -74,6 +74,26 @@ test('the arrow turns to the next week', async () => {
   expect(queryButton(/^Thu 7 Jan 2027/)).toBeNull();
 });
 
+test('the next week holds an event that was added after it was laid out', async () => {
+  const { parent, otherParent } = await createFamily();
+  await openWeek(parent);
+  await screen.findByLabelText('Monday 11 January', { includeHiddenElements: true });
+  await addEvent(otherParent, PIANO);
+
+  await tap('Next week');
+
+  expect(await findButton(/^Thu 14 Jan 2027.*Piano/)).toBeOnTheScreen();
+});
+
+test('a screen reader does not meet the week that lies ready beneath', async () => {
+  const { parent } = await createFamily();
+  await openWeek(parent);
+
+  await screen.findByLabelText('Monday 11 January', { includeHiddenElements: true });
+
+  expect(queryButton('Monday 11 January')).toBeNull();
+});
+
 test.each([
   [-200, '11–17 January'],
   [200, '28 Dec – 3 Jan'],

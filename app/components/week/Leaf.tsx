@@ -79,7 +79,7 @@ export function Leaf(props: Props): ReactNode {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Animated.View
         aria-hidden={!isOpen}
-        style={[StyleSheet.absoluteFill, { zIndex: level }, level > 0 && styles.paper, turning]}
+        style={[styles.paper, { zIndex: level }, level === 0 && styles.unseen, turning]}
       >
         {children}
       </Animated.View>
@@ -88,5 +88,11 @@ export function Leaf(props: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  paper: { backgroundColor: colours.page, boxShadow: `0 0 16px ${colours.shadow}` },
+  paper: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colours.page,
+    boxShadow: `0 0 16px ${colours.shadow}`,
+  },
+  // With `display: none`, its views would be made and laid out only at the tap.
+  unseen: { opacity: 0 },
 }));

@@ -1,5 +1,6 @@
 import { addDays, type Day, daysBetween, mondayOf } from '@pencilled/core/days';
-import { Activity, type ReactNode, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Leaf } from './Leaf';
@@ -7,12 +8,13 @@ import { WeekPage, type WeekPageProps } from './WeekPage';
 
 /**
  * The chosen day's week. The last one turns away like a page, with the new one beneath it. Both
- * neighbours are prepared out of sight in idle time, so a turn has only to show one.
+ * neighbours are laid out unseen in idle time, so a turn has only to uncover one.
  */
 export function TurningWeeks({ day, ...page }: WeekPageProps): ReactNode {
   const [shownDay, setShownDay] = useState(day);
   const [leavingDay, setLeavingDay] = useState<Day>();
   const [liftedBy, setLiftedBy] = useState(0);
+  const settledDay = useDeferredValue(useIsFocused() ? day : null, null);
 
   if (day !== shownDay) {
     setShownDay(day);
@@ -29,7 +31,8 @@ export function TurningWeeks({ day, ...page }: WeekPageProps): ReactNode {
   }
 
   const inSightFromBelow = [weeksOn(liftedBy), day, leavingDay];
-  const days = [weeksOn(-1), day, weeksOn(1), leavingDay ?? day];
+  const prepared = [-7, 0, 7].map((offset) => settledDay && addDays(settledDay, offset));
+  const days = [...prepared, ...inSightFromBelow].filter((each) => typeof each === 'string');
   const dayByMonday = new Map(days.map((each) => [mondayOf(each), each]));
 
   return (
@@ -45,9 +48,7 @@ export function TurningWeeks({ day, ...page }: WeekPageProps): ReactNode {
           onSwipe={(step) => page.onChoose(weeksOn(step))}
           onOutOfSight={forgetLeaving}
         >
-          <Activity mode={inSightFromBelow.includes(each) ? 'visible' : 'hidden'}>
-            <WeekPage {...page} day={each} />
-          </Activity>
+          <WeekPage {...page} day={each} />
         </Leaf>
       ))}
     </View>
