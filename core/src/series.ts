@@ -82,28 +82,30 @@ export function firstOfWeekdays(weekdays: readonly Weekday[], from: Day): Day {
   return addDays(from, Math.min(...waits));
 }
 
-function weeklyDaysAround(repeat: Repeat, firstDay: Day, { from, to }: DayRange): Day[] {
+function weeklyDays(repeat: Repeat, firstDay: Day, { from, to }: DayRange): Day[] {
   if (repeat.weekdays.length === 0) return [];
   const start = firstOfWeekdays(repeat.weekdays, firstDay);
   const pattern = fortnightPattern(repeat, start);
-  const fortnightsPassed = Math.max(0, Math.floor(daysBetween(start, from) / FORTNIGHT));
-  const end = daysBetween(start, to);
+  const first = Math.max(0, daysBetween(start, from));
+  const last = daysBetween(start, to);
 
-  const days: Day[] = [];
-  for (let passed = fortnightsPassed * FORTNIGHT; passed <= end; passed += FORTNIGHT) {
-    days.push(...pattern.map((offset) => addDays(start, passed + offset)));
+  const offsets: number[] = [];
+  for (let passed = first - (first % FORTNIGHT); passed <= last; passed += FORTNIGHT) {
+    offsets.push(...pattern.map((offset) => passed + offset));
   }
-  return days;
+  return offsets
+    .filter((offset) => first <= offset && offset <= last)
+    .map((offset) => addDays(start, offset));
 }
 
 /** A birthday on 29 February is kept on the 28th in other years. */
-function yearlyDaysAround(firstDay: Day, { from, to }: DayRange): Day[] {
+function yearlyDays(firstDay: Day, { from, to }: DayRange): Day[] {
   const yearsUntil = (day: Day): number => parseInt(day) - parseInt(firstDay);
   const days: Day[] = [];
   for (let years = Math.max(0, yearsUntil(from)); years <= yearsUntil(to); years += 1) {
     days.push(addMonths(firstDay, years * 12));
   }
-  return days;
+  return days.filter((day) => from <= day && day <= to);
 }
 
 /** The days within a range on which a rule falls, for a series that starts on `firstDay`. */
@@ -113,9 +115,7 @@ export function seriesDays(rrule: string, firstDay: Day, range: DayRange): Day[]
   const to = repeat.until && repeat.until < range.to ? repeat.until : range.to;
   if (to < from) return [];
 
-  const days =
-    repeat.every === 'year'
-      ? yearlyDaysAround(firstDay, { from, to })
-      : weeklyDaysAround(repeat, firstDay, { from, to });
-  return days.filter((day) => day >= from && day <= to);
+  return repeat.every === 'year'
+    ? yearlyDays(firstDay, { from, to })
+    : weeklyDays(repeat, firstDay, { from, to });
 }
