@@ -33,11 +33,23 @@ function narrow(snapshot: Snapshot, today: Day): Snapshot {
   return { ...snapshot, window, events };
 }
 
-function textThatFits(cached: Cached): string | undefined {
-  const text = JSON.stringify(cached);
-  if (new TextEncoder().encode(text).length <= MAX_BYTES) return text;
+/** An unchanged event keeps its identity from sync to sync, so each is measured once. */
+const measured = new WeakMap<object, number>();
 
+function bytesOf(part: object): number {
+  const bytes = measured.get(part) ?? new TextEncoder().encode(JSON.stringify(part)).length;
+  measured.set(part, bytes);
+  return bytes;
+}
+
+function fits({ events, ...rest }: Snapshot): boolean {
+  return events.reduce((sum, event) => sum + bytesOf(event), bytesOf(rest)) <= MAX_BYTES;
+}
+
+function textThatFits(cached: Cached): string | undefined {
   const { loginId, snapshot } = cached;
+  if (fits(snapshot)) return JSON.stringify(cached);
+
   const today = wallClockAt(services().phone.now(), snapshot.household.timeZone).day;
   const canNarrow = snapshot.window.from <= today && today < snapshot.window.to;
   return canNarrow ? textThatFits({ loginId, snapshot: narrow(snapshot, today) }) : undefined;
