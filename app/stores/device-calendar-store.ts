@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { mirrorSnapshot } from '@/services/calendar-mirror';
 import { services } from '@/services/device/services';
 import { storedValue } from '@/services/storage';
+import { changedDays } from '@/utils/changed-days';
 import { type Stop, stopAll } from '@/utils/emitter';
 import { oneAtATime } from '@/utils/one-at-a-time';
 
@@ -22,30 +23,39 @@ interface DeviceCalendarState {
   readonly obstacle?: Obstacle;
 }
 
-const MIRRORED_PARTS = ['events', 'window', 'members', 'household'] as const;
-
 const storedChoice = storedValue('deviceCalendar', choiceSchema);
 
 export const useDeviceCalendar = create<DeviceCalendarState>(() => ({ choice: 'unasked' }));
 
 /** Only what the server has confirmed is mirrored: never the cache, nor a queued write. */
 let synced: Snapshot | undefined;
-let mirrored: Snapshot | undefined;
+/** What the device calendar is known to hold in full. */
+let mirrored: { readonly calendarId: string; readonly snapshot: Snapshot } | undefined;
 
 function isLinked(): boolean {
   return useDeviceCalendar.getState().choice === 'linked';
+}
+
+async function mirrorChanges(calendarId: string, snapshot: Snapshot): Promise<void> {
+  const held = mirrored?.calendarId === calendarId ? mirrored.snapshot : undefined;
+  const window = changedDays(held, snapshot);
+  if (!window) return;
+
+  mirrored = undefined;
+  const isWanted = (): boolean => isLinked() && snapshot === synced;
+  const hasFinished = await mirrorSnapshot(calendarId, { ...snapshot, window }, isWanted);
+  if (hasFinished) mirrored = { calendarId, snapshot };
 }
 
 async function mirrorLatest(): Promise<Obstacle | undefined> {
   const { calendar } = services();
   if (!(await calendar.isAllowed())) return 'denied';
   const snapshot = synced;
-  if (!snapshot || snapshot === mirrored) return undefined;
+  if (!snapshot || snapshot === mirrored?.snapshot) return undefined;
 
   const calendarId = await calendar.open();
   if (calendarId === null) return 'hidden';
-  await mirrorSnapshot(calendarId, snapshot, () => isLinked() && snapshot === synced);
-  mirrored = snapshot;
+  await mirrorChanges(calendarId, snapshot);
   return undefined;
 }
 
@@ -97,7 +107,7 @@ function forgetDeviceCalendar(): Promise<void> {
 
 /** The sync does not wait, since a first mirror can take minutes. */
 function followSync(snapshot: Snapshot): void {
-  if (MIRRORED_PARTS.some((part) => snapshot[part] !== synced?.[part])) synced = snapshot;
+  if (changedDays(synced, snapshot)) synced = snapshot;
   void updateDeviceCalendar();
 }
 

@@ -66,9 +66,9 @@ export function planMirror(snapshot: Snapshot, found: readonly FoundEntry[]): Mi
   const missing = new Map(wanted.map((entry) => [wordsOf(entry), entry]));
 
   const toRemove: FoundEntry[] = [];
-  for (const entry of found) {
+  for (const entry of found.filter((each) => isOursWithin(window, each))) {
     const isWanted = missing.delete(wordsOf(entry));
-    if (!isWanted && isOursWithin(window, entry)) toRemove.push(entry);
+    if (!isWanted) toRemove.push(entry);
   }
   return { toRemove, toAdd: [...missing.values()] };
 }

@@ -169,3 +169,19 @@ test('a slow first mirror does not hold up the next sync', async () => {
 
   expect(await screen.findByText('Dentist').finally(finishWriting)).toBeOnTheScreen();
 });
+
+test('a first mirror that a change cut short is finished by the next', async () => {
+  const device = createDevice();
+  const { add } = device.calendar;
+  let finishWriting;
+  const writing = new Promise((resolve) => (finishWriting = resolve));
+  device.calendar.add = jest.fn((...given) => writing.then(() => add(...given)));
+  const { otherParent } = await openLinked({ device, known: SWIMMING });
+  await waitFor(() => expect(device.calendar.add).toHaveBeenCalled());
+
+  await addEvent(otherParent, { title: 'Dentist' });
+  await sync();
+  finishWriting();
+
+  await waitFor(() => expect(device.calendar.entries()).toHaveLength(6));
+});
