@@ -5,7 +5,7 @@ import { type Occurrence, occurrencesIn } from '@pencilled/core/occurrences';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from './use-days';
-import { useSnapshot } from './use-snapshot';
+import { useDerived } from './use-snapshot';
 
 export type BriefKind = 'morning' | 'week';
 
@@ -18,10 +18,9 @@ interface Brief {
 export function useBrief(kind: BriefKind): Brief {
   const { t } = useTranslation();
   const today = useToday();
-  const events = useSnapshot((snapshot) => snapshot.events);
 
   // Counted from yesterday, so that Sunday's review still shows its own week on Monday.
   const days = kind === 'week' ? weekAfter(addDays(today, -1)) : { from: today, to: today };
-  const occurrences = occurrencesIn(events, days);
+  const occurrences = useDerived(({ events }) => occurrencesIn(events, days));
   return { days, occurrences, summary: t('settings.briefs.events', { count: occurrences.length }) };
 }

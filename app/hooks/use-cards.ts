@@ -7,7 +7,6 @@ import { api } from '@/services/api';
 import { isUnderWay } from '@/services/outbox-rules';
 import { type Decision, isDecision } from '@/services/writes';
 import { type OutboxState, useOutbox } from '@/stores/outbox-queue';
-import type { Present } from '@/utils/card-review';
 
 import { useSnapshot } from './use-snapshot';
 
@@ -37,15 +36,6 @@ export function useUndecided(cards: readonly Proposal[]): Proposal[] {
       cards.filter(({ id, status }) => status === 'pending' && !decisionOn(id, outbox)),
     ),
   );
-}
-
-export function usePresent(): Present {
-  return {
-    events: useSnapshot(({ events }) => events),
-    members: useSnapshot(({ members }) => members),
-    proposals: useSnapshot(({ proposals }) => proposals),
-    window: useSnapshot(({ window }) => window),
-  };
 }
 
 /** Newest first. With no connection there are none. */

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 
 import { useWithQueued } from './use-outbox';
-import { useSnapshot } from './use-snapshot';
+import { useDerived, useSnapshot } from './use-snapshot';
 
 interface Events {
   /** Missing while they load, or when they cannot. */
@@ -14,15 +14,18 @@ interface Events {
   readonly refetch: () => unknown;
 }
 
-/** At least the events of a range: the snapshot's where it covers the range, else the server's. */
-export function useEvents({ from, to }: DayRange): Events {
-  const cached = useSnapshot(({ events }) => events);
+/** The wanted events: from the whole snapshot if it covers the range, else from the range's own. */
+export function useEvents(
+  { from, to }: DayRange,
+  isWanted: (event: CalendarEvent) => boolean,
+): Events {
+  const cached = useDerived(({ events }) => events.filter(isWanted));
   const isCached = useSnapshot(({ window }) => window.from <= from && to <= window.to);
   const { data, error, refetch } = useQuery({
     queryKey: ['events', from, to],
     queryFn: () => api.get('/events', eventSchema.array(), { from, to }),
     enabled: !isCached,
   });
-  const fetched = useWithQueued(data);
+  const fetched = useWithQueued(data)?.filter(isWanted);
   return { events: isCached ? cached : fetched, error, refetch };
 }

@@ -2,7 +2,7 @@ import type { EventFields } from '@pencilled/core/events';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChildren, useSnapshot } from './use-snapshot';
+import { useChildren, useDerived, useSnapshot } from './use-snapshot';
 
 export interface ScheduleFilter {
   readonly tabs: readonly { value: string; label: string; colour?: string }[];
@@ -21,10 +21,9 @@ export function useScheduleFilter(): ScheduleFilter {
   const { t } = useTranslation();
   const children = useChildren();
   const myId = useSnapshot(({ me }) => me.id);
-  const events = useSnapshot((snapshot) => snapshot.events);
+  const hasPickups = useDerived(({ events }) => events.some(({ takerId }) => takerId === myId));
   const [chosen, onChange] = useState(ALL);
 
-  const hasPickups = events.some(({ takerId }) => takerId === myId);
   const tabs = [
     { value: ALL, label: t('calendar.filter.all') },
     ...(hasPickups ? [{ value: MY_PICKUPS, label: t('calendar.filter.pickups') }] : []),

@@ -1,7 +1,7 @@
 import { hasClash } from '@pencilled/core/clashes';
 import type { EventFields } from '@pencilled/core/events';
 import type { DayRange } from '@pencilled/core/fields';
-import { type Occurrence, occurrencesIn } from '@pencilled/core/occurrences';
+import { mayTouch, type Occurrence, occurrencesIn } from '@pencilled/core/occurrences';
 
 import { useEvents } from './use-events';
 
@@ -17,7 +17,7 @@ export function useSchedule(
   { from, to }: DayRange,
   passes: (event: EventFields) => boolean,
 ): Schedule {
-  const query = useEvents({ from, to });
+  const query = useEvents({ from, to }, (event) => mayTouch(event, { from, to }));
   const all = occurrencesIn(query.events ?? [], { from, to });
   return {
     occurrences: all.filter(({ event }) => passes(event)),

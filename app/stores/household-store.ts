@@ -1,6 +1,5 @@
-import { type Snapshot, snapshotSchema } from '@pencilled/core/snapshot';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { create } from 'zustand';
+import type { Snapshot } from '@pencilled/core/snapshot';
+import { createWithEqualityFn } from 'zustand/traditional';
 
 import { api } from '@/services/api';
 import { services } from '@/services/device/services';
@@ -9,6 +8,7 @@ import { queryClient } from '@/services/queries';
 import { withQueued } from '@/services/queued-view';
 import { cacheSnapshot, loadCachedSnapshot, removeCachedSnapshot } from '@/services/snapshot-cache';
 import type { Stop } from '@/utils/emitter';
+import { parseSnapshot } from '@/utils/parse-snapshot';
 
 import { signOuts, useSession } from './session-store';
 
@@ -27,25 +27,13 @@ interface Fetched {
 
 const NOT_MODIFIED = 304;
 
-export const useHousehold = create<HouseholdState>(() => ({}));
-
-/** Parts that did not change keep their identity, so what shows them is not drawn again. */
-function keepingUnchanged(known: Snapshot | undefined, fresh: Snapshot): Snapshot {
-  const knownEvents = new Map(known?.events.map((event) => [event.id, event]));
-  const events = fresh.events.map((event) => replaceEqualDeep(knownEvents.get(event.id), event));
-  const areSame =
-    known?.events.length === events.length &&
-    events.every((event, index) => event === known.events[index]);
-  const rest = replaceEqualDeep(known, { ...fresh, events: [] });
-  return { ...rest, events: areSame ? known.events : events };
-}
+export const useHousehold = createWithEqualityFn<HouseholdState>(() => ({}));
 
 export async function fetchSnapshot(): Promise<Fetched> {
   const { served, tag } = useHousehold.getState();
   const response = await api.send({ url: '/snapshot', headers: { 'if-none-match': tag } });
   if (response.status === NOT_MODIFIED && served) return { served, tag };
-  const fresh = snapshotSchema.parse(response.data);
-  return { served: keepingUnchanged(served, fresh), tag: String(response.headers.etag) };
+  return { served: parseSnapshot(response.data, served), tag: String(response.headers.etag) };
 }
 
 export function showQueued(queued: readonly OutboxEntry[]): void {

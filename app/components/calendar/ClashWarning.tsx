@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useFormatDay, useToday } from '@/hooks/use-days';
 import { useEventWords } from '@/hooks/use-event-words';
-import { useMembers, useSnapshot } from '@/hooks/use-snapshot';
+import { useDerived, useMembers } from '@/hooks/use-snapshot';
 
 interface Props {
   readonly event: EventFields;
@@ -25,11 +25,12 @@ export function ClashWarning({ event, exceptId }: Props): ReactNode {
   const words = useEventWords();
   const today = useToday();
   const members = useMembers();
-  const events = useSnapshot((snapshot) => snapshot.events);
 
   const from = event.rrule && event.date < today ? today : event.date;
-  const others = events.filter(({ id }) => id !== exceptId);
-  const clashes = clashesOf(event, others, { from, to: addDays(from, SERIES_DAYS_CHECKED) });
+  const range = { from, to: addDays(from, SERIES_DAYS_CHECKED) };
+  const clashes = useDerived(({ events }) =>
+    clashesOf(event, events, range).filter(({ other }) => other.event.id !== exceptId),
+  );
   if (clashes.length === 0) return null;
 
   function describe({ other, memberIds }: Clash): string {

@@ -19,11 +19,11 @@ interface Props extends SelectedEvent {
 /** Its sheets keep the occurrence that they opened with, whatever others do to it meanwhile. */
 export function EventDetail({ id, day, onClose }: Props): ReactNode {
   const { select } = useTwoPages();
-  const query = useEvents({ from: day, to: day });
+  const query = useEvents({ from: day, to: day }, (each) => each.id === id);
   const editor = useEditor();
   if (!query.events) return <Pending query={query} />;
 
-  const event = query.events.find((each) => each.id === id);
+  const [event] = query.events;
   const occurrence = event && findOccurrence(event, day);
   if (!occurrence) return <GoneNotice />;
 

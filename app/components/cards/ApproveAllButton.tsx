@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { usePresent, useUndecided } from '@/hooks/use-cards';
-import { useCan } from '@/hooks/use-snapshot';
+import { useUndecided } from '@/hooks/use-cards';
+import { useCan, useDerived } from '@/hooks/use-snapshot';
 import { queueDecisions, useChosenAudiences } from '@/stores/cards-store';
 import { showFailure } from '@/stores/toast-store';
 import { safeApprovals } from '@/utils/safe-approvals';
@@ -17,11 +17,10 @@ export function ApproveAllButton({
 }): ReactNode {
   const { t } = useTranslation();
   const mayDecide = useCan('decideProposals');
-  const present = usePresent();
   const audiences = useChosenAudiences();
   const undecided = useUndecided(proposals);
+  const approvals = useDerived((present) => safeApprovals(undecided, present, audiences));
 
-  const approvals = safeApprovals(undecided, present, audiences);
   if (!mayDecide || approvals.length < 2) return null;
   return (
     <Button

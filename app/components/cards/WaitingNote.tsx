@@ -9,9 +9,8 @@ import { StickyNote } from '@/components/ui/StickyNote';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCardWords } from '@/hooks/use-card-words';
-import { usePresent } from '@/hooks/use-cards';
 import { useIsWaitingToSync } from '@/hooks/use-outbox';
-import { useCan } from '@/hooks/use-snapshot';
+import { useCan, useDerived } from '@/hooks/use-snapshot';
 import { chooseAudience, useChosenAudiences } from '@/stores/cards-store';
 import { lacksAudience, type Review, reviewCard } from '@/utils/card-review';
 
@@ -36,9 +35,8 @@ export function WaitingNote({ proposal, onShowQuote, ...actions }: Props): React
   const mayDecide = useCan('decideProposals') || isPrivate;
   const isUnsent = useIsWaitingToSync(id);
   const audience = useChosenAudiences((chosen) => chosen[id]);
-  const present = usePresent();
+  const review = useDerived((present) => reviewCard(proposal, present, audience));
 
-  const review = reviewCard(proposal, present, audience);
   const { change } = review;
   const asksWho = audience !== undefined || lacksAudience(change);
   const face = <CardFace proposal={proposal} change={change} />;
