@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { EventFields } from '@pencilled/core/events';
 import type { Change, Proposal } from '@pencilled/core/proposals';
 import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
@@ -70,11 +72,14 @@ async function deleteCard({ db }: Context, { id, change, sourceItemId }: Proposa
 async function forgetInCard(context: Context, card: Proposal, memberId: string): Promise<void> {
   if (isOnlyAbout(card.change, memberId)) return deleteCard(context, card);
   const reasons = card.remarks.reasons.filter(({ childId }) => childId !== memberId);
-  const sealed = context.sealer.seal(sealedProposalSchema, {
+  const without = {
     ...card,
     change: changeWithout(card.change, memberId),
     remarks: { ...card.remarks, reasons },
-  });
+  };
+  if (isDeepStrictEqual(without, card)) return;
+
+  const sealed = context.sealer.seal(sealedProposalSchema, without);
   await context.db.update(proposals).set({ sealed }).where(eq(proposals.id, card.id));
 }
 
