@@ -68,9 +68,12 @@ export function listMemberRows({ db }: Context, householdId: string): Promise<Me
     .orderBy(members.position);
 }
 
-export async function listMembers(context: Context, viewer: Viewer): Promise<Member[]> {
-  const rows = await listMemberRows(context, viewer.householdId);
+export function membersSeenBy(context: Context, viewer: Viewer, rows: MemberRow[]): Member[] {
   return rows.map((row) => memberAsSeenBy(viewer, toMember(context, row, viewer.today)));
+}
+
+export async function listMembers(context: Context, viewer: Viewer): Promise<Member[]> {
+  return membersSeenBy(context, viewer, await listMemberRows(context, viewer.householdId));
 }
 
 /** For a job that acts on a member's behalf, with no request behind it. */

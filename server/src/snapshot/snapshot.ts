@@ -5,8 +5,9 @@ import type { Caller } from '../access';
 import { listEvents } from '../calendar/read-events';
 import { assistantBlockFor, hasConsented } from '../consent/assistant-block';
 import type { Context } from '../context';
+import type { MemberRow } from '../db/tables/members';
 import { listContacts } from '../family/contacts';
-import { listMemberRows, listMembers } from '../family/members';
+import { listMemberRows, membersSeenBy } from '../family/members';
 import { isSubscribed, toHousehold } from '../household/households';
 import { listPendingProposals } from '../proposals/read-proposals';
 import { listSharedReminders } from '../reminders/read-reminders';
@@ -24,8 +25,7 @@ export function snapshotTag({ clock, modelProvider }: Context, caller: Caller): 
   return `"${parts.join('.')}"`;
 }
 
-async function describeCaller(context: Context, caller: Caller): Promise<Snapshot['me']> {
-  const family = await listMemberRows(context, caller.householdId);
+function describeCaller(context: Context, caller: Caller, family: MemberRow[]): Snapshot['me'] {
   const self = family.find((member) => member.id === caller.id);
   return {
     id: caller.id,
@@ -43,15 +43,16 @@ export async function loadSnapshot(context: Context, caller: Caller): Promise<Sn
     from: addMonths(caller.today, -MONTHS_BACK),
     to: addMonths(caller.today, MONTHS_AHEAD),
   };
-  const [me, members, contacts, reminders, proposals, expiries, events] = await Promise.all([
-    describeCaller(context, caller),
-    listMembers(context, caller),
+  const [family, contacts, reminders, proposals, expiries, events] = await Promise.all([
+    listMemberRows(context, caller.householdId),
     listContacts(context, caller),
     listSharedReminders(context, caller),
     listPendingProposals(context, caller),
     listExpiries(context, caller),
     listEvents(context, caller, window),
   ]);
+  const me = describeCaller(context, caller, family);
+  const members = membersSeenBy(context, caller, family);
   const household = toHousehold(context, caller.household);
   return { me, household, members, contacts, reminders, proposals, expiries, window, events };
 }
