@@ -46,7 +46,7 @@ function tidy(fields: EventFields): EventFields {
 
 export function newEvent(fields: EventFields, origin: EventOrigin): CalendarEvent {
   const { id, sourcePhrase, sourceItemId } = origin;
-  return { ...tidy(fields), id, sourcePhrase, sourceItemId, version: 1 };
+  return { ...tidy(fields), id, sourcePhrase, sourceItemId, detachedFrom: null, version: 1 };
 }
 
 /** From a series' first date, "this and following" would be all of it. */

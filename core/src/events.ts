@@ -28,6 +28,8 @@ export const eventSchema = eventFieldsSchema.extend({
   version: z.int32(),
   sourcePhrase: z.string(),
   sourceItemId: idSchema.nullable(),
+  /** For an occurrence that was edited or moved alone: its series, and the date that it had there. */
+  detachedFrom: z.object({ seriesId: idSchema, date: daySchema }).nullable().default(null),
 });
 export type CalendarEvent = z.infer<typeof eventSchema>;
 
@@ -58,7 +60,7 @@ export function eventWith(
 }
 
 export function fieldsOf(event: CalendarEvent): EventFields {
-  const { id, version, sourcePhrase, sourceItemId, ...fields } = event;
+  const { id, version, sourcePhrase, sourceItemId, detachedFrom, ...fields } = event;
   return fields;
 }
 

@@ -11,6 +11,7 @@ export function savedEvent(number, known = {}) {
     version: 1,
     sourcePhrase: '',
     sourceItemId: null,
+    detachedFrom: null,
     ...known,
   };
 }

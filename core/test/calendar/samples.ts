@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { addDays, WEEKDAYS } from '../../src/days';
+import { newEvent } from '../../src/event-edits';
 import { eventWith } from '../../src/events';
 import { occurrencesIn } from '../../src/occurrences';
 import { toRrule } from '../../src/series';
@@ -10,7 +11,7 @@ export const YEARS_AROUND = { from: '2026-01-01', to: '2029-12-31' };
 
 export function saved(known = {}) {
   const fields = eventWith({ title: 'Trip', date: '2027-01-05', childIds: ['masha'] });
-  return { ...fields, id: 'first', version: 1, sourcePhrase: '', sourceItemId: null, ...known };
+  return { ...newEvent(fields, { id: 'first', sourcePhrase: '', sourceItemId: null }), ...known };
 }
 
 /** Tuesdays 5, 12, 19 and 26 January 2027, at 17:00. */

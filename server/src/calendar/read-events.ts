@@ -24,6 +24,7 @@ export function toEvent(
   row: Pick<EventRow, keyof typeof EVENT_COLUMNS>,
 ): CalendarEvent {
   const { title, place, note, sourcePhrase } = sealer.open(sealedEventSchema, row.sealed);
+  const { detachedFromId: seriesId, detachedFromDate: date } = row;
   return {
     id: row.id,
     version: row.version,
@@ -38,6 +39,7 @@ export function toEvent(
     endTime: row.endTime,
     rrule: row.rrule,
     skippedDates: row.skippedDates,
+    detachedFrom: seriesId && date ? { seriesId, date } : null,
     childIds: row.childIds,
     wholeFamily: row.wholeFamily,
     takerId: row.takerId,

@@ -30,9 +30,11 @@ function toColumns(
   event: CalendarEvent,
 ): Omit<EventRow, 'householdId' | 'createdAt'> {
   if (event.skippedDates.length > MAX_SKIPPED_DATES) throw new Refusal('invalidInput');
-  const { title, place, note, sourcePhrase, ...clear } = event;
+  const { title, place, note, sourcePhrase, detachedFrom, ...clear } = event;
   return {
     ...clear,
+    detachedFromId: detachedFrom?.seriesId ?? null,
+    detachedFromDate: detachedFrom?.date ?? null,
     lastDate: lastDayOf(event),
     sealed: sealer.seal(sealedEventSchema, event),
   };

@@ -99,6 +99,17 @@ describe.each(DUMPS)('%s', (dump) => {
     );
   });
 
+  test('a stored series opens with its rule', async () => {
+    const parent = await signIn('DEMO-ELENA');
+
+    const { events } = await parent.snapshot();
+
+    expect(events.find(({ title }) => title === 'Swimming')).toMatchObject({
+      rrule: 'FREQ=WEEKLY;BYDAY=TU,TH;UNTIL=20270710',
+      detachedFrom: null,
+    });
+  });
+
   test('a brief that was sent is not sent again', async () => {
     const parent = await signIn('DEMO-ELENA');
 

@@ -18,6 +18,9 @@ export const events = pgTable(
     endTime: text(),
     rrule: text(),
     skippedDates: text().array().notNull(),
+    /** No foreign key: a detached event outlives a series whose other dates went one by one. */
+    detachedFromId: uuid(),
+    detachedFromDate: date(),
     childIds: uuid().array().notNull(),
     wholeFamily: boolean().notNull(),
     takerId: uuid().references(() => members.id, SET_NULL),
@@ -26,6 +29,7 @@ export const events = pgTable(
   },
   (table) => [
     index().on(table.householdId, table.lastDate),
+    index().on(table.detachedFromId),
     index().on(table.sourceItemId),
     index().on(table.takerId),
   ],
