@@ -1,8 +1,10 @@
+import { detachedAfter, isDetachedFrom } from '@pencilled/core/detached-events';
 import {
   applyCancellation,
   applyEventDeletion,
   applyEventEdit,
   applyMove,
+  type EventDeletion,
   type EventEdit,
   type EventOrigin,
   newEvent,
@@ -44,13 +46,27 @@ function changeEvent(
   return { ...snapshot, events: successors.reduce(withSaved, without(snapshot.events, id)) };
 }
 
+/** An edit or a deletion by hand, which may reach a series' detached events too. */
+function changeWithDetached(
+  snapshot: Snapshot,
+  id: string,
+  request: EventDeletion,
+  change: (event: CalendarEvent) => CalendarEvent[],
+): Snapshot {
+  const event = snapshot.events.find((each) => each.id === id);
+  if (!event || !haveSameFields(request.before, event)) return snapshot;
+
+  const successors = change(event);
+  const detached = snapshot.events.filter((each) => isDetachedFrom(event, each));
+  const kept = detachedAfter(event, request, successors, detached);
+  const others = snapshot.events.filter((each) => each !== event && !detached.includes(each));
+  return { ...snapshot, events: successors.reduce(withSaved, [...others, ...kept]) };
+}
+
 /** An event that moves in from days that are not loaded is known only from the edit itself. */
 function editEvent(snapshot: Snapshot, id: string, edit: EventEdit): Snapshot {
-  return changeEvent(
-    addEvent(snapshot, newEvent(edit.before, { ...NO_SOURCE, id })),
-    id,
-    (event) => haveSameFields(edit.before, event) && applyEventEdit(event, edit),
-  );
+  const withEvent = addEvent(snapshot, newEvent(edit.before, { ...NO_SOURCE, id }));
+  return changeWithDetached(withEvent, id, edit, (event) => applyEventEdit(event, edit));
 }
 
 function addRecord(snapshot: Snapshot, origin: EventOrigin, change: Change): Snapshot {
@@ -102,11 +118,8 @@ export function withQueued(snapshot: Snapshot, { write, queuedAt }: OutboxEntry)
     case 'editEvent':
       return editEvent(snapshot, id, write.body);
     case 'deleteEvent':
-      return changeEvent(
-        snapshot,
-        id,
-        (event) =>
-          haveSameFields(write.body.before, event) && applyEventDeletion(event, write.body),
+      return changeWithDetached(snapshot, id, write.body, (event) =>
+        applyEventDeletion(event, write.body),
       );
     case 'propose': {
       const card = ownCard(snapshot, id, write.body, queuedAt);

@@ -23,6 +23,9 @@ export const eventDeletionSchema = z.object({
 });
 export type EventDeletion = z.infer<typeof eventDeletionSchema>;
 
+/** The dates of a series that an edit or a deletion is meant for. */
+export type Reach = Pick<EventDeletion, 'scope' | 'occurrenceDate'>;
+
 export const eventEditSchema = eventDeletionSchema.extend({ fields: eventFieldsSchema });
 export type EventEdit = z.infer<typeof eventEditSchema>;
 
@@ -51,7 +54,9 @@ export function newEvent(fields: EventFields, origin: EventOrigin): CalendarEven
 
 /** From a series' first date, "this and following" would be all of it. */
 export function scopesFor({ event, date }: Occurrence): readonly Scope[] {
-  return nextStartDay(event, event.date) === date ? ['one', 'all'] : SCOPES;
+  // An earlier date counts though it is skipped, since it may live on as a detached event.
+  const firstDate = nextStartDay({ ...event, skippedDates: [] }, event.date);
+  return firstDate === date ? ['one', 'all'] : SCOPES;
 }
 
 /** The next version of an event, or nothing if the change leaves it no occurrence. */
@@ -71,7 +76,7 @@ export function applyCancellation(event: CalendarEvent, dates: readonly Day[]): 
 /** What is left of an event after a deletion: a shorter series, or nothing. */
 export function applyEventDeletion(
   event: CalendarEvent,
-  { scope, occurrenceDate }: Pick<EventDeletion, 'scope' | 'occurrenceDate'>,
+  { scope, occurrenceDate }: Reach,
 ): CalendarEvent[] {
   if (!event.rrule || scope === 'all') return [];
   if (scope === 'one') return applyCancellation(event, [occurrenceDate]);
@@ -94,8 +99,14 @@ export function applyEventEdit(
   const fields = tidy({ ...edit.fields, rrule, skippedDates: rrule ? event.skippedDates : [] });
 
   const untouched = applyEventDeletion(event, edit);
-  if (untouched.length === 0) return [{ ...event, ...fields, version: event.version + 1 }];
-  return [...untouched, newEvent(fields, { ...event, id: edit.writeId })];
+  if (untouched.length === 0) {
+    const detachedFrom = rrule ? null : event.detachedFrom;
+    return [{ ...event, ...fields, detachedFrom, version: event.version + 1 }];
+  }
+
+  const part = newEvent(fields, { ...event, id: edit.writeId });
+  const detachedFrom = { seriesId: event.id, date: edit.occurrenceDate };
+  return [...untouched, edit.scope === 'one' ? { ...part, detachedFrom } : part];
 }
 
 /** Like an edit of one occurrence. A detail that the card left alone keeps any later edit. */

@@ -14,7 +14,7 @@ import type { Context } from '../context';
 import { announceEventChange } from '../notices/event-changes';
 import { Refusal } from '../refusal';
 import { findEvent } from './read-events';
-import { insertEvent, replaceEvent, requireValidEvent } from './store-events';
+import { insertEvent, replaceEvents, requireValidEvent } from './store-events';
 
 /** Like the other changes that a card can make, it runs inside the caller's `changeHousehold`. */
 export async function addEvent(
@@ -26,7 +26,7 @@ export async function addEvent(
   await requireValidEvent(context, viewer, fields);
   const event = newEvent(fields, origin);
   await insertEvent(context, viewer, event);
-  await announceEventChange(context, viewer, undefined, [event]);
+  await announceEventChange(context, viewer, [], [event]);
 }
 
 export async function moveOccurrence(
@@ -38,7 +38,7 @@ export async function moveOccurrence(
   const event = await findEvent(context, viewer, move.eventId);
   if (!event || !startsOn(event, move.before.date)) throw new Refusal('eventGone');
   await requireValidEvent(context, viewer, move.event);
-  await replaceEvent(context, viewer, event, applyMove(event, move, origin));
+  await replaceEvents(context, viewer, [event], applyMove(event, move, origin));
 }
 
 export async function cancelOccurrences(
@@ -48,5 +48,5 @@ export async function cancelOccurrences(
 ): Promise<void> {
   const event = await findEvent(context, viewer, eventId);
   if (!event || !dates.some((date) => startsOn(event, date))) throw new Refusal('eventGone');
-  await replaceEvent(context, viewer, event, applyCancellation(event, dates));
+  await replaceEvents(context, viewer, [event], applyCancellation(event, dates));
 }

@@ -86,6 +86,14 @@ export async function listEventsOn(
   return selectEvents(context, viewer, or(...filters));
 }
 
+export function listDetachedEvents(
+  context: Context,
+  viewer: Viewer,
+  seriesId: string,
+): Promise<CalendarEvent[]> {
+  return selectEvents(context, viewer, eq(events.detachedFromId, seriesId));
+}
+
 export async function findEvent(
   context: Context,
   viewer: Viewer,

@@ -2,7 +2,7 @@ import { problemsOf } from '@pencilled/core/event-rules';
 import { type CalendarEvent, type EventFields, hasAudience } from '@pencilled/core/events';
 import { MAX_SKIPPED_DATES } from '@pencilled/core/limits';
 import { lastDayOf } from '@pencilled/core/occurrences';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
@@ -55,20 +55,21 @@ export async function insertEvent(
   );
 }
 
-/** Stores what an edit or a deletion left in the place of one of the household's events. */
-export async function replaceEvent(
+/** Stores what a change left in the place of some events, of which the first is its target. */
+export async function replaceEvents(
   context: Context,
   viewer: Viewer,
-  former: CalendarEvent,
+  former: readonly CalendarEvent[],
   successors: readonly CalendarEvent[],
 ): Promise<void> {
-  const { id } = former;
-  const kept = successors.find((event) => event.id === id);
-  if (kept) await context.db.update(events).set(toColumns(context, kept)).where(eq(events.id, id));
-  else await context.db.delete(events).where(eq(events.id, id));
+  const { db } = context;
+  const formerIds = former.map(({ id }) => id);
+  const goneIds = formerIds.filter((id) => !successors.some((event) => event.id === id));
+  if (goneIds.length > 0) await db.delete(events).where(inArray(events.id, goneIds));
 
-  for (const event of successors) {
-    if (event !== kept) await insertEvent(context, viewer, event);
+  for (const event of successors.filter((each) => !former.includes(each))) {
+    if (!formerIds.includes(event.id)) await insertEvent(context, viewer, event);
+    else await db.update(events).set(toColumns(context, event)).where(eq(events.id, event.id));
   }
   await announceEventChange(context, viewer, former, successors);
 }

@@ -1,8 +1,10 @@
+import { detachedAfter } from '@pencilled/core/detached-events';
 import {
   applyEventDeletion,
   applyEventEdit,
   type EventDeletion,
   type EventEdit,
+  type Reach,
 } from '@pencilled/core/event-edits';
 import { type CalendarEvent, type EventFields, haveSameFields } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
@@ -12,8 +14,8 @@ import type { Context } from '../context';
 import { writeOnce } from '../household/write-once';
 import { Refusal } from '../refusal';
 import { addEvent } from './change-events';
-import { findEvent } from './read-events';
-import { replaceEvent, requireValidEvent } from './store-events';
+import { findEvent, listDetachedEvents } from './read-events';
+import { replaceEvents, requireValidEvent } from './store-events';
 
 async function requireUnchanged(
   context: Context,
@@ -26,6 +28,18 @@ async function requireUnchanged(
   if (!haveSameFields(before, event)) throw new Refusal('editConflict');
   if (scope !== 'all' && !startsOn(event, occurrenceDate)) throw new Refusal('notFound');
   return event;
+}
+
+async function replaceWithDetached(
+  context: Context,
+  viewer: Viewer,
+  event: CalendarEvent,
+  reach: Reach,
+  successors: readonly CalendarEvent[],
+): Promise<void> {
+  const detached = await listDetachedEvents(context, viewer, event.id);
+  const kept = detachedAfter(event, reach, successors, detached);
+  await replaceEvents(context, viewer, [event, ...detached], [...successors, ...kept]);
 }
 
 export function createEvent(
@@ -48,7 +62,7 @@ export function editEvent(
   return writeOnce(outer, viewer, edit.writeId, async (context) => {
     const event = await requireUnchanged(context, viewer, id, edit);
     await requireValidEvent(context, viewer, { ...edit.fields, skippedDates: event.skippedDates });
-    await replaceEvent(context, viewer, event, applyEventEdit(event, edit));
+    await replaceWithDetached(context, viewer, event, edit, applyEventEdit(event, edit));
   });
 }
 
@@ -60,6 +74,12 @@ export function deleteEvent(
 ): Promise<void> {
   return writeOnce(outer, viewer, deletion.writeId, async (context) => {
     const event = await requireUnchanged(context, viewer, id, deletion);
-    await replaceEvent(context, viewer, event, applyEventDeletion(event, deletion));
+    await replaceWithDetached(
+      context,
+      viewer,
+      event,
+      deletion,
+      applyEventDeletion(event, deletion),
+    );
   });
 }

@@ -38,27 +38,25 @@ function linkTo({ kind, occurrence }: Change): string {
 
 /**
  * Tells everyone but its author of a write that changes today or tomorrow. `after` is what stands
- * in the place of `before`, which is undefined for a new event.
+ * in the place of `before`, which starts with the write's target, or is empty for a new event.
  */
 export async function announceEventChange(
   context: Context,
   author: Viewer,
-  before: CalendarEvent | undefined,
+  before: readonly CalendarEvent[],
   after: readonly CalendarEvent[],
 ): Promise<void> {
   const soon = { from: author.today, to: addDays(author.today, 1) };
-  const change = changeBetween(
-    occurrencesIn(before ? [before] : [], soon),
-    occurrencesIn(after, soon),
-  );
+  const change = changeBetween(occurrencesIn(before, soon), occurrencesIn(after, soon));
   if (!change) return;
 
   const { kind, occurrence } = change;
+  const [target] = before;
   const family = await loadFamily(context, author);
   const isToday = occurrence.date <= author.today;
   const day = isToday ? soon.from : soon.to;
   await announce(context, {
-    key: `event:${(before ?? occurrence.event).id}:${before?.version ?? 0}`,
+    key: `event:${(target ?? occurrence.event).id}:${target?.version ?? 0}`,
     to: family.members.filter(({ id }) => id !== author.id),
     // After midnight its "today" or "tomorrow" would name the wrong day.
     staleAt: instantOf({ day: soon.to, time: '00:00' }, author.household.timeZone),

@@ -38,3 +38,14 @@ export function editEvent(parent, event, changes, known = {}) {
 export function deleteEvent(parent, event, known = {}) {
   return parent.post(`/events/${event.id}/deletion`, deletionOf(event, known));
 }
+
+/** Edits one lesson alone, and returns the series as it then stands. */
+export async function moveLesson(parent, series, from, to) {
+  await editEvent(
+    parent,
+    series,
+    { date: to, rrule: null },
+    { scope: 'one', occurrenceDate: from },
+  );
+  return parent.get(`/events/${series.id}`);
+}
