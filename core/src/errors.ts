@@ -36,6 +36,7 @@ export const ERROR_STATUS = {
   alreadyDecided: 409,
   alreadyAdded: 409,
   eventGone: 409,
+  dateReplaced: 409,
   needsAudience: 400,
 
   fileTooLarge: 413,

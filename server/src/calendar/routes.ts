@@ -2,10 +2,11 @@ import { eventDeletionSchema, eventEditSchema } from '@pencilled/core/event-edit
 import { eventSearchSchema } from '@pencilled/core/event-search';
 import { eventFieldsSchema, eventRangeSchema, eventSchema } from '@pencilled/core/events';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
+import { restorationSchema } from '@pencilled/core/skipped-dates';
 
 import type { Routes } from '../http/server';
 import { getEvent, listEvents, listMatchingEvents } from './read-events';
-import { createEvent, deleteEvent, editEvent } from './write-events';
+import { createEvent, deleteEvent, editEvent, restoreDate } from './write-events';
 
 export const calendarRoutes: Routes = (server, context) => {
   server.get('/events', {
@@ -43,5 +44,11 @@ export const calendarRoutes: Routes = (server, context) => {
     config: { action: 'editSchedule' },
     schema: { params: idParams, body: eventDeletionSchema, response: { 200: nothingSchema } },
     handler: (request) => deleteEvent(context, request.member, request.params.id, request.body),
+  });
+
+  server.post('/events/:id/restoration', {
+    config: { action: 'editSchedule' },
+    schema: { params: idParams, body: restorationSchema, response: { 200: nothingSchema } },
+    handler: (request) => restoreDate(context, request.member, request.params.id, request.body),
   });
 };

@@ -8,13 +8,19 @@ import {
 } from '@pencilled/core/event-edits';
 import { type CalendarEvent, type EventFields, haveSameFields } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
+import {
+  applyRestoration,
+  findReplacement,
+  type Restoration,
+  skipsDate,
+} from '@pencilled/core/skipped-dates';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { writeOnce } from '../household/write-once';
 import { Refusal } from '../refusal';
 import { addEvent } from './change-events';
-import { findEvent, listDetachedEvents } from './read-events';
+import { getEvent, listDetachedEvents, listEventsOn } from './read-events';
 import { replaceEvents, requireValidEvent } from './store-events';
 
 async function requireUnchanged(
@@ -23,8 +29,7 @@ async function requireUnchanged(
   id: string,
   { before, scope, occurrenceDate }: EventDeletion,
 ): Promise<CalendarEvent> {
-  const event = await findEvent(context, viewer, id);
-  if (!event) throw new Refusal('notFound');
+  const event = await getEvent(context, viewer, id);
   if (!haveSameFields(before, event)) throw new Refusal('editConflict');
   if (scope !== 'all' && !startsOn(event, occurrenceDate)) throw new Refusal('notFound');
   return event;
@@ -81,5 +86,27 @@ export function deleteEvent(
       deletion,
       applyEventDeletion(event, deletion),
     );
+  });
+}
+
+export function restoreDate(
+  outer: Context,
+  viewer: Viewer,
+  id: string,
+  { writeId, before, occurrenceDate: date }: Restoration,
+): Promise<void> {
+  return writeOnce(outer, viewer, writeId, async (context) => {
+    const series = await getEvent(context, viewer, id);
+    // Both parents may have heard that the lesson is back on.
+    if (startsOn(series, date)) return;
+    if (!haveSameFields(before, series)) throw new Refusal('editConflict');
+    if (!skipsDate(series, date)) throw new Refusal('notFound');
+
+    const others = [
+      ...(await listDetachedEvents(context, viewer, id)),
+      ...(await listEventsOn(context, viewer, [date])),
+    ];
+    if (findReplacement(series, date, others)) throw new Refusal('dateReplaced');
+    await replaceEvents(context, viewer, [series], [applyRestoration(series, date)]);
   });
 }

@@ -49,3 +49,11 @@ export async function moveLesson(parent, series, from, to) {
   );
   return parent.get(`/events/${series.id}`);
 }
+
+export function restorationOf(series, occurrenceDate) {
+  return { writeId: randomUUID(), before: fieldsOf(series), occurrenceDate };
+}
+
+export function restoreDate(parent, series, date) {
+  return parent.post(`/events/${series.id}/restoration`, restorationOf(series, date));
+}

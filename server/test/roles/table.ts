@@ -61,6 +61,7 @@ GET /events/:id                             yes      yes     yes     yes     yes
 PUT /events/:id                             yes      yes     no      no      no      unseen    out     -
 POST /events/:id/edit                       yes      yes     no      no      no      unseen    out     -
 POST /events/:id/deletion                   yes      yes     no      no      no      unseen    out     -
+POST /events/:id/restoration                yes      yes     no      no      no      unseen    out     -
 PUT /reminders/:id                          yes      yes     no      no      no      yes       out     -
 DELETE /reminders/:id                       yes      yes     no      no      no      yes       out     -
 

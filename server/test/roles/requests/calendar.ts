@@ -1,4 +1,13 @@
-import { addEvent, deletionOf, editOf, someEvent } from '../../calendar/steps';
+import { randomUUID } from 'node:crypto';
+
+import {
+  addEvent,
+  deletionOf,
+  editOf,
+  restorationOf,
+  someEvent,
+  SWIMMING,
+} from '../../calendar/steps';
 import { addSharedReminder, GOGGLES } from '../../chat/steps';
 
 function withEvent(describe) {
@@ -15,6 +24,11 @@ export const CALENDAR_REQUESTS = {
   'PUT /events/:id': withEvent(() => ({ body: someEvent({ title: 'Zoo' }) })),
   'POST /events/:id/edit': withEvent((event) => ({ body: editOf(event, { title: 'Zoo' }) })),
   'POST /events/:id/deletion': withEvent((event) => ({ body: deletionOf(event) })),
+  'POST /events/:id/restoration': async ({ parent }) => {
+    const title = `Swimming ${randomUUID()}`;
+    const series = await addEvent(parent, { ...SWIMMING, title, skippedDates: ['2027-01-19'] });
+    return { id: series.id, body: restorationOf(series, '2027-01-19') };
+  },
   'PUT /reminders/:id': async ({ parent }) => ({
     id: await addSharedReminder(parent),
     body: GOGGLES,
