@@ -13,6 +13,7 @@ import { type CalendarEvent, haveSameFields } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Change, Proposal } from '@pencilled/core/proposals';
 import { NO_REMARKS } from '@pencilled/core/remarks';
+import { applyRestoration, findReplacement, type Restoration } from '@pencilled/core/skipped-dates';
 import type { Snapshot } from '@pencilled/core/snapshot';
 import { undoesAnEdit } from '@pencilled/core/stale-moves';
 
@@ -69,6 +70,14 @@ function editEvent(snapshot: Snapshot, id: string, edit: EventEdit): Snapshot {
   return changeWithDetached(withEvent, id, edit, (event) => applyEventEdit(event, edit));
 }
 
+function restoreDate(snapshot: Snapshot, id: string, restoration: Restoration): Snapshot {
+  const { before, occurrenceDate: date } = restoration;
+  return changeEvent(snapshot, id, (series) => {
+    const isFree = !findReplacement(series, date, snapshot.events);
+    return haveSameFields(before, series) && isFree && [applyRestoration(series, date)];
+  });
+}
+
 function addRecord(snapshot: Snapshot, origin: EventOrigin, change: Change): Snapshot {
   switch (change.kind) {
     case 'addEvent':
@@ -121,6 +130,8 @@ export function withQueued(snapshot: Snapshot, { write, queuedAt }: OutboxEntry)
       return changeWithDetached(snapshot, id, write.body, (event) =>
         applyEventDeletion(event, write.body),
       );
+    case 'restoreDate':
+      return restoreDate(snapshot, id, write.body);
     case 'propose': {
       const card = ownCard(snapshot, id, write.body, queuedAt);
       return { ...snapshot, proposals: withSaved(proposals, card) };

@@ -4,6 +4,7 @@ import { eventFieldsSchema } from '@pencilled/core/events';
 import { idSchema as id } from '@pencilled/core/fields';
 import { approvalSchema, memberChangeSchema } from '@pencilled/core/proposals';
 import { reminderSchema } from '@pencilled/core/reminders';
+import { restorationSchema } from '@pencilled/core/skipped-dates';
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 
@@ -12,6 +13,7 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('addEvent'), id, body: eventFieldsSchema }),
   z.object({ kind: z.literal('editEvent'), id, body: eventEditSchema }),
   z.object({ kind: z.literal('deleteEvent'), id, body: eventDeletionSchema }),
+  z.object({ kind: z.literal('restoreDate'), id, body: restorationSchema }),
   z.object({ kind: z.literal('propose'), id, body: memberChangeSchema }),
   z.object({ kind: z.literal('approve'), id, body: approvalSchema }),
   z.object({ kind: z.literal('reject'), id }),
@@ -28,20 +30,21 @@ export const writeSchema = z.discriminatedUnion('kind', [
 export type Write = z.infer<typeof writeSchema>;
 
 export type Decision = Extract<Write, { kind: 'approve' | 'reject' }>;
-type EventEditWrite = Extract<Write, { kind: 'editEvent' | 'deleteEvent' }>;
+type EventEditWrite = Extract<Write, { kind: 'editEvent' | 'deleteEvent' | 'restoreDate' }>;
 
 export function isDecision(write: Write): write is Decision {
   return write.kind === 'approve' || write.kind === 'reject';
 }
 
 export function isEventEdit(write: Write): write is EventEditWrite {
-  return write.kind === 'editEvent' || write.kind === 'deleteEvent';
+  return write.kind === 'editEvent' || write.kind === 'deleteEvent' || write.kind === 'restoreDate';
 }
 
 const ROUTES: Record<Write['kind'], { method: string; path: string }> = {
   addEvent: { method: 'PUT', path: '/events/:id' },
   editEvent: { method: 'POST', path: '/events/:id/edit' },
   deleteEvent: { method: 'POST', path: '/events/:id/deletion' },
+  restoreDate: { method: 'POST', path: '/events/:id/restoration' },
   propose: { method: 'PUT', path: '/proposals/:id' },
   approve: { method: 'POST', path: '/proposals/:id/approval' },
   reject: { method: 'POST', path: '/proposals/:id/rejection' },
