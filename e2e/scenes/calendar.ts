@@ -1,3 +1,5 @@
+import { addEvent, moveLesson } from '../../server/test/calendar/steps';
+
 const TITLES = {
   swimming: { en: 'Swimming', ru: 'Плавание' },
   party: { en: 'Isla’s party', ru: 'Праздник у Веры' },
@@ -51,6 +53,25 @@ export const scenes = [
     },
   },
   { name: 'event', who: 'parent', open: openSwimming },
+  {
+    name: 'event-skipped',
+    who: 'parent',
+    hasOwnFamily: {},
+    async open({ page, t, language, family: { parent, child } }) {
+      const series = await addEvent(parent, {
+        title: TITLES.swimming[language],
+        startTime: '17:00',
+        endTime: '18:00',
+        childIds: [child.id],
+        rrule: 'FREQ=WEEKLY;BYDAY=TH;UNTIL=20270211',
+        skippedDates: ['2027-01-14', '2027-02-04'],
+      });
+      await moveLesson(parent, series, '2027-01-21', '2027-01-22');
+      await openSwimming({ page, t, language });
+      await page.getByText(t('calendar.skipped.moved', { day: 22 })).waitFor();
+      await page.getByText(t('calendar.skipped.restore')).last().click({ trial: true });
+    },
+  },
   {
     name: 'event-clash',
     who: 'parent',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { occurrencesIn } from '@pencilled/core/occurrences';
+import { comingSkippedDates, findReplacement } from '@pencilled/core/skipped-dates';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
@@ -16,6 +17,7 @@ import {
   deletionOf,
   editEvent,
   editOf,
+  restorationOf,
   SWIMMING,
 } from '../../../server/test/calendar/steps';
 import { eventsOf, proposeEvent } from '../../../server/test/proposals/steps';
@@ -33,6 +35,7 @@ const anySteps = fc.array(
       'edit',
       'edit',
       'delete',
+      'restore',
       'approve',
       'contact',
       'restart',
@@ -54,7 +57,7 @@ function byId(events) {
 /** A parent's phone with a series and a card, whose writes the server will not take for now. */
 async function startHeldUpPhone() {
   const family = await createFamily();
-  const series = await addEvent(family.parent, SWIMMING);
+  const series = await addEvent(family.parent, { ...SWIMMING, skippedDates: ['2027-01-26'] });
   await proposeEvent(family.nanny);
   const { relay, device } = await createRelayedDevice();
   stopApp();
@@ -77,6 +80,16 @@ function changeOccurrence({ action, scope, number }) {
   return queueWrite({ kind: 'editEvent', id: event.id, body });
 }
 
+function restoreSomeDate() {
+  const { events, window } = shown();
+  for (const series of events) {
+    const dates = comingSkippedDates(series, window.from);
+    const date = dates.find((each) => !findReplacement(series, each, events));
+    if (date)
+      return queueWrite({ kind: 'restoreDate', id: series.id, body: restorationOf(series, date) });
+  }
+}
+
 function take(step, device) {
   const [card] = shown().proposals;
   switch (step.action) {
@@ -85,6 +98,8 @@ function take(step, device) {
       return startApp(device);
     case 'add':
       return saveNewEvent({ title: `New ${step.number}` });
+    case 'restore':
+      return restoreSomeDate();
     case 'approve':
       return card && queueWrite({ kind: 'approve', id: card.id, body: card.change });
     case 'contact':

@@ -20,6 +20,7 @@ import { goTo } from '@/stores/navigation-store';
 import { ClashWarning } from './ClashWarning';
 import { EventFacts } from './EventFacts';
 import { SeriesPreview } from './SeriesPreview';
+import { SkippedDates } from './SkippedDates';
 
 interface Props {
   readonly occurrence: Occurrence;
@@ -82,6 +83,7 @@ export function EventPage({ occurrence, onEdit, onDelete }: Props): ReactNode {
           </Field>
         )}
       </Block>
+      {mayEdit && <SkippedDates series={event} />}
     </RuledScroll>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChangeSummary } from '@/components/cards/ChangeSummary';
 import { Text } from '@/components/ui/Text';
+import { useFormatDay } from '@/hooks/use-days';
 import type { Write } from '@/services/writes';
 import { joinDetails } from '@/utils/names';
 
@@ -13,11 +14,18 @@ interface Props {
 
 /** All that the person entered for a write. */
 export function WriteSummary({ write, title }: Props): ReactNode {
+  const formatDay = useFormatDay();
   switch (write.kind) {
     case 'addEvent':
       return <ChangeSummary change={{ kind: 'addEvent', event: write.body }} />;
     case 'editEvent':
       return <ChangeSummary change={{ kind: 'addEvent', event: write.body.fields }} />;
+    case 'restoreDate':
+      return (
+        <Text variant="strong">
+          {joinDetails(title, formatDay(write.body.occurrenceDate, 'full'))}
+        </Text>
+      );
     case 'saveReminder':
       return <ChangeSummary change={{ kind: 'addReminder', reminder: write.body }} />;
     case 'propose':
