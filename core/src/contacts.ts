@@ -25,3 +25,6 @@ export type ContactFields = z.infer<typeof contactFieldsSchema>;
 
 export const contactSchema = contactFieldsSchema.extend({ id: idSchema });
 export type Contact = z.infer<typeof contactSchema>;
+
+export const contactDeletionSchema = z.object({ before: contactFieldsSchema.optional() });
+export const contactEditSchema = contactFieldsSchema.extend(contactDeletionSchema.shape);

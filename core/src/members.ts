@@ -48,6 +48,11 @@ export type Profile = z.infer<typeof profileSchema>;
 export const nameAndColourSchema = profileSchema.pick({ displayName: true, colour: true });
 export type NameAndColour = z.infer<typeof nameAndColourSchema>;
 
+export const profileEditSchema = profileSchema.extend({ before: profileSchema.optional() });
+export const nameAndColourEditSchema = nameAndColourSchema.extend({
+  before: nameAndColourSchema.optional(),
+});
+
 export const NO_SCHOOL_DETAILS = { otherNames: [], classes: [], birthDate: null };
 
 export const memberSchema = profileSchema.extend({

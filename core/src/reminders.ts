@@ -16,6 +16,12 @@ export type Reminder = z.infer<typeof reminderSchema>;
 
 export const remindersSchema = z.array(reminderSchema);
 
+export const reminderContentSchema = reminderSchema.omit({ id: true });
+export type ReminderContent = z.infer<typeof reminderContentSchema>;
+
+export const reminderDeletionSchema = z.object({ before: reminderContentSchema.optional() });
+export const reminderEditSchema = reminderContentSchema.extend(reminderDeletionSchema.shape);
+
 type Due = Pick<ReminderFields, 'date' | 'time'>;
 
 const MORNING = '09:00';

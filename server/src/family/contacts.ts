@@ -1,17 +1,26 @@
-import { type Contact, contactFieldsSchema } from '@pencilled/core/contacts';
+import { type Contact, type ContactFields, contactFieldsSchema } from '@pencilled/core/contacts';
 import { MAX_CONTACTS } from '@pencilled/core/limits';
-import { and, eq } from 'drizzle-orm';
+import { differsFrom, type Edit } from '@pencilled/core/record-edits';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { contacts } from '../db/tables/contacts';
 import { changeHousehold } from '../household/changes';
+import { refuseOverwrite } from '../household/stale-edits';
 import { writeOnce } from '../household/write-once';
 import { Refusal } from '../refusal';
 
 /** In alphabetical order. */
-export async function listContacts({ db, sealer }: Context, viewer: Viewer): Promise<Contact[]> {
-  const rows = await db.select().from(contacts).where(eq(contacts.householdId, viewer.householdId));
+export async function listContacts(
+  { db, sealer }: Context,
+  viewer: Viewer,
+  filter?: SQL,
+): Promise<Contact[]> {
+  const rows = await db
+    .select()
+    .from(contacts)
+    .where(and(eq(contacts.householdId, viewer.householdId), filter));
   return rows
     .map(({ id, sealed }) => ({ id, ...sealer.open(contactFieldsSchema, sealed) }))
     .sort((one, other) => one.name.localeCompare(other.name));
@@ -20,11 +29,15 @@ export async function listContacts({ db, sealer }: Context, viewer: Viewer): Pro
 export function saveContact(
   outer: Context,
   viewer: Viewer,
-  contact: Contact,
+  contact: Contact & Edit<ContactFields>,
   writeId: string,
 ): Promise<void> {
   const { householdId } = viewer;
-  return writeOnce(outer, viewer, writeId, async ({ db, sealer, clock }) => {
+  return writeOnce(outer, viewer, writeId, async (context) => {
+    const { db, sealer, clock } = context;
+    const [stored] = await listContacts(context, viewer, eq(contacts.id, contact.id));
+    refuseOverwrite(stored, contact, 'editConflict');
+
     const sealed = sealer.seal(contactFieldsSchema, contact);
     const isOurs = eq(contacts.householdId, householdId);
     const saved = await db
@@ -37,10 +50,16 @@ export function saveContact(
   });
 }
 
-export function deleteContact(outer: Context, { householdId }: Viewer, id: string): Promise<void> {
-  return changeHousehold(outer, householdId, async ({ db }) => {
-    await db
-      .delete(contacts)
-      .where(and(eq(contacts.householdId, householdId), eq(contacts.id, id)));
+export function deleteContact(
+  outer: Context,
+  viewer: Viewer,
+  id: string,
+  before?: ContactFields,
+): Promise<void> {
+  return changeHousehold(outer, viewer.householdId, async (context) => {
+    const [stored] = await listContacts(context, viewer, eq(contacts.id, id));
+    if (!stored) return;
+    if (differsFrom(stored, before)) throw new Refusal('editConflict');
+    await context.db.delete(contacts).where(eq(contacts.id, stored.id));
   });
 }

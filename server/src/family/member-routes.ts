@@ -2,8 +2,8 @@ import { childLoginSchema } from '@pencilled/core/accounts';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
 import {
   handOverSchema,
-  nameAndColourSchema,
-  profileSchema,
+  nameAndColourEditSchema,
+  profileEditSchema,
   roleChangeSchema,
 } from '@pencilled/core/members';
 
@@ -16,13 +16,13 @@ import { changeRole, handOverHousehold } from './roles';
 export const memberRoutes: Routes = (server, context) => {
   server.put('/profile', {
     config: { action: 'useOwnAccount' },
-    schema: { body: nameAndColourSchema, response: { 200: nothingSchema } },
+    schema: { body: nameAndColourEditSchema, response: { 200: nothingSchema } },
     handler: ({ member, body }) => editProfile(context, member, member.id, body),
   });
 
   server.put('/children/:id', {
     config: { action: 'manageFamily' },
-    schema: { params: idParams, body: profileSchema, response: { 200: nothingSchema } },
+    schema: { params: idParams, body: profileEditSchema, response: { 200: nothingSchema } },
     handler: ({ member, params, body }) => saveChild(context, member, params.id, body),
   });
 
@@ -46,7 +46,7 @@ export const memberRoutes: Routes = (server, context) => {
 
   server.put('/members/:id/profile', {
     config: { action: 'manageFamily' },
-    schema: { params: idParams, body: nameAndColourSchema, response: { 200: nothingSchema } },
+    schema: { params: idParams, body: nameAndColourEditSchema, response: { 200: nothingSchema } },
     handler: ({ member, params, body }) => editProfile(context, member, params.id, body),
   });
 

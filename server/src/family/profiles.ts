@@ -5,12 +5,14 @@ import {
   type NameAndColour,
   type Profile,
 } from '@pencilled/core/members';
+import type { Edit } from '@pencilled/core/record-edits';
 import { eq } from 'drizzle-orm';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { members } from '../db/tables/members';
 import { changeHousehold } from '../household/changes';
+import { refuseOverwrite } from '../household/stale-edits';
 import { Refusal } from '../refusal';
 import { findChild, findMember, insertMember, toProfile, updateProfile } from './members';
 
@@ -19,13 +21,16 @@ export function saveChild(
   outer: Context,
   { householdId, today }: Viewer,
   id: string,
-  profile: Profile,
+  profile: Edit<Profile>,
 ): Promise<void> {
   return changeHousehold(outer, householdId, async (context) => {
     if (!isBornBy(profile, today)) throw new Refusal('invalidInput');
-    const isNew = (await context.db.$count(members, eq(members.id, id))) === 0;
+    const isNew = !profile.before && (await context.db.$count(members, eq(members.id, id))) === 0;
     if (isNew) return insertMember(context, { id, householdId, role: 'child', profile });
-    return updateProfile(context, await findChild(context, householdId, id), profile);
+
+    const child = await findChild(context, householdId, id);
+    refuseOverwrite(toProfile(context, child), profile, 'changedMeanwhile');
+    return updateProfile(context, child, profile);
   });
 }
 
@@ -55,9 +60,11 @@ export function editProfile(
   outer: Context,
   { householdId }: Viewer,
   memberId: string,
-  chosen: NameAndColour,
+  chosen: Edit<NameAndColour>,
 ): Promise<void> {
-  return changeHousehold(outer, householdId, (context) =>
-    setNameAndColour(context, householdId, memberId, chosen),
-  );
+  return changeHousehold(outer, householdId, async (context) => {
+    const member = await findMember(context, householdId, memberId);
+    refuseOverwrite(toProfile(context, member), chosen, 'changedMeanwhile');
+    await setNameAndColour(context, householdId, memberId, chosen);
+  });
 }

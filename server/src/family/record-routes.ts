@@ -1,4 +1,4 @@
-import { contactFieldsSchema } from '@pencilled/core/contacts';
+import { contactDeletionSchema, contactEditSchema } from '@pencilled/core/contacts';
 import { idParams, nothingSchema } from '@pencilled/core/fields';
 import { noteEditSchema, noteSchema } from '@pencilled/core/notes';
 
@@ -13,7 +13,7 @@ export const contactRoutes: Routes = (server, context) => {
     schema: {
       params: idParams,
       querystring: writeQuery,
-      body: contactFieldsSchema,
+      body: contactEditSchema,
       response: { 200: nothingSchema },
     },
     handler: ({ member, params, query, body }) =>
@@ -22,8 +22,12 @@ export const contactRoutes: Routes = (server, context) => {
 
   server.delete('/contacts/:id', {
     config: { action: 'editContacts' },
-    schema: { params: idParams, response: { 200: nothingSchema } },
-    handler: (request) => deleteContact(context, request.member, request.params.id),
+    schema: {
+      params: idParams,
+      body: contactDeletionSchema.nullish(),
+      response: { 200: nothingSchema },
+    },
+    handler: ({ member, params, body }) => deleteContact(context, member, params.id, body?.before),
   });
 };
 

@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { type Edit, type Fields, wouldOverwrite } from '@pencilled/core/record-edits';
+
 import { Refusal } from '../refusal';
 
 /**
@@ -14,4 +16,18 @@ export function refuseStaleEdit(
   if (!stored) throw new Refusal('notFound');
   const changesNothing = isDeepStrictEqual({ ...stored, ...fields }, stored);
   if (stored.version !== version && !changesNothing) throw new Refusal('changedMeanwhile');
+}
+
+/**
+ * The same for an edit that carries the record as it was seen, in place of a version. An outbox sets
+ * an `editConflict` aside, and a form that is still open shows `changedMeanwhile`.
+ */
+export function refuseOverwrite(
+  stored: Fields | undefined,
+  edit: Edit,
+  conflict: 'editConflict' | 'changedMeanwhile',
+): void {
+  if (!edit.before) return;
+  if (!stored) throw new Refusal('notFound');
+  if (wouldOverwrite(stored, edit)) throw new Refusal(conflict);
 }

@@ -34,6 +34,16 @@ export function listSharedReminders(context: Context, viewer: Viewer): Promise<R
   return listReminders(context, visibleSharedReminders(viewer), viewer.today);
 }
 
+export async function findSharedReminder(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<Reminder | undefined> {
+  const isIt = and(visibleSharedReminders(viewer), eq(reminders.id, id));
+  const [row] = await context.db.select().from(reminders).where(isIt);
+  return row && toReminder(context, row);
+}
+
 export function listPrivateReminders(
   context: Context,
   viewer: Viewer,

@@ -1,27 +1,36 @@
 import { idParams, nothingSchema } from '@pencilled/core/fields';
-import { reminderSchema, remindersSchema } from '@pencilled/core/reminders';
+import {
+  reminderContentSchema,
+  reminderDeletionSchema,
+  reminderEditSchema,
+  remindersSchema,
+} from '@pencilled/core/reminders';
 
 import { writeQuery } from '../household/write-once';
 import type { Routes } from '../http/server';
 import { listPrivateReminders } from './read-reminders';
-import { deleteReminder, savePrivateReminder, saveSharedReminder } from './write-reminders';
+import {
+  deletePrivateReminder,
+  deleteSharedReminder,
+  savePrivateReminder,
+  saveSharedReminder,
+} from './write-reminders';
 
-const deletion = { params: idParams, response: { 200: nothingSchema } };
-const saving = { ...deletion, body: reminderSchema.omit({ id: true }) };
+const write = { params: idParams, response: { 200: nothingSchema } };
 
 export const reminderRoutes: Routes = (server, context) => {
   server.put('/reminders/:id', {
     config: { action: 'editSchedule' },
-    schema: { ...saving, querystring: writeQuery },
+    schema: { ...write, querystring: writeQuery, body: reminderEditSchema },
     handler: ({ member, params, query, body }) =>
       saveSharedReminder(context, member, { ...body, id: params.id }, query.writeId),
   });
 
   server.delete('/reminders/:id', {
     config: { action: 'editSchedule' },
-    schema: deletion,
-    handler: ({ member, params }) =>
-      deleteReminder(context, member, { id: params.id, isPrivate: false }),
+    schema: { ...write, body: reminderDeletionSchema.nullish() },
+    handler: ({ member, params, body }) =>
+      deleteSharedReminder(context, member, params.id, body?.before),
   });
 
   server.get('/private/reminders', {
@@ -32,16 +41,15 @@ export const reminderRoutes: Routes = (server, context) => {
 
   server.put('/private/reminders/:id', {
     config: { action: 'usePrivateSpace', needsUnlock: true },
-    schema: saving,
+    schema: { ...write, body: reminderContentSchema },
     handler: ({ member, params, body }) =>
       savePrivateReminder(context, member, { ...body, id: params.id }),
   });
 
   server.delete('/private/reminders/:id', {
     config: { action: 'usePrivateSpace', needsUnlock: true },
-    schema: deletion,
-    handler: ({ member, params }) =>
-      deleteReminder(context, member, { id: params.id, isPrivate: true }),
+    schema: write,
+    handler: ({ member, params }) => deletePrivateReminder(context, member, params.id),
   });
 
   server.get('/members/:id/reminders', {

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Reminder, ReminderFields } from '@pencilled/core/reminders';
+import { differsFrom, type Edit } from '@pencilled/core/record-edits';
+import type { Reminder, ReminderContent, ReminderFields } from '@pencilled/core/reminders';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { type Viewer, visiblePrivateReminders, visibleSharedReminders } from '../access';
 import { type Context, inTransaction } from '../context';
 import { reminders } from '../db/tables/reminders';
 import { changeHousehold } from '../household/changes';
+import { refuseOverwrite } from '../household/stale-edits';
 import { writeOnce } from '../household/write-once';
 import { publish } from '../live/publish';
-import { sealedReminderSchema } from './read-reminders';
+import { Refusal } from '../refusal';
+import { findSharedReminder, sealedReminderSchema } from './read-reminders';
 
 interface Target {
   readonly id: string;
@@ -25,16 +28,6 @@ function listOf(viewer: Viewer, { isPrivate }: Target): SQL | undefined {
 function tellOwner(context: Context, { id, householdId }: Viewer): Promise<void> {
   const frame = { type: 'household.changed', id: householdId } as const;
   return publish(context, householdId, [{ memberId: id }], frame);
-}
-
-function changeList(
-  context: Context,
-  viewer: Viewer,
-  { isPrivate }: Target,
-  work: (context: Context) => Promise<void>,
-): Promise<void> {
-  if (isPrivate) return inTransaction(context, work);
-  return changeHousehold(context, viewer.householdId, work);
 }
 
 /** An id that is taken on another list changes nothing, and the answer does not give that away. */
@@ -73,12 +66,14 @@ export function addReminder(
 export function saveSharedReminder(
   outer: Context,
   viewer: Viewer,
-  reminder: Reminder,
+  reminder: Reminder & Edit<ReminderContent>,
   writeId: string,
 ): Promise<void> {
-  return writeOnce(outer, viewer, writeId, (context) =>
-    putReminder(context, viewer, { ...reminder, isPrivate: false }),
-  );
+  return writeOnce(outer, viewer, writeId, async (context) => {
+    const stored = await findSharedReminder(context, viewer, reminder.id);
+    refuseOverwrite(stored, reminder, 'editConflict');
+    await putReminder(context, viewer, { ...reminder, isPrivate: false });
+  });
 }
 
 export function savePrivateReminder(
@@ -91,11 +86,24 @@ export function savePrivateReminder(
   );
 }
 
-export function deleteReminder(outer: Context, viewer: Viewer, target: Target): Promise<void> {
-  return changeList(outer, viewer, target, async (context) => {
-    await context.db
-      .delete(reminders)
-      .where(and(listOf(viewer, target), eq(reminders.id, target.id)));
-    if (target.isPrivate) await tellOwner(context, viewer);
+export function deleteSharedReminder(
+  outer: Context,
+  viewer: Viewer,
+  id: string,
+  before?: ReminderContent,
+): Promise<void> {
+  return changeHousehold(outer, viewer.householdId, async (context) => {
+    const stored = await findSharedReminder(context, viewer, id);
+    if (!stored) return;
+    if (differsFrom(stored, before)) throw new Refusal('editConflict');
+    await context.db.delete(reminders).where(eq(reminders.id, stored.id));
+  });
+}
+
+export function deletePrivateReminder(outer: Context, viewer: Viewer, id: string): Promise<void> {
+  return inTransaction(outer, async (context) => {
+    const isOwn = visiblePrivateReminders(viewer, viewer.id);
+    await context.db.delete(reminders).where(and(isOwn, eq(reminders.id, id)));
+    await tellOwner(context, viewer);
   });
 }
