@@ -1,9 +1,9 @@
-import { contactFieldsSchema } from '@pencilled/core/contacts';
+import { contactDeletionSchema, contactEditSchema } from '@pencilled/core/contacts';
 import { eventDeletionSchema, eventEditSchema } from '@pencilled/core/event-edits';
 import { eventFieldsSchema } from '@pencilled/core/events';
 import { idSchema as id } from '@pencilled/core/fields';
 import { approvalSchema, memberChangeSchema } from '@pencilled/core/proposals';
-import { reminderSchema } from '@pencilled/core/reminders';
+import { reminderDeletionSchema, reminderEditSchema } from '@pencilled/core/reminders';
 import { restorationSchema } from '@pencilled/core/skipped-dates';
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
@@ -17,15 +17,10 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('propose'), id, body: memberChangeSchema }),
   z.object({ kind: z.literal('approve'), id, body: approvalSchema }),
   z.object({ kind: z.literal('reject'), id }),
-  z.object({
-    kind: z.literal('saveReminder'),
-    id,
-    writeId: id,
-    body: reminderSchema.omit({ id: true }),
-  }),
-  z.object({ kind: z.literal('deleteReminder'), id }),
-  z.object({ kind: z.literal('saveContact'), id, writeId: id, body: contactFieldsSchema }),
-  z.object({ kind: z.literal('deleteContact'), id }),
+  z.object({ kind: z.literal('saveReminder'), id, writeId: id, body: reminderEditSchema }),
+  z.object({ kind: z.literal('deleteReminder'), id, body: reminderDeletionSchema.optional() }),
+  z.object({ kind: z.literal('saveContact'), id, writeId: id, body: contactEditSchema }),
+  z.object({ kind: z.literal('deleteContact'), id, body: contactDeletionSchema.optional() }),
 ]);
 export type Write = z.infer<typeof writeSchema>;
 

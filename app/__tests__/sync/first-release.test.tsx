@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { loadCachedSnapshot } from '@/services/snapshot-cache';
 
+import { GOGGLES } from '../../../server/test/chat/steps';
+import { DENTIST } from '../../../server/test/family/steps';
 import { createDevice, openApp } from '../support/app';
 import { createFamily } from '../support/server';
+import FIRST_RELEASE_OUTBOX from './first-release-outbox.json';
 import FIRST_RELEASE_SNAPSHOT from './first-release-snapshot.json';
 
 function storeFirstReleaseSnapshot() {
@@ -30,4 +33,25 @@ test("with no signal, the app opens on the first release's snapshot", async () =
   await openApp({ credentials }, { device });
 
   expect(await screen.findByText('Take goggles')).toBeOnTheScreen();
+});
+
+test.each([
+  ['saveReminder', 'reminders', GOGGLES, [{ text: 'Pay for the trip', done: true }]],
+  ['deleteReminder', 'reminders', GOGGLES, []],
+  ['saveContact', 'contacts', DENTIST, [{ name: 'School office' }]],
+  ['deleteContact', 'contacts', DENTIST, []],
+])('a %s queued by the first release still applies', async (kind, list, saved, expected) => {
+  const { parent } = await createFamily();
+  const [key, entry] = Object.entries(FIRST_RELEASE_OUTBOX).find(
+    ([, { write }]) => write.kind === kind,
+  );
+  await parent.put(`/${list}/${entry.write.id}`, saved);
+  await AsyncStorage.setItem(
+    key,
+    JSON.stringify({ ...entry, loginId: parent.credentials.loginId }),
+  );
+
+  await openApp(parent);
+
+  await waitFor(async () => expect((await parent.snapshot())[list]).toMatchObject(expected));
 });
