@@ -1,11 +1,13 @@
+import type { Contact } from '@pencilled/core/contacts';
 import { type CalendarEvent, eventSchema } from '@pencilled/core/events';
+import type { Reminder } from '@pencilled/core/reminders';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '@/services/api';
 import type { OutboxEntry } from '@/services/outbox-entries';
-import { alteredEventIdOf, madeAgainst } from '@/services/outbox-rules';
-import type { Write } from '@/services/writes';
+import { alteredEventIdOf, madeAgainst, madeAgainstRecord } from '@/services/outbox-rules';
+import { isRecordWrite, type Write } from '@/services/writes';
 import { findTwin } from '@/utils/twin-event';
 
 import { useSnapshot } from './use-snapshot';
@@ -14,8 +16,8 @@ interface Retry {
   /** What to send. */
   readonly write: Write;
   readonly label: string;
-  /** The saved event that sending would write over, or double. */
-  readonly rival?: CalendarEvent;
+  /** The saved record that sending would write over, or double. */
+  readonly rival?: CalendarEvent | Reminder | Contact;
 }
 
 function useAlteredEvent(write: Write): CalendarEvent | undefined {
@@ -33,6 +35,9 @@ export function useRetry({ write, reason }: OutboxEntry): Retry {
   const { t } = useTranslation();
   const events = useSnapshot((snapshot) => snapshot.events);
   const altered = useAlteredEvent(write);
+  const record = useSnapshot(({ reminders, contacts }) =>
+    [...reminders, ...contacts].find(({ id }) => id === write.id),
+  );
 
   if (write.kind === 'approve' && reason?.code === 'alreadyAdded') {
     const { body } = write;
@@ -42,7 +47,9 @@ export function useRetry({ write, reason }: OutboxEntry): Retry {
       rival: body.kind === 'addEvent' ? findTwin(events, body.event) : undefined,
     };
   }
-  const remade = altered && madeAgainst(altered, write);
+  const remade = isRecordWrite(write)
+    ? madeAgainstRecord(record, write)
+    : altered && madeAgainst(altered, write);
   if (!remade) return { write, label: t('common.retry') };
-  return { write: remade, label: t('sync.setAside.useMine'), rival: altered };
+  return { write: remade, label: t('sync.setAside.useMine'), rival: altered ?? record };
 }

@@ -1,11 +1,12 @@
 import { ERROR_STATUS, errorBodySchema } from '@pencilled/core/errors';
 import { type CalendarEvent, fieldsOf, haveSameFields } from '@pencilled/core/events';
+import { changesTo, differsFrom, type Fields } from '@pencilled/core/record-edits';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 
 import type { Failure } from '@/utils/failure';
 
 import type { OutboxEntry } from './outbox-entries';
-import { isEventEdit, type Write, writeSchema } from './writes';
+import { isEventEdit, isRecordWrite, type RecordWrite, type Write, writeSchema } from './writes';
 
 const SERVER_FAULTS_BEFORE_SETTING_ASIDE = 3;
 
@@ -40,22 +41,23 @@ export function alteredEventIdOf(write: Write): string | undefined {
   return write.kind === 'approve' && 'eventId' in write.body ? write.body.eventId : undefined;
 }
 
-/** The id of the event that a write adds, or splits off a series. */
-function newEventIdOf(write: Write): string {
+/** The id of the record that a write saves, or splits off a series. */
+function savedIdOf(write: Write): string {
   return isEventEdit(write) ? write.body.writeId : write.id;
 }
 
 /**
  * Sets aside the edits that were made on top of a write that did not go through. Sent, they might
- * find no event at all, and would be dropped with their text.
+ * find no record at all, and would be dropped with their text.
  */
 export function heldBackBy(failed: OutboxEntry, entries: readonly OutboxEntry[]): OutboxEntry[] {
-  const eventIds = [alteredEventIdOf(failed.write), newEventIdOf(failed.write)];
+  const ids = [alteredEventIdOf(failed.write), savedIdOf(failed.write)];
   const heldBack: OutboxEntry[] = [];
   for (const entry of entries) {
     const isLater = entry.position > failed.position && isWaiting(entry);
-    if (!isLater || !isEventEdit(entry.write) || !eventIds.includes(entry.write.id)) continue;
-    eventIds.push(newEventIdOf(entry.write));
+    const isEdit = isEventEdit(entry.write) || isRecordWrite(entry.write);
+    if (!isLater || !isEdit || !ids.includes(entry.write.id)) continue;
+    ids.push(savedIdOf(entry.write));
     heldBack.push({ ...entry, state: 'setAside', reason: failed.reason });
   }
   return heldBack;
@@ -69,4 +71,20 @@ export function madeAgainst(event: CalendarEvent, write: Write): Write | undefin
   }
   if (!isEventEdit(write) || haveSameFields(write.body.before, event)) return undefined;
   return writeSchema.parse({ ...write, body: { ...write.body, before: fieldsOf(event) } });
+}
+
+/**
+ * The same for a reminder or a contact. Only what the person changed is sent again, so a tick keeps
+ * the other parent's new text. A record that the phone no longer has is saved whole.
+ */
+export function madeAgainstRecord(
+  record: Fields | undefined,
+  write: RecordWrite,
+): Write | undefined {
+  if (!write.body?.before) return undefined;
+  const { before, ...fields } = write.body;
+  if (!record) return writeSchema.parse({ ...write, body: fields });
+  if (!differsFrom(record, before)) return undefined;
+  const body = { ...record, ...changesTo(before, fields), before: record };
+  return writeSchema.parse({ ...write, body });
 }

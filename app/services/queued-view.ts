@@ -12,12 +12,14 @@ import {
 import { type CalendarEvent, haveSameFields } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Change, Proposal } from '@pencilled/core/proposals';
+import { differsFrom } from '@pencilled/core/record-edits';
 import { NO_REMARKS } from '@pencilled/core/remarks';
 import { applyRestoration, findReplacement, type Restoration } from '@pencilled/core/skipped-dates';
 import type { Snapshot } from '@pencilled/core/snapshot';
 import { undoesAnEdit } from '@pencilled/core/stale-moves';
 
 import type { OutboxEntry } from './outbox-entries';
+import { isRecordWrite, type RecordWrite } from './writes';
 
 const NO_SOURCE = { sourcePhrase: '', sourceItemId: null };
 
@@ -28,6 +30,13 @@ function without<Item extends { id: string }>(items: Item[], id: string): Item[]
 function withSaved<Item extends { id: string }>(items: Item[], saved: Item): Item[] {
   if (!items.some(({ id }) => id === saved.id)) return [...items, saved];
   return items.map((item) => (item.id === saved.id ? saved : item));
+}
+
+/** Whether a record is gone or has changed since it was seen, so that its write will do nothing. */
+function isStale({ reminders, contacts }: Snapshot, { id, body }: RecordWrite): boolean {
+  if (!body?.before) return false;
+  const record = [...reminders, ...contacts].find((each) => each.id === id);
+  return !record || differsFrom(record, body.before);
 }
 
 function addEvent(snapshot: Snapshot, event: CalendarEvent): Snapshot {
@@ -121,6 +130,8 @@ function ownCard({ me }: Snapshot, id: string, change: Change, createdAt: string
 export function withQueued(snapshot: Snapshot, { write, queuedAt }: OutboxEntry): Snapshot {
   const { id } = write;
   const { proposals, reminders, contacts } = snapshot;
+  if (isRecordWrite(write) && isStale(snapshot, write)) return snapshot;
+
   switch (write.kind) {
     case 'addEvent':
       return addEvent(snapshot, newEvent(write.body, { ...NO_SOURCE, id }));
@@ -142,12 +153,16 @@ export function withQueued(snapshot: Snapshot, { write, queuedAt }: OutboxEntry)
     }
     case 'reject':
       return { ...snapshot, proposals: without(proposals, id) };
-    case 'saveReminder':
-      return { ...snapshot, reminders: withSaved(reminders, { ...write.body, id }) };
+    case 'saveReminder': {
+      const { before, ...fields } = write.body;
+      return { ...snapshot, reminders: withSaved(reminders, { ...fields, id }) };
+    }
     case 'deleteReminder':
       return { ...snapshot, reminders: without(reminders, id) };
-    case 'saveContact':
-      return { ...snapshot, contacts: withSaved(contacts, { ...write.body, id }) };
+    case 'saveContact': {
+      const { before, ...fields } = write.body;
+      return { ...snapshot, contacts: withSaved(contacts, { ...fields, id }) };
+    }
     case 'deleteContact':
       return { ...snapshot, contacts: without(contacts, id) };
   }

@@ -26,6 +26,10 @@ export type Write = z.infer<typeof writeSchema>;
 
 export type Decision = Extract<Write, { kind: 'approve' | 'reject' }>;
 type EventEditWrite = Extract<Write, { kind: 'editEvent' | 'deleteEvent' | 'restoreDate' }>;
+export type RecordWrite = Extract<
+  Write,
+  { kind: 'saveReminder' | 'deleteReminder' | 'saveContact' | 'deleteContact' }
+>;
 
 export function isDecision(write: Write): write is Decision {
   return write.kind === 'approve' || write.kind === 'reject';
@@ -33,6 +37,10 @@ export function isDecision(write: Write): write is Decision {
 
 export function isEventEdit(write: Write): write is EventEditWrite {
   return write.kind === 'editEvent' || write.kind === 'deleteEvent' || write.kind === 'restoreDate';
+}
+
+export function isRecordWrite(write: Write): write is RecordWrite {
+  return ['saveReminder', 'deleteReminder', 'saveContact', 'deleteContact'].includes(write.kind);
 }
 
 const ROUTES: Record<Write['kind'], { method: string; path: string }> = {

@@ -2,21 +2,22 @@ import { nothingSchema } from '@pencilled/core/fields';
 import { type NewCode, newCodeSchema, type NewInvite } from '@pencilled/core/invites';
 import type { AdultRole, NameAndColour, Profile } from '@pencilled/core/members';
 import type { NoteEdit } from '@pencilled/core/notes';
+import type { Edit } from '@pencilled/core/record-edits';
 
 import { api, unlockedApi } from '@/services/api';
 
 import { catchUp } from './live-updates';
 import { withUnlock } from './lock-store';
 
-export function saveChild(id: string, profile: Profile): Promise<void> {
+export function saveChild(id: string, profile: Edit<Profile>): Promise<void> {
   return api.put(`/children/${id}`, nothingSchema, profile).then(catchUp);
 }
 
-export function saveProfile(id: string, profile: NameAndColour): Promise<void> {
+export function saveProfile(id: string, profile: Edit<NameAndColour>): Promise<void> {
   return api.put(`/members/${id}/profile`, nothingSchema, profile).then(catchUp);
 }
 
-export function saveOwnProfile(profile: NameAndColour): Promise<void> {
+export function saveOwnProfile(profile: Edit<NameAndColour>): Promise<void> {
   return api.put('/profile', nothingSchema, profile).then(catchUp);
 }
 

@@ -1,16 +1,24 @@
-import type { Reminder, ReminderFields } from '@pencilled/core/reminders';
+import type { Edit } from '@pencilled/core/record-edits';
+import type { Reminder, ReminderContent, ReminderFields } from '@pencilled/core/reminders';
 
 import { services } from '@/services/device/services';
 
 import { queueWrite } from './outbox-store';
 import { showFailure } from './toast-store';
 
-export function saveSharedReminder({ id, ...body }: Reminder): Promise<void> {
+function saveReminder(id: string, body: Edit<ReminderContent>): Promise<void> {
   return queueWrite({ kind: 'saveReminder', id, writeId: services().phone.randomId(), body });
 }
 
 export function addSharedReminder(fields: ReminderFields): Promise<void> {
-  return saveSharedReminder({ ...fields, id: services().phone.randomId(), done: false });
+  return saveReminder(services().phone.randomId(), { ...fields, done: false });
+}
+
+export function editSharedReminder(
+  { id, ...before }: Reminder,
+  changes: Partial<ReminderContent>,
+): Promise<void> {
+  return saveReminder(id, { ...before, ...changes, before });
 }
 
 export function proposeReminder(reminder: ReminderFields): Promise<void> {
@@ -19,9 +27,9 @@ export function proposeReminder(reminder: ReminderFields): Promise<void> {
 }
 
 export function tickSharedReminder(reminder: Reminder): void {
-  saveSharedReminder({ ...reminder, done: !reminder.done }).catch(showFailure);
+  editSharedReminder(reminder, { done: !reminder.done }).catch(showFailure);
 }
 
-export function deleteSharedReminder(id: string): Promise<void> {
-  return queueWrite({ kind: 'deleteReminder', id });
+export function deleteSharedReminder({ id, ...before }: Reminder): Promise<void> {
+  return queueWrite({ kind: 'deleteReminder', id, body: { before } });
 }

@@ -6,7 +6,7 @@ import {
   NO_SCHOOL_DETAILS,
   profileSchema,
 } from '@pencilled/core/members';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -35,6 +35,7 @@ export function ChildSheet({ child, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const newId = useNewId();
+  const [before] = useState(child);
   const others = useMembers().filter(({ id }) => id !== child?.id);
   const freeColour = firstFreeColour(others.map((member) => member.colour));
   const schema = profileSchema.refine((profile) => isBornBy(profile, today), {
@@ -53,7 +54,7 @@ export function ChildSheet({ child, onClose }: Props): ReactNode {
     <FormSheet
       title={t(child ? 'family.profile.edit' : 'family.child.new')}
       form={form}
-      onSave={(profile) => saveChild(child?.id ?? newId, profile)}
+      onSave={(profile) => saveChild(child?.id ?? newId, { ...profile, before })}
       onClose={onClose}
     >
       <FormText

@@ -56,7 +56,11 @@ export function ContactDetail({ id, onDeleted }: Props): ReactNode {
                 title={t('family.contacts.deleteTitle')}
                 text={t('family.contacts.deleteText', { name: contact.name })}
                 confirm={{ label: t('common.delete') }}
-                work={() => queueWrite({ kind: 'deleteContact', id }).then(onDeleted)}
+                work={() =>
+                  queueWrite({ kind: 'deleteContact', id, body: { before: contact } }).then(
+                    onDeleted,
+                  )
+                }
                 onClose={close}
               />
             )}

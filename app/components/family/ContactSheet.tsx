@@ -1,5 +1,5 @@
 import { type Contact, contactFieldsSchema } from '@pencilled/core/contacts';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ interface Props {
 export function ContactSheet({ contact, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const newId = useNewId();
+  const [before] = useState(contact);
   const form = useZodForm(contactFieldsSchema, contact ?? { name: '', phone: '', relation: '' });
   const { control } = form;
   const phone = useController({ control, name: 'phone' });
@@ -28,12 +29,12 @@ export function ContactSheet({ contact, onClose }: Props): ReactNode {
     <FormSheet
       title={t(contact ? 'family.contacts.edit' : 'family.contacts.new')}
       form={form}
-      onSave={(body) =>
+      onSave={(fields) =>
         queueWrite({
           kind: 'saveContact',
           id: contact?.id ?? newId,
           writeId: services().phone.randomId(),
-          body,
+          body: { ...fields, before },
         })
       }
       onClose={onClose}

@@ -1,5 +1,5 @@
-import { type Member, nameAndColourSchema } from '@pencilled/core/members';
-import type { ReactNode } from 'react';
+import { type Member, type NameAndColour, nameAndColourSchema } from '@pencilled/core/members';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/form/FormSheet';
@@ -19,14 +19,15 @@ export function ProfileSheet({ member, onClose }: Props): ReactNode {
   const isMe = useSnapshot(({ me }) => me.id === member.id);
   const others = useMembers().filter(({ id }) => id !== member.id);
   const form = useZodForm(nameAndColourSchema, member);
+  const [before] = useState(member);
+
+  function save(profile: NameAndColour): Promise<void> {
+    const edit = { ...profile, before };
+    return isMe ? saveOwnProfile(edit) : saveProfile(member.id, edit);
+  }
 
   return (
-    <FormSheet
-      title={t('family.profile.edit')}
-      form={form}
-      onSave={(profile) => (isMe ? saveOwnProfile(profile) : saveProfile(member.id, profile))}
-      onClose={onClose}
-    >
+    <FormSheet title={t('family.profile.edit')} form={form} onSave={save} onClose={onClose}>
       <ProfileFields control={form.control} others={others} />
     </FormSheet>
   );

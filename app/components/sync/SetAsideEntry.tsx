@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChangeSummary } from '@/components/cards/ChangeSummary';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -16,6 +15,7 @@ import { discardEntries } from '@/stores/outbox-queue';
 import { retryEntry } from '@/stores/outbox-store';
 import { showFailure } from '@/stores/toast-store';
 
+import { RecordSummary } from './RecordSummary';
 import { WriteSummary } from './WriteSummary';
 
 /** A write with all of its text. What a retry would replace or double is shown too. */
@@ -35,9 +35,9 @@ export function SetAsideEntry({ entry }: { readonly entry: OutboxEntry }): React
       {rival && (
         <View style={styles.rival}>
           <Text variant="capitals" tone="muted">
-            {t('sync.setAside.inCalendarNow')}
+            {t('sync.setAside.savedNow')}
           </Text>
-          <ChangeSummary change={{ kind: 'addEvent', event: rival }} />
+          <RecordSummary record={rival} />
         </View>
       )}
       <ButtonRow>

@@ -6,6 +6,8 @@ import { useFormatDay } from '@/hooks/use-days';
 import type { Write } from '@/services/writes';
 import { joinDetails } from '@/utils/names';
 
+import { RecordSummary } from './RecordSummary';
+
 interface Props {
   readonly write: Write;
   /** Stands in for a write that holds no words, such as a deletion. */
@@ -17,24 +19,20 @@ export function WriteSummary({ write, title }: Props): ReactNode {
   const formatDay = useFormatDay();
   switch (write.kind) {
     case 'addEvent':
-      return <ChangeSummary change={{ kind: 'addEvent', event: write.body }} />;
+    case 'saveReminder':
+    case 'saveContact':
+      return <RecordSummary record={write.body} />;
     case 'editEvent':
-      return <ChangeSummary change={{ kind: 'addEvent', event: write.body.fields }} />;
+      return <RecordSummary record={write.body.fields} />;
     case 'restoreDate':
       return (
         <Text variant="strong">
           {joinDetails(title, formatDay(write.body.occurrenceDate, 'full'))}
         </Text>
       );
-    case 'saveReminder':
-      return <ChangeSummary change={{ kind: 'addReminder', reminder: write.body }} />;
     case 'propose':
     case 'approve':
       return <ChangeSummary change={write.body} />;
-    case 'saveContact':
-      return (
-        <Text variant="strong">{joinDetails(title, write.body.relation, write.body.phone)}</Text>
-      );
     default:
       return <Text variant="strong">{title}</Text>;
   }
