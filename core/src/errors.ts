@@ -23,6 +23,7 @@ export const ERROR_STATUS = {
   tooManyDocuments: 409,
   tooManyNotes: 409,
   tooManyContacts: 409,
+  tooManyReminders: 409,
   ownerMustStay: 409,
   ownerMustHandOver: 409,
 

@@ -13,6 +13,7 @@ export const MAX_LINE_CHARACTERS = 200;
 export const MAX_NOTE_CHARACTERS = 2_000;
 export const MAX_MEMBERS = 30;
 export const MAX_CONTACTS = 200;
+export const MAX_REMINDERS = 500;
 export const MAX_NOTES = 500;
 export const MAX_DOCUMENTS = 500;
 export const MAX_TRIPS = 500;

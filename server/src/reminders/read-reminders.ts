@@ -16,22 +16,28 @@ export function toReminder({ sealer }: Context, row: ReminderRow): Reminder {
 }
 
 /** Those still open, and those due or ticked since a day, so that a slip can be taken back. */
-async function listReminders(
-  context: Context,
-  visible: SQL | undefined,
-  since: Day,
-): Promise<Reminder[]> {
-  const { done, date, time, tickedOn, id } = reminders;
-  const rows = await context.db
-    .select()
-    .from(reminders)
-    .where(and(visible, or(eq(done, false), gte(date, since), gte(tickedOn, since))))
-    .orderBy(date, time, id);
+function currentSince(since: Day): SQL | undefined {
+  const { done, date, tickedOn } = reminders;
+  return or(eq(done, false), gte(date, since), gte(tickedOn, since));
+}
+
+export function onSharedList(viewer: Viewer): SQL | undefined {
+  return and(visibleSharedReminders(viewer), currentSince(viewer.today));
+}
+
+export function onPrivateList(viewer: Viewer, ownerId: string): SQL | undefined {
+  const since = addDays(viewer.today, -DAYS_A_PRIVATE_TICK_STAYS);
+  return and(visiblePrivateReminders(viewer, ownerId), currentSince(since));
+}
+
+async function listReminders(context: Context, filter: SQL | undefined): Promise<Reminder[]> {
+  const { date, time, id } = reminders;
+  const rows = await context.db.select().from(reminders).where(filter).orderBy(date, time, id);
   return rows.map((row) => toReminder(context, row));
 }
 
 export function listSharedReminders(context: Context, viewer: Viewer): Promise<Reminder[]> {
-  return listReminders(context, visibleSharedReminders(viewer), viewer.today);
+  return listReminders(context, onSharedList(viewer));
 }
 
 export async function findSharedReminder(
@@ -40,8 +46,8 @@ export async function findSharedReminder(
   id: string,
 ): Promise<Reminder | undefined> {
   const isIt = and(visibleSharedReminders(viewer), eq(reminders.id, id));
-  const [row] = await context.db.select().from(reminders).where(isIt);
-  return row && toReminder(context, row);
+  const [reminder] = await listReminders(context, isIt);
+  return reminder;
 }
 
 export function listPrivateReminders(
@@ -49,6 +55,5 @@ export function listPrivateReminders(
   viewer: Viewer,
   ownerId: string,
 ): Promise<Reminder[]> {
-  const since = addDays(viewer.today, -DAYS_A_PRIVATE_TICK_STAYS);
-  return listReminders(context, visiblePrivateReminders(viewer, ownerId), since);
+  return listReminders(context, onPrivateList(viewer, ownerId));
 }

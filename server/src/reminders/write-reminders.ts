@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_REMINDERS } from '@pencilled/core/limits';
 import { differsFrom, type Edit } from '@pencilled/core/record-edits';
 import type { Reminder, ReminderContent, ReminderFields } from '@pencilled/core/reminders';
 import { and, eq, type SQL } from 'drizzle-orm';
@@ -12,7 +13,12 @@ import { refuseOverwrite } from '../household/stale-edits';
 import { writeOnce } from '../household/write-once';
 import { publish } from '../live/publish';
 import { Refusal } from '../refusal';
-import { findSharedReminder, sealedReminderSchema } from './read-reminders';
+import {
+  findSharedReminder,
+  onPrivateList,
+  onSharedList,
+  sealedReminderSchema,
+} from './read-reminders';
 
 interface Target {
   readonly id: string;
@@ -30,12 +36,25 @@ function tellOwner(context: Context, { id, householdId }: Viewer): Promise<void>
   return publish(context, householdId, [{ memberId: id }], frame);
 }
 
+/** Old ticked reminders do not count, since nobody can see them to delete them. */
+async function requireRoom(
+  { db }: Context,
+  viewer: Viewer,
+  { id, isPrivate }: Target,
+): Promise<void> {
+  const isListed = isPrivate ? onPrivateList(viewer, viewer.id) : onSharedList(viewer);
+  if ((await db.$count(reminders, isListed)) < MAX_REMINDERS) return;
+  const isNew = (await db.$count(reminders, and(isListed, eq(reminders.id, id)))) === 0;
+  if (isNew) throw new Refusal('tooManyReminders');
+}
+
 /** An id that is taken on another list changes nothing, and the answer does not give that away. */
 async function putReminder(
   context: Context,
   viewer: Viewer,
   reminder: Reminder & Target,
 ): Promise<void> {
+  await requireRoom(context, viewer, reminder);
   const { id, date, time, done, isPrivate } = reminder;
   const sealed = context.sealer.seal(sealedReminderSchema, reminder);
   const set = { sealed, date, time, done, tickedOn: done ? viewer.today : null };
