@@ -17,9 +17,9 @@ export function skipsDate(series: CalendarEvent, date: Day): boolean {
   return startsOn({ ...series, skippedDates: [] }, date);
 }
 
-export function comingSkippedDates(series: CalendarEvent, today: Day): Day[] {
+export function comingSkippedDates(series: CalendarEvent, from: Day): Day[] {
   const dates = [...new Set(series.skippedDates)].sort();
-  return dates.filter((date) => date >= today && skipsDate(series, date));
+  return dates.filter((date) => date >= from && skipsDate(series, date));
 }
 
 /** Another series' lesson counts only at the same time: a child may train morning and evening. */

@@ -57,7 +57,10 @@ async function renumberOffline({ page, t, language, family }) {
   await cutConnection(page);
   await page.getByLabel(t('family.contacts.phone'), { exact: true }).fill('020 7946 0111');
   await tap(page, t('common.save'));
-  await page.getByText(t('sync.waiting', { count: 1 })).waitFor();
+  await page
+    .getByText(t('sync.waiting', { count: 1 }))
+    .last()
+    .waitFor();
   await family.otherParent.put(`/contacts/${id}`, { ...contact, phone: '020 7946 0999' });
 }
 

@@ -1,6 +1,7 @@
 import { capitalise } from '@pencilled/core/day-words';
 import { daysBetween } from '@pencilled/core/days';
 import { fieldsOfOccurrence, type Occurrence } from '@pencilled/core/occurrences';
+import { comingSkippedDates } from '@pencilled/core/skipped-dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ import { joinDetails } from '@/utils/names';
 import { AudienceAvatars } from './AudienceAvatars';
 
 const SKIPPED_DATES_NAMED = 6;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** When, how often, where, for whom and with whom: a ruled line for each that is known. */
 export function EventFacts({ occurrence }: { readonly occurrence: Occurrence }): ReactNode {
@@ -26,10 +28,9 @@ export function EventFacts({ occurrence }: { readonly occurrence: Occurrence }):
   const taker = useTaker(event.takerId);
 
   const audience = audienceOf(event);
-  const skipped = event.skippedDates
-    .filter((day) => day > date)
+  const skipped = comingSkippedDates(event, date)
     .slice(0, SKIPPED_DATES_NAMED)
-    .map((day) => formatDay(day, 'dayAndShortMonth'))
+    .map((day) => formatDay(day, 'dayAndShortMonth').replace(' ', NO_BREAK_SPACE))
     .join(', ');
 
   return (

@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useFormatDay } from '@/hooks/use-days';
-import { useEventWords } from '@/hooks/use-event-words';
 import { useSnapshot } from '@/hooks/use-snapshot';
 import { useTwoPages } from '@/hooks/use-two-pages';
 import { services } from '@/services/device/services';
@@ -59,7 +58,6 @@ function RestoreButton({ series, date }: Props): ReactNode {
 export function SkippedDateRow({ series, date }: Props): ReactNode {
   const { t } = useTranslation();
   const formatDay = useFormatDay();
-  const words = useEventWords();
   const { select } = useTwoPages();
   const replacement = useSnapshot(({ events }) => findReplacement(series, date, events));
   const title = capitalise(formatDay(date, 'full'));
@@ -78,7 +76,7 @@ export function SkippedDateRow({ series, date }: Props): ReactNode {
     <Row
       icon="calendar-arrow-right"
       title={title}
-      subtitle={joinDetails(whatHappened, words.hours(replacement))}
+      subtitle={joinDetails(whatHappened, replacement.startTime)}
       trailing={<Icon name="chevron-right" />}
       onPress={() => select(eventRecordId(replacement.id, newDate))}
     />
