@@ -25,7 +25,7 @@ export async function createRelayedDevice() {
 
   function pass(request, response) {
     const { method, url, headers } = request;
-    const isWrite = method !== 'GET' && /^\/(events|proposals)/.test(url);
+    const isWrite = method !== 'GET' && /^\/(events|proposals|reminders)/.test(url);
     if (isWrite) relay.writes.push(url);
     if (isWrite && relay.writeAnswer) {
       const { status, code } = relay.writeAnswer;
