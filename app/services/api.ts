@@ -1,4 +1,4 @@
-import { errorBodySchema } from '@pencilled/core/errors';
+import { errorBodySchema, errorCodeSchema } from '@pencilled/core/errors';
 import { UNLOCK_HEADER } from '@pencilled/core/unlock';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
@@ -22,6 +22,9 @@ export interface Api {
 const TIMEOUT_MS = 20_000;
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 
+/** A later server may refuse with a code that this app does not know. It was still reached. */
+const refusalSchema = errorBodySchema.extend({ code: errorCodeSchema.catch('serverFault') });
+
 /** Both live in memory. The session store and the lock store set them. */
 export const tokens: { session?: string; unlock?: string } = {};
 
@@ -43,8 +46,8 @@ function failureOf(error: unknown): Failure {
   const response = axios.isAxiosError(error) ? error.response : undefined;
   const refusal =
     response?.config.responseType === 'arraybuffer'
-      ? parseStored(errorBodySchema, new TextDecoder().decode(response.data))
-      : errorBodySchema.safeParse(response?.data).data;
+      ? parseStored(refusalSchema, new TextDecoder().decode(response.data))
+      : refusalSchema.safeParse(response?.data).data;
   return refusal ? new Failure(refusal.code, refusal.details) : new Failure('offline');
 }
 

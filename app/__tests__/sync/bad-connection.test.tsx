@@ -102,6 +102,16 @@ test('a write that the server keeps failing on can be retried later', async () =
   await waitFor(async () => expect(await eventsOf(parent)).toMatchObject([{ title: 'Dentist' }]));
 });
 
+test("a write that a later server's unknown code refuses is set aside", async () => {
+  const { relay } = await openBehindRelay();
+  relay.writeAnswer = { status: 409, code: 'notYetInvented' };
+
+  await saveNewEvent({ title: 'Dentist' });
+  await tap('Review');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 test('a new event never blinks on its way to the server', async () => {
   await openBehindRelay();
   const counts = [];
