@@ -45,3 +45,33 @@ Bristol 06:50 → Lisbon 09:25
 
 Flight 211, Saturday 7 August 2027
 Lisbon 10:10 → Bristol 12:45`;
+
+export const CLASS_CHAT = `05/01/2027, 18:02 - Kate (class rep): Year 3 bake sale is Fri 12 March at 3.15pm in the playground, all cakes welcome
+05/01/2027, 18:04 - Raj: Does anyone know if there is PE tomorrow?
+05/01/2027, 18:09 - Kate (class rep): Sorry everyone, I meant Fri 19 March
+05/01/2027, 18:11 - Kate (class rep): and £3 each for the raffle prize to me by 5 March please`;
+
+export const RUSSIAN_CHAT = `Ольга Котова, [05.01.2027 18:02]
+Забронировала праздник для 3 класса: 12 марта в 15:00, кафе «Старая мельница»
+
+Игорь, [05.01.2027 18:10]
+Многие в это время ещё на работе и не успеют
+
+Ольга Котова, [05.01.2027 18:12]
+Ой, опечаталась. Начало в 17:00, конечно`;
+
+export const CLUB_TABLE = `Spring clubs
+
+Day | Club | Who | Time | Where
+Monday | Pottery | Years 3-4 | 3.30-4.30pm | Art room
+Thursday | Basketball | Years 5-6 | 3.30-4.45pm | Sports hall`;
+
+export const RUSSIAN_HOLIDAYS = `Каникулы в 2026/2027 учебном году
+
+Дополнительные для 1-х классов: с 15 по 21 февраля
+Весенние: с субботы 27 марта 2027 по воскресенье 4 апреля 2027
+Летние: с 27 мая по 31 августа`;
+
+export const TYPED_NOTE = 'Judo runs weekly from Tuesday 19 January until 23 March';
+
+export const RUSSIAN_NOTE = 'Летим в Португалию с 24 июля по 7 августа всей семьёй';

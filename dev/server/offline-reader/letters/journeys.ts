@@ -51,7 +51,8 @@ export interface Reading {
 
 /** «В Португалию» is a trip to «Португалия». */
 function inNominative(name: string): string {
-  return name.replace(/ию$/, 'ия').replace(/(?<=[вндзлмрпт])у$/, 'а');
+  const nominative = name.replace(/ию$/i, 'ия').replace(/(?<=[вндзлмрпт])у$/i, 'а');
+  return name === name.toUpperCase() ? nominative.toUpperCase() : nominative;
 }
 
 function destinationIn(words: string): string | undefined {

@@ -1,4 +1,4 @@
-import { BULLET } from '../text/line-wraps';
+import { hasBullet } from '../text/line-shapes';
 import type { Sentence } from '../text/sentences';
 import { cover } from '../text/spans';
 import { TIME_LABEL, timesIn, withTimes } from './attach-times';
@@ -17,10 +17,6 @@ function isTimedRow(row: Sentence, page: Page): boolean {
   return time?.role === 'start' && A_WORD.test(row.text) && !TIME_LABEL.test(row.text);
 }
 
-function isListItem({ text }: Sentence): boolean {
-  return BULLET.test(text) || text.startsWith('- ');
-}
-
 /**
  * Under a day that stands as a heading, each row is an event of that day. A poster has only one
  * such day, and what it lists there are one event's attractions, unless several have times.
@@ -36,7 +32,7 @@ export function expandDayHeadings(dates: readonly FoundDate[], page: Page): Foun
     const below = untilDated(page.sentences.slice(next, next + MOST_ROWS), dated);
     const rows = below
       .filter((row) => row.paragraph === below[0]?.paragraph)
-      .filter((row) => isTimedRow(row, page) || (isDiary && isListItem(row)));
+      .filter((row) => isTimedRow(row, page) || (isDiary && hasBullet(row.text)));
     if (rows.length < (isDiary ? 1 : 2) || page.isTicket) return found;
 
     return rows.map((row) => {

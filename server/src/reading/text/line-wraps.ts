@@ -1,104 +1,155 @@
-import { MONTH, WEEKDAY } from '../dates/calendar-words';
-import { anyOf, pattern } from './patterns';
+import { type Line, type MeasuredLine, MESSAGE_STAMP, toBlocks } from './blocks';
+import {
+  areOfOneList,
+  cellBreaksIn,
+  DAY_FIRST,
+  hasBullet,
+  isDiaryEntry,
+  isSentence,
+  LABEL,
+  looksLikeItem,
+  saysWhen,
+  SENTENCE_MARK,
+  startAlike,
+} from './line-shapes';
+import { areLinked, isCutShort } from './loose-ends';
 
-const NARROWEST_PAGE = 32;
-const WIDEST_PAGE = 110;
-const LINES_OF_A_SENTENCE = 6;
-/** Printed letters differ in width, so a full line may hold fewer of them than the longest. */
-const FULL_SHARE = 0.88;
+const LINES_OF_A_SENTENCE = 8;
 
-export const BULLET = /^(?:[^\p{L}\p{N}\p{Sc}\s"'«“([№@&<-]|\d{1,2}[.)] )/u;
-const ROW = /\t|\|/;
-const MESSAGE_STAMP = /^\[?\d{1,2}[./]\d{1,2}[./]\d{2,4},? \d{1,2}:\d\d|^\[\d/;
-const A_DAY = pattern`
-  \d\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH}\.? \d|\d[./]\d\d?[./]\d|\d/\d|${WEEKDAY}`;
+const STAMP_AT_END = /\d:\d\d\]$/;
+const STAMP_AND_AUTHOR = /^.*?(?:\D: |$)/;
+const GREETING = /^(?:dear|уважаем[а-я]+) /;
+const ONE_WORD = /^[a-zа-я]+$/;
+const MARK_AT_END = /(?<![ap]\.m)[.!?;:]$/;
 
-/** Two lines that start in the same one of these ways are items of a list. */
-const ITEM_STARTS = [
-  /^- /,
-  /^[^:.,]{2,36}: /,
-  pattern`^(?:${A_DAY}|\d\d?[./]\d\d)`,
-  /^(?:years?|grades?) \d/,
-  /^\d\d?(?:[а-я] |[\d\s-]*(?:[ех] )?кл)/,
-];
-
-const UNFINISHED = pattern`(?:${anyOf`
-  a, an, the, at, on, in, to, by, of, for, from, until, and, or, is, are, be, will, with, our, your,
-  every, than, в, во, на, до, по, с, со, к, и, для, от, у, о, за, не`}(?<!\d ?[a-zа-я])|[@&])$`;
-const BROKEN_DATE = pattern`
-  \<\d\d?(?:st|nd|rd|th|-го)?\n${MONTH}(?!:?$|\.? \d\d?\>)|
-  (?<!\d\w?)[a-z],? ${MONTH}\n\d\d?(?:st|nd|rd|th)?[.,]`;
-const SENTENCE_MARK = /[.!?](?:$|\n| (?!\d))/;
-const VERB = anyOf`will, is, are, be, будет, [а-я]+тся, пройд[еу]т`;
-
+/** An item is a line as its writer typed it: a paragraph, a row, a heading or a message. */
 interface LineBreak {
-  /** Where the run of wrapped lines that ends with `line` began, and the line above that. */
-  readonly firstLine: string;
-  readonly lineAbove: string;
-  readonly line: string;
+  /** As far as `line`. */
+  readonly item: string;
+  readonly itemAbove: string;
+  readonly line: MeasuredLine;
   readonly next: string;
   /** From `next` on. */
-  readonly linesBelow: readonly string[];
+  readonly below: readonly MeasuredLine[];
+  /** The block's first line. */
+  readonly opening: string;
+  readonly isLetterhead: boolean;
 }
 
-/** A sentence under a list whose items have no full stops. */
-function endsList({ lineAbove, firstLine, next }: LineBreak): boolean {
-  return (
-    startsItem(lineAbove, firstLine) && !/[.!?;:]$|^$/.test(lineAbove) && SENTENCE_MARK.test(next)
+function joined(lines: readonly MeasuredLine[]): string {
+  return lines.map(({ text }) => text).join(' ');
+}
+
+/** The next line with those that may be wrapped from it, and the item that surely starts after. */
+function lookAhead({ item, below }: LineBreak): { onward: string; itemBelow: string } {
+  const end = below.findIndex(
+    ({ text }, index) => index > 0 && (!below[index - 1]?.isFull || startAlike(item, text)),
   );
+  if (end === -1) return { onward: joined(below), itemBelow: '' };
+  return { onward: joined(below.slice(0, end)), itemBelow: below[end]?.text ?? '' };
 }
 
-function startsItem(firstLine: string, next: string): boolean {
-  if (BULLET.test(next) || ROW.test(next) || MESSAGE_STAMP.test(next)) return true;
-  return ITEM_STARTS.some((start) => start.test(firstLine) && start.test(next));
-}
-
-function areDiaryLines(line: string, next: string): boolean {
-  return [line, next].every(
-    (each) => A_DAY.test(each) && !SENTENCE_MARK.test(each) && !VERB.test(each),
-  );
-}
-
-function isFull(line: string, next: string, pageWidth: number): boolean {
-  if (pageWidth < NARROWEST_PAGE || pageWidth > WIDEST_PAGE) return false;
-  const [nextWord = ''] = next.split(' ', 1);
-  return `${line} ${nextWord}`.length > pageWidth * FULL_SHARE;
+function hasLikeBelow({ next, below }: LineBreak): boolean {
+  return below.slice(1).some(({ text }) => startAlike(next, text));
 }
 
 /** A sentence ends further down the paragraph, as none does on a ticket or a poster. */
-function isProse({ linesBelow }: LineBreak): boolean {
-  const [paragraph = ''] = linesBelow.join('\n').split('\n\n');
-  return SENTENCE_MARK.test(paragraph);
+function isProse({ below }: LineBreak): boolean {
+  return SENTENCE_MARK.test(joined(below));
 }
 
-function carriesOn(lineBreak: LineBreak, pageWidth: number): boolean {
-  const { firstLine, line, next } = lineBreak;
-  if (!line || !next || line.endsWith(':')) return false;
-  if (UNFINISHED.test(line) && !MESSAGE_STAMP.test(next)) return true;
-  if (BROKEN_DATE.test(`${line}\n${next}`)) return true;
-  if (!isFull(line, next, pageWidth)) return false;
-  if (startsItem(firstLine, next) || endsList(lineBreak)) return false;
-  const mayRunOn = isProse(lineBreak) || startsItem(firstLine, firstLine);
-  return mayRunOn && !areDiaryLines(line, next);
+function isInList(lineBreak: LineBreak): boolean {
+  const { itemAbove, item } = lineBreak;
+  if (hasBullet(item) || cellBreaksIn(item) > 1) return true;
+  return areOfOneList(itemAbove, item) || areOfOneList(item, lookAhead(lineBreak).itemBelow);
+}
+
+function opensList(lineBreak: LineBreak): boolean {
+  const { next } = lineBreak;
+  if (areOfOneList(next, lookAhead(lineBreak).itemBelow)) return true;
+  return hasLikeBelow(lineBreak) && !isProse(lineBreak);
+}
+
+/** "April", between the rows of a list that "March" opened. */
+function headsNextSection(lineBreak: LineBreak): boolean {
+  const { opening, item, next } = lineBreak;
+  return startAlike(opening, next) && startAlike(item, lookAhead(lineBreak).itemBelow);
+}
+
+function startsItem(lineBreak: LineBreak): boolean {
+  const { item, next } = lineBreak;
+  if (startAlike(item, next) || GREETING.test(next)) return true;
+  if (hasBullet(next)) return hasLikeBelow(lineBreak);
+  return looksLikeItem(item) ? headsNextSection(lineBreak) : opensList(lineBreak);
+}
+
+/** A sentence under a list whose items have no full stops. */
+function endsList(lineBreak: LineBreak): boolean {
+  const { itemAbove, item } = lineBreak;
+  if (!areOfOneList(itemAbove, item) || MARK_AT_END.test(itemAbove)) return false;
+  return MARK_AT_END.test(lookAhead(lineBreak).onward);
+}
+
+/** A table's row goes on until it has as many cells as the rows round it. */
+function fitsInRow({ itemAbove, item, next, below }: LineBreak): boolean {
+  const rows = [itemAbove, ...below.map(({ text }) => text)];
+  return cellBreaksIn(item) > 0 && cellBreaksIn(item + next) <= Math.max(...rows.map(cellBreaksIn));
+}
+
+/** A reply wraps a wrapped letter again, which leaves every other line short in mid-sentence. */
+function isWrappedTwice(lineBreak: LineBreak): boolean {
+  const { item, line, next } = lineBreak;
+  if (item === line.text || looksLikeItem(item) || MARK_AT_END.test(line.text)) return false;
+  return isProse(lineBreak) && (isSentence(item) || areLinked(line.text, next));
+}
+
+/** With no full stop to go by, a paragraph is one item if every line of it is full. */
+function isOneNote(lineBreak: LineBreak): boolean {
+  const { itemAbove, item, next, isLetterhead } = lineBreak;
+  if (isLetterhead || itemAbove || lookAhead(lineBreak).itemBelow) return false;
+  return SENTENCE_MARK.test(item) || DAY_FIRST.test(next) || ![item, next].every(saysWhen);
+}
+
+function isLastWordOfTitle({ itemAbove, next }: LineBreak): boolean {
+  return !itemAbove && ONE_WORD.test(next) && !looksLikeItem(next);
+}
+
+function carriesOn(lineBreak: LineBreak): boolean {
+  const { item, line, next, below, opening } = lineBreak;
+  if (isCutShort(line.text, next, below[1]?.text ?? '')) return true;
+  if (!line.isFull && !isWrappedTwice(lineBreak)) return false;
+  if (STAMP_AT_END.test(line.text) || startsItem(lineBreak)) return false;
+  if (areLinked(line.text, next)) return true;
+  if (line.text.endsWith(':')) return DAY_FIRST.test(next) && !hasLikeBelow(lineBreak);
+  if (cellBreaksIn(next) > 0) return fitsInRow(lineBreak);
+  if (endsList(lineBreak) || [item, next].every(isDiaryEntry)) return false;
+  if (MESSAGE_STAMP.test(opening) || isProse(lineBreak)) return true;
+  if (LABEL.test(next)) return false;
+  return isInList(lineBreak) || isOneNote(lineBreak) || isLastWordOfTitle(lineBreak);
+}
+
+function findWrapsIn(block: readonly MeasuredLine[], isLetterhead: boolean): boolean[] {
+  const opening = block[0]?.text ?? '';
+  let first = 0;
+  let itemAbove = '';
+  return block.map(({ text: next }, index) => {
+    const line = block[index - 1];
+    if (!line) return false;
+    const typed = joined(block.slice(first, Math.min(index, first + LINES_OF_A_SENTENCE)));
+    const item = MESSAGE_STAMP.test(typed) ? typed.replace(STAMP_AND_AUTHOR, '') : typed;
+    const below = block.slice(index, index + LINES_OF_A_SENTENCE);
+    if (carriesOn({ item, itemAbove, line, next, below, opening, isLetterhead })) return true;
+    first = index;
+    itemAbove = item;
+    return false;
+  });
 }
 
 /**
- * For each folded line, whether it only carries on the line above, as in an e-mail, a PDF or a
- * photo. Capital letters are no evidence: a letter in upper case must read the same.
+ * For each line, whether it only carries on the line above, as in an e-mail, a PDF or a photo.
+ * Capital letters are no evidence: a letter in upper case must read the same.
  */
-export function findWraps(lines: readonly string[]): boolean[] {
-  const pageWidth = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
-  let first = 0;
-  return lines.map((next, index) => {
-    const lineBreak = {
-      lineAbove: lines[first - 1] ?? '',
-      firstLine: lines[first] ?? '',
-      line: lines[index - 1] ?? '',
-      next,
-      linesBelow: lines.slice(index, index + LINES_OF_A_SENTENCE),
-    };
-    const isWrap = carriesOn(lineBreak, pageWidth);
-    if (!isWrap) first = index;
-    return isWrap;
-  });
+export function findWraps(lines: readonly Line[]): boolean[] {
+  const blocks = toBlocks(lines);
+  return blocks.flatMap((block, index) => findWrapsIn(block, index === 0 && blocks.length > 2));
 }

@@ -1,3 +1,4 @@
+import type { Line } from './blocks';
 import { findWraps } from './line-wraps';
 import { fold, matchesOf } from './patterns';
 import { type Span, spanOf, textBetween, textOf } from './spans';
@@ -17,15 +18,14 @@ export interface TidyText {
   readonly origins: readonly number[];
 }
 
-function linesOf(folded: string): Span[][] {
-  return matchesOf(LINE, folded).map((line) =>
-    matchesOf(WORD, line[0])
-      .map(spanOf)
-      .map(({ start, end }) => ({ start: line.index + start, end: line.index + end })),
-  );
+function wordsIn(line: RegExpExecArray): Span[] {
+  return matchesOf(WORD, line[0])
+    .map(spanOf)
+    .map(({ start, end }) => ({ start: line.index + start, end: line.index + end }));
 }
 
-function tidyLine(original: string, folded: string, words: readonly Span[]): TidyText {
+function tidyLine(original: string, folded: string, line: RegExpExecArray): TidyText & Line {
+  const words = wordsIn(line);
   const origins: number[] = [];
   let text = '';
   words.forEach((word, index) => {
@@ -37,7 +37,7 @@ function tidyLine(original: string, folded: string, words: readonly Span[]): Tid
     text += textOf(original, word);
     for (let position = word.start; position < word.end; position += 1) origins.push(position);
   });
-  return { text, origins };
+  return { text, origins, width: line[0].trimEnd().length };
 }
 
 /** Undoes hard wraps, CRLF and odd spaces, so that no later rule has to know of them. */
@@ -45,8 +45,8 @@ export function tidy(original: string): TidyText {
   const folded = fold(original.replace(OTHER_LINE_BREAK, '\n')).replace(MARKUP, (marks) =>
     ' '.repeat(marks.length),
   );
-  const lines = linesOf(folded).map((words) => tidyLine(original, folded, words));
-  const wraps = findWraps(lines.map((line) => fold(line.text)));
+  const lines = matchesOf(LINE, folded).map((line) => tidyLine(original, folded, line));
+  const wraps = findWraps(lines.map(({ text, width }) => ({ text: fold(text), width })));
 
   const origins: number[] = [];
   let text = '';
