@@ -49,10 +49,20 @@ export function findingWith(
   };
 }
 
+/**
+ * A malformed finding costs only its own card. A list in which nothing even has a quote is left
+ * whole, and so fails: that model answered some other question.
+ */
+function withoutMalformed(findings: unknown): unknown {
+  if (!Array.isArray(findings) || !findings.some((each) => 'quote' in Object(each)))
+    return findings;
+  return findings.filter((each) => findingSchema.safeParse(each).success);
+}
+
 export const letterAnswerSchema = z.object({
   title: z.string(),
   kind: z.enum(['letter', 'booking', 'identityDocument']),
-  findings: z.array(findingSchema),
+  findings: z.preprocess(withoutMalformed, z.array(findingSchema)),
 });
 export type LetterAnswer = z.infer<typeof letterAnswerSchema>;
 

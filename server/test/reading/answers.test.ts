@@ -9,6 +9,12 @@ import { cardFor, readWithAnswer } from './steps';
 
 const LETTER = 'The trip is on 14 May. The quiz is on 21 May at 6pm.';
 const TRIP = findingWith({ quote: 'The trip is on 14 May', title: 'Trip', date: '2027-05-14' });
+const QUIZ = findingWith({
+  quote: 'The quiz is on 21 May at 6pm',
+  title: 'Quiz',
+  date: '2027-05-21',
+  startTime: '18:00',
+});
 
 test('a model that invents a quote makes no card', async () => {
   const { cards } = await readWithAnswer(LETTER, {
@@ -55,10 +61,37 @@ test("an identity document's dates stay off the family's cards", async () => {
   expect(reading).toMatchObject({ cards: [], mentions: [] });
 });
 
-test('an answer of the wrong shape fails the reading', async () => {
-  const reading = readWithAnswer(LETTER, { findings: [{ ...TRIP, date: 'soon' }] });
+test.each([
+  { date: 'soon' },
+  { date: '2027-02-30' },
+  { startTime: '6pm' },
+  { action: 'create' },
+  { who: 'Masha' },
+  { title: undefined },
+  { repeat: { every: 'month', weekdays: [], until: null } },
+])('a finding with %o is only mentioned, beside the other cards', async (fault) => {
+  const reading = await readWithAnswer(LETTER, { findings: [TRIP, { ...QUIZ, ...fault }] });
 
-  await expect(reading).rejects.toMatchObject({ code: 'modelFailed' });
+  expect(reading).toMatchObject({
+    cards: [{ change: { event: { title: 'Trip' } } }],
+    mentions: [{ date: '2027-05-21', time: '18:00' }],
+  });
+});
+
+test('a letter whose only finding is malformed still has its date mentioned', async () => {
+  const reading = await readWithAnswer(TRIP.quote, { findings: [{ ...TRIP, date: '14 May' }] });
+
+  expect(reading).toMatchObject({ cards: [], mentions: [{ date: '2027-05-14' }] });
+});
+
+test.each([
+  { findings: undefined },
+  { findings: 'A trip on 14 May' },
+  { findings: ['A trip on 14 May', null] },
+  { findings: [{ event: 'Trip', when: '2027-05-14' }] },
+  { findings: [TRIP], kind: 'poem' },
+])('an answer of the wrong shape fails the reading: %j', async (answer) => {
+  await expect(readWithAnswer(LETTER, answer)).rejects.toMatchObject({ code: 'modelFailed' });
 });
 
 test('more than a hundred findings are refused', async () => {

@@ -8,13 +8,17 @@ import { readLetter } from '../../src/reading/read-letter';
 import { letterOf, SPORTS_DAY } from './steps';
 
 const TEXT = 'Экскурсия 14 мая';
+const TRIP = findingWith({ quote: TEXT, title: 'School trip', date: '2027-05-14' });
 
 let api;
 
+function willFind(findings) {
+  api.willReply(completionOf(JSON.stringify({ title: 'A trip', kind: 'letter', findings })));
+}
+
 beforeEach(async () => {
   api = await startLoopbackModel();
-  const findings = [findingWith({ quote: TEXT, title: 'School trip', date: '2027-05-14' })];
-  api.willReply(completionOf(JSON.stringify({ title: 'A trip', kind: 'letter', findings })));
+  willFind([TRIP]);
 });
 
 afterEach(() => api.close());
@@ -34,6 +38,21 @@ test("a hosted model's translated title stands over the letter's own phrase", as
   expect(reading.cards).toMatchObject([
     { sourcePhrase: TEXT, change: { event: { title: 'School trip' } } },
   ]);
+});
+
+test("a hosted model's malformed finding does not cost its other cards", async () => {
+  willFind([{ ...TRIP, title: 'Concert', date: '14.05.2027' }, TRIP]);
+
+  const { reading } = await read();
+
+  expect(reading.cards).toMatchObject([{ change: { event: { title: 'School trip' } } }]);
+});
+
+test('a hosted model is told the form of a date', async () => {
+  await read();
+
+  const { schema } = JSON.parse(api.requests[0].body).response_format.json_schema;
+  expect(schema.properties.findings.items.properties.date).toMatchObject({ format: 'date' });
 });
 
 test("a letter's words stay out of the instructions", async () => {
