@@ -9,6 +9,7 @@ test.each([
   ['Our spring concert is on 14 May in the main hall.', 'Spring concert', 'Main hall'],
   ['• 14 May – Cake sale (playground)', 'Cake sale', 'Playground'],
   ['QUIZ NIGHT\n14 May\nWhere: The Old Barn', 'Quiz night', 'The Old Barn'],
+  ['The audition is on 14 May at my studio.', 'Audition', 'Studio'],
   ['School will be closed on 14 May.', 'No school', ''],
   ['Родительское собрание пройдёт 14 мая в каб. 12.', 'Родительское собрание', 'Каб. 12'],
   ['Приглашаем на олимпиаду по физике 14 мая.', 'Олимпиада по физике', ''],
@@ -23,6 +24,8 @@ test.each([
   'The office is open Monday to Friday, 8.30am to 4pm.',
   'Leo read beautifully today.',
   'В четверг занимаемся как обычно.',
+  "[05/01/2027, 18:05] Raj: We're away until the 14th",
+  '[05.01.2027 18:05] Игорь: Мы уезжаем 25-го',
 ])('"%s" announces nothing', async (text) => {
   expect(await changesFrom(text)).toEqual([]);
 });

@@ -105,6 +105,16 @@ test('a cancellation with no date finds its event by name', async () => {
   expect(changes).toMatchObject([{ kind: 'cancelEvent', eventId: 'Sports day' }]);
 });
 
+test.each([
+  ["We won't be going to the theatre on 14 May.", 'Theatre trip'],
+  ['14 мая в театр не идём.', 'Поход в театр'],
+  ['Английский 14 мая провести не смогу.', 'Английский'],
+])('"%s" cancels "%s"', async (text, title) => {
+  const events = [knownEvent({ title, date: '2027-05-14' })];
+
+  expect(await changesFrom(text, { events })).toMatchObject([{ kind: 'cancelEvent' }]);
+});
+
 test('a cancellation that depends on the weather cancels nothing', async () => {
   const text = 'If it rains, sports day will be cancelled.';
 

@@ -21,12 +21,15 @@ const SMALL_TALK = anyOf`
   have a (?:good|great|lovely), happy, до(?= завтра| встречи), спрошу, узнаю, уточню, скину, пришлю,
   увидимся, напишу, сообщу, отвечу, позвоню, переведу, отдам, хорош(?:его|ей|их)`;
 const CLOSED = anyOf`closed, no school, не учимся, закрыт…`;
+const OWN_ABSENCE = anyOf`
+  (?:we|i)(?:'re|'m| are| am) away, can't (?:do|make|come), мы уезжаем, нас не будет, не сможем`;
 
 /** Tells an announcement from a question, office hours or a "see you on Monday". */
 export function isAnnounced(found: FoundDate, scan: Scan): boolean {
   const clause = textOf(scan.folded, found.clause);
   if (found.replaces) return true;
   if (SMALL_PRINT.test(clause) || (NO_NEWS.test(clause) && !found.startTime)) return false;
+  if (scan.isChat && !found.startTime && OWN_ABSENCE.test(clause)) return false;
   if (!isCounted(found)) return true;
   if (OFFICE_HOURS.test(clause)) return false;
 

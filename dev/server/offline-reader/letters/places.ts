@@ -14,7 +14,7 @@ const LABEL = pattern`${anyOf`
   where, venue, location, place, address, где, адрес…,
   (?:место|пункт)(?: проведения| сбора| встречи)?`}(?::| -|\t)\s?`;
 const LEADS_TO_PLACE = pattern`
-  ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|by|visit…|в|на) )(?:the |our |a |their )?$`;
+  ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|by|visit…|в|на) )(?:the |our |my |a |their )?$`;
 const NAMES_EVENT = pattern`^ (?:${ENGLISH_EVENT}|(?:day|week|notice|books?|is|will)\>)`;
 const VERB_AFTER = pattern`^ (?:не|[а-я]+(?:[аия]ла?|тся|[еи]т))\>`;
 const NUMBER_OR_NAME = /^\.? ?(?:№ ?)?\d+[a-zа-я]?(?![\d\p{L}-])|^ [«"][^»"]{1,40}[»"]/iu;

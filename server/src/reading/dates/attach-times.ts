@@ -1,6 +1,7 @@
 import { anyOf, pattern } from '../text/patterns';
 import type { Sentence } from '../text/sentences';
 import { cover, type Span, spansIn, surroundingsOf, textBetween } from '../text/spans';
+import { isCorrection } from './corrections';
 import { type DatedSentences, type FoundDate, type Page, sentencesOf } from './found-date';
 import type { FoundTime } from './times';
 
@@ -71,9 +72,13 @@ export function attachOwnTimes(dates: readonly FoundDate[], page: Page): FoundDa
 }
 
 /** From another paragraph, only a poster's line or a sentence about starting and leaving. */
-function mayLendTime({ text, paragraph }: Sentence, found: FoundDate, page: Page): boolean {
+function mayLendTime(sentence: Sentence, found: FoundDate, page: Page): boolean {
+  const { text, paragraph } = sentence;
   if (OFFICE_HOURS.test(text)) return false;
-  if (paragraph === found.sentence.paragraph || TIME_LABEL.test(text)) return true;
+  if (paragraph === found.sentence.paragraph) return true;
+  // A correction's time belongs to the event that it corrects, which need not be the last one.
+  if (page.isChat && isCorrection(sentence, page)) return false;
+  if (TIME_LABEL.test(text)) return true;
   return page.isChat ? STARTS_WITH_TIME.test(text) : !FULL_SENTENCE.test(text);
 }
 

@@ -108,12 +108,13 @@ const bareHour: Parser<ClockParts> = {
   },
 };
 
-/** Either end of «с 10 до 12». */
-const russianBareHour: Parser<ClockParts> = {
+/** Either end of "11 till 1" or «с 10 до 12». */
+const hourOfBareRange: Parser<ClockParts> = {
   pattern: pattern`
-    (?=\d)(?:(?<=\<с )(?=\d\d? до \d)|(?<=\<с [\d:.]{1,5} до ))${HOUR_IN_DIGITS}\>(?![:.-]\d)`,
+    (?=\d)(?:(?<=\<с )(?=\d\d? до \d)|(?<=\<с [\d:.]{1,5} до )|(?=\d\d? till \d)|(?<=\d till ))
+    ${HOUR_IN_DIGITS}\>(?![:.-]\d)`,
   read: (phrase) =>
-    isOtherNumber({ ...phrase, after: phrase.after.replace(/^ до \d+/, '') })
+    isOtherNumber({ ...phrase, after: phrase.after.replace(/^ (?:до|till) \d+/, '') })
       ? undefined
       : toClock(phrase),
 };
@@ -144,7 +145,7 @@ const CLOCK_PARSERS = [
   oClock,
   russianClock,
   bareHour,
-  russianBareHour,
+  hourOfBareRange,
   spokenTime,
   russianHalfHour,
   noon,

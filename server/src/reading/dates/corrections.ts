@@ -13,10 +13,12 @@ import { MOVED } from './wording';
 /** How many sentences back a correction may reach. */
 const REACH = 12;
 
-const CORRECTION = anyOf`
-  correction, oops, actually, i meant?, my (?:mistake|bad), typo, scratch that, make that, update,
-  change of plan, wrong (?:date|day|time),
-  ой, поправка, ошиб…, перепутал…, опечат…, точнее, вернее, уточнени…, исправл…, стоп`;
+const OWN_SLIP = anyOf`
+  oops, i meant?, my (?:mistake|bad), typo, scratch that, make that,
+  ой, ошиб(?:ся|лась), перепутала?, опечат…, точнее, вернее`;
+const CORRECTION = pattern`${OWN_SLIP}|${anyOf`
+  correction, actually, update, change of plan, wrong (?:date|day|time),
+  поправка, ошиб…, перепутали, уточнени…, исправл…, стоп`}`;
 const APOLOGY = anyOf`sorry, apologies, извин…, простите, прошу прощения`;
 const EXCUSE = anyOf`
   (?:i|we)(?:'ll|'re| can| can't| won't| will| have| are), не (?:смо[гж]|усп)…, опозда…, мы буд…`;
@@ -38,14 +40,28 @@ function shareSubject(first: Sentence, second: Sentence): boolean {
   return firstWords.some((word) => secondWords.includes(word));
 }
 
-function isCorrection(sentence: Sentence, page: Page): boolean {
-  if (MOVED.test(sentence.text)) return true;
+/** "Sorry!" may stand as a sentence of its own before the correction. */
+function withLead(sentence: Sentence, page: Page): string {
   const previous = page.sentences[sentence.index - 1];
-  const lead = previous?.paragraph === sentence.paragraph ? previous.text : '';
-  const message = `${lead} ${sentence.text}`;
+  return `${previous?.paragraph === sentence.paragraph ? previous.text : ''} ${sentence.text}`;
+}
+
+export function isCorrection(sentence: Sentence, page: Page): boolean {
+  if (MOVED.test(sentence.text)) return true;
+  const message = withLead(sentence, page);
   return (
     page.isChat && (CORRECTION.test(message) || (APOLOGY.test(message) && !EXCUSE.test(message)))
   );
+}
+
+/** Whoever says "sorry" takes back a date of their own, not one from the replies since. */
+function ownIfApology(sentence: Sentence, dates: FoundDate[], page: Page): FoundDate[] {
+  const message = withLead(sentence, page);
+  if (!APOLOGY.test(message) && !OWN_SLIP.test(message)) return dates;
+  const authorOf = (each: Sentence): string | undefined =>
+    spansIn(page.datedParts, each)[0]?.author;
+  const own = dates.filter((found) => authorOf(found.sentence) === authorOf(sentence));
+  return own.length > 0 ? own : dates;
 }
 
 /** The earlier date that a sentence takes back. */
@@ -62,7 +78,9 @@ function correctedBy(
   const named = near.findLast((found) => !found.replaces && shareSubject(found.sentence, sentence));
   if (named) return named;
   const isAboutAnother = MOVED.test(sentence.text) && !REFERS_BACK.test(sentence.text);
-  return isAboutAnother ? undefined : near.findLast(({ role }) => role === (own?.role ?? 'event'));
+  if (isAboutAnother) return undefined;
+  const alike = near.filter(({ role }) => role === (own?.role ?? 'event'));
+  return ownIfApology(sentence, alike, page).at(-1);
 }
 
 /** After "at 8pm", "make that 7.30" is in the evening too. */

@@ -32,6 +32,8 @@ const EVENT_DETAIL = /^(?:time|where|venue|время|начало|место):/
 export interface Dateline extends Span {
   readonly day: Day;
   readonly isMessage: boolean;
+  /** The same for all of one person's messages. */
+  readonly author?: string;
 }
 
 /** A line's first date, with the rest of the line on either side of it. */
@@ -64,7 +66,8 @@ function asStamp({ written, line, before, after }: DatedLine, today: Day): Datel
   if (!rest || !(written.year || isInBrackets)) return undefined;
   const day = isInBrackets ? dayOfStamp(written, today) : dayOfWriting(written, today);
   const end = written.end + rest[0].length;
-  return day ? { start: line.start, end, day, isMessage: true } : undefined;
+  const author = (before + rest[0]).replace(CLOCK, '').trim();
+  return day ? { start: line.start, end, day, isMessage: true, author } : undefined;
 }
 
 /** A short notice's only date is its event's, even when that is today or just past. */

@@ -16,11 +16,12 @@ const RANGE = pattern`^\.?${TIME_OF_FIRST_DAY}?${RANGE_WORD}(?:[\d:.]+ ?[ap]m (?
 const MOVED_TO = pattern`${MOVED} (?:to|until) $`;
 const COMES_OR_GOES = anyOf`
   leav…, depart…, sets? off, return…, back, выез[дж]…, отъезд…, отправлени…, сбор, возвращ…`;
+const CHECK_IN = anyOf`check[ -]?in, заезд…, заселение`;
 
 /** The words before the two ends of a stay or a journey. */
 const ENDS = [
   {
-    opens: anyOf`check[ -]?in, arrival, arrive, заезд…, заселение`,
+    opens: pattern`${CHECK_IN}|${anyOf`arrival, arrive`}`,
     closes: anyOf`check[ -]?out, departure, depart, выезд…`,
   },
   {
@@ -30,7 +31,8 @@ const ENDS = [
   {
     opens: anyOf`leaves?, leaving, set off, drop[ -]off, fly, выез[дж]…, уезжа…, отъезд, летим`,
     closes: anyOf`
-      (?:and|we|will|they) return, returning, back, home, возвраща…, возвращение, вернемся`,
+      (?:and|we|will|they) return, returning, back, home, pick[ -]?up,
+      возвраща…, возвращение, вернемся`,
   },
   {
     opens: anyOf`begins?, starts?, нач(?:ина|н)[еюу]тся`,
@@ -89,13 +91,18 @@ export function joinRanges(dates: readonly FoundDate[], page: Page): FoundDate[]
   });
 }
 
+/** The 12:00 of "check-in 9:00–12:00" ends only the hours for arriving. */
+function hasEnded({ endDate, endTime, clause }: FoundDate, { folded }: Page): boolean {
+  return endDate !== null || (endTime !== null && !CHECK_IN.test(textOf(folded, clause)));
+}
+
 /** Check-in and check-out are one stay, and a departure and its arrival are one leg. */
-export function joinEnds(dates: readonly FoundDate[], { folded }: Page): FoundDate[] {
+export function joinEnds(dates: readonly FoundDate[], page: Page): FoundDate[] {
   const wordsBefore = ({ clause, start }: FoundDate): string =>
-    folded.slice(Math.max(0, clause.start - ', and '.length), start);
+    page.folded.slice(Math.max(0, clause.start - ', and '.length), start);
 
   return joinNeighbours(dates, (first, second) => {
-    if (first.endDate || first.endTime || first.repeat || first.role !== 'event') return undefined;
+    if (hasEnded(first, page) || first.repeat || first.role !== 'event') return undefined;
     const nights = daysBetween(first.date, second.date);
     if (nights < 0 || nights > LONGEST_STAY) return undefined;
     const areEnds = ENDS.some(

@@ -78,6 +78,7 @@ export function scanText(original: string, { today, isMonthFirst }: DateSettings
     folded,
     sentences,
     today,
+    datedParts,
     times,
     isChat,
     isTicket: isTicket(folded),

@@ -3,6 +3,7 @@ import type { Day, Time, Weekday } from '@pencilled/core/days';
 import type { Finding } from '../letter-model';
 import type { Sentence } from '../text/sentences';
 import type { Span } from '../text/spans';
+import type { Dateline } from './datelines';
 import type { FoundTime } from './times';
 
 /** A day, a span of days or a weekly phrase, with the times that go with it. */
@@ -35,6 +36,8 @@ export interface Page {
   readonly sentences: readonly Sentence[];
   readonly times: readonly FoundTime[];
   readonly today: Day;
+  /** Each dateline, stretched over the text that it dates. */
+  readonly datedParts: readonly Dateline[];
   readonly isChat: boolean;
   readonly isTicket: boolean;
   /** Whether its bare weekdays come round every week. */

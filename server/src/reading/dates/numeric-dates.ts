@@ -23,7 +23,7 @@ const CLOCK_ONLY = /\d\d?(?::\d\d|\.(?:00|1[3-9]|[2-5]\d))/;
 const CLOCK_RANGE_BEFORE = pattern`(?<![\d.])${CLOCK_ONLY}${RANGE_WORD}$`;
 const CLOCK_RANGE_AFTER = pattern`^${RANGE_WORD}(?=\d\d?\.)${CLOCK_ONLY}`;
 const DATE_BEFORE = pattern`
-  (?:(?:${MONTH}|\d{4}|\d\))\.?,?|\d\.\d\d|завтра|сегодня)[ \t](?:[кс] )?$`;
+  (?:(?:${MONTH}|\d{4}|[\d./]\d\d\))\.?,?|\d\.\d\d|завтра|сегодня)[ \t](?:[кс] )?$`;
 const WEEKDAY_BEFORE = pattern`${WEEKDAY} [кс] $`;
 const ROW_BEFORE = pattern`${WEEKDAY} $`;
 const TIMED_ROW = pattern`${WEEKDAY} (?=\d\d?\.)${CLOCK_ONLY}`;

@@ -2,6 +2,8 @@ import { anyOf, pattern } from '../text/patterns';
 import type { Surroundings } from '../text/spans';
 
 export const CURRENCY_BEFORE = /[£$€₽№#] ?(?:\d+-|[\d.]+ и )?$/;
+/** "Flyer No. 22", but not the answer "No." */
+const NUMERO_BEFORE = /[a-z] no\. ?$/;
 
 const NUMBERED_THING = anyOf`
   rooms?, rm, section, pages?, chapters?, version, level, stage, sizes?, seats?, ages?, aged, ref,
@@ -20,7 +22,8 @@ const UNIT_AFTER = pattern`^ ?(?:[%°₽]|${anyOf`
 
 /** A price, a room, a page, a school year or a quantity: a number that is no day and no time. */
 export function isOtherNumber({ before, after }: Surroundings): boolean {
-  return CURRENCY_BEFORE.test(before) || isLabelled(before) || UNIT_AFTER.test(after);
+  const hasSign = CURRENCY_BEFORE.test(before) || NUMERO_BEFORE.test(before);
+  return hasSign || isLabelled(before) || UNIT_AFTER.test(after);
 }
 
 export function isLabelled(before: string): boolean {

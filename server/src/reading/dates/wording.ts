@@ -3,7 +3,7 @@ import { anyOf, pattern } from '../text/patterns';
 export const MOVED = anyOf`
   mov(?:ed|es|ing), (?:^|to |we |will |please )(?:move|shift|change(?! of| into)),
   change of (?:date|time), postpon…, reschedul…, rearrang…, re-?booked, switch…,
-  (?:put|pushed) back, push (?:\S+ ){0,5}back, (?:bring|brought) (?:\S+ ){0,5}forward,
+  (?:put|pushed) back, (?:bumped|pushed|delayed|deferred)(?= to | until ), push (?:\S+ ){0,5}back, (?:bring|brought) (?:\S+ ){0,5}forward,
   shift(?:ed|ing), changed, will now, (?:is|are|'s) now(?! open| available| on sale),
   now (?:on|at|starts?|takes?), instead, rather than(?= \d),
   new (?:date|time)(?=:| is| of| for| will be (?!\S+ed)),
@@ -14,7 +14,9 @@ export const MOVED = anyOf`
 export const CANCELLED = pattern`${anyOf`
   cancell?ed, cancell?ing, (?:had|have|has|need|decided|having) to cancel, call(?:ed|ing)? off,
   (?:is|are) off(?! to), отмен(?:ен[аоы]?|я…|ил[аи]?|ить)(?! запис| брон),
-  отмена(?! запис| брон| до), не будет, не состо…, не провод…, не занима…`}|
+  отмена(?! запис| брон| до), не будет, не состо…, не провод…, не занима…,
+  не (?:идем|пойдем|едем|поедем), не смо… провести, провести не смо…,
+  we(?: won't be| will not be| are not|'re not) going(?= to the | on the )`}|
   ${anyOf`not, cannot, can't, unable to, won't, isn't, no longer`}(?: be)? ${anyOf`
   run, running, tak(?:e|ing) place, go(?:ing)? ahead, meet, meeting, held, happening`}`;
 
@@ -48,7 +50,7 @@ export const PAST_TENSE = pattern`${REGULAR_PAST}|${anyOf`
   raised, absent, held, paid, sent, since, thank(?:s| you)[^.]* (?:who|for), well done,
   congratulations, был[аио]?, (?:про|при)ш(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо,
   благодарим, поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли,
-  (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|получи|выигра|участвова)л[ао]?,
+  (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|получи|выигра|боле|[а-я]+ствова)л[ао]?,
   (?:оплачен|получен|оформлен|выдан|утвержден|создан)[аоы]?, [а-я]{3,}[лч]ен[оы]`}`;
 
 export const STILL_TO_COME = pattern`${MOVED}|${anyOf`

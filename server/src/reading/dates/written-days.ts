@@ -1,5 +1,6 @@
+import { MESSAGE_STAMP } from '../text/blocks';
 import { pattern } from '../text/patterns';
-import { cover, joinNeighbours, surroundingsOf, textBetween } from '../text/spans';
+import { cover, joinNeighbours, surroundingsOf, textBetween, textOf } from '../text/spans';
 import { LIST_WORD, RANGE_WORD } from './calendar-words';
 import { applyMonthHeadings, applySchoolYear, applyWeekHeadings } from './headings';
 import { MONTH_DATE_PARSERS } from './month-dates';
@@ -27,11 +28,17 @@ function dropTimes(days: readonly WrittenDay[], folded: string): WrittenDay[] {
   );
 }
 
+function startsMessage(written: WrittenDay, folded: string): boolean {
+  const { before, after } = surroundingsOf(folded, written);
+  return before.endsWith('\n') && MESSAGE_STAMP.test(textOf(folded, written) + after);
+}
+
 /** "Friday 14 May", "tomorrow, Friday", «завтра, 14 мая». */
 function joinLeadingWords(days: readonly WrittenDay[], folded: string): WrittenDay[] {
   return joinNeighbours(days, (first, second) => {
     if (first.day || first.month || first.every) return undefined;
     if (!BEFORE_DATE.test(textBetween(folded, first, second))) return undefined;
+    if (startsMessage(second, folded)) return undefined;
     if (second.day) return { ...second, ...cover(first, second), weekday: first.weekday };
     if (!first.countFrom || !isWeekdayAlone(second)) return undefined;
     return { ...first, ...cover(first, second), weekday: second.weekday };
