@@ -1,5 +1,5 @@
 import { fold } from './text/patterns';
-import { cover, type Span } from './text/spans';
+import type { Span } from './text/spans';
 
 const LAYOUT = /[\s\p{Cf}*>|]/gu;
 const QUOTATION_MARKS = /[«»“”„]/g;
@@ -16,12 +16,14 @@ export interface LocatedQuote {
 interface Skeleton {
   readonly letters: string;
   /** Where in the text each of the letters came from. */
-  readonly origins: readonly Span[];
+  readonly starts: readonly number[];
+  readonly ends: readonly number[];
 }
 
-function skeletonOf(text: string): Skeleton {
-  const plainForms = new Map<string, string>();
-  const origins: Span[] = [];
+/** `plainForms` remembers each character's part of a skeleton. */
+function skeletonOf(text: string, plainForms: Map<string, string>): Skeleton {
+  const starts: number[] = [];
+  const ends: number[] = [];
   let letters = '';
   let start = 0;
   for (const character of text) {
@@ -31,10 +33,13 @@ function skeletonOf(text: string): Skeleton {
     plainForms.set(character, plain);
     const end = start + character.length;
     letters += plain;
-    while (origins.length < letters.length) origins.push({ start, end });
+    while (starts.length < letters.length) {
+      starts.push(start);
+      ends.push(end);
+    }
     start = end;
   }
-  return { letters, origins };
+  return { letters, starts, ends };
 }
 
 /** "4 May" is not a quote of "14 May". */
@@ -44,16 +49,15 @@ function cutsNumber(text: string, { start, end }: Span): boolean {
 
 /** Prepares a text once for the search of many quotes, each of which may be in several places. */
 export function quoteFinderFor(text: string): (quote: string) => Span[] {
-  const { letters, origins } = skeletonOf(text);
+  const plainForms = new Map<string, string>();
+  const { letters, starts, ends } = skeletonOf(text, plainForms);
 
   function placesOf(quote: string): Span[] {
-    const wanted = skeletonOf(quote).letters;
+    const wanted = skeletonOf(quote, plainForms).letters;
     const places: Span[] = [];
     let index = wanted ? letters.indexOf(wanted) : -1;
     while (index !== -1 && places.length < MOST_PLACES) {
-      const first = origins[index];
-      const last = origins[index + wanted.length - 1];
-      if (first && last) places.push(cover(first, last));
+      places.push({ start: starts[index] ?? 0, end: ends[index + wanted.length - 1] ?? 0 });
       index = letters.indexOf(wanted, index + wanted.length);
     }
     return places.filter((place) => !cutsNumber(text, place));

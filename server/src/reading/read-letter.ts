@@ -26,6 +26,8 @@ export async function readLetter(
   letter: Letter,
   find: (input: LetterInput) => Promise<LetterAnswer>,
 ): Promise<Reading> {
+  // With the wait for the model between them, the scan and the checks never stall us together.
+  const scan = scanLetter(letter);
   const answer = letterAnswerSchema.safeParse(await find(toLetterInput(letter))).data;
   if (!answer) throw new Refusal('modelFailed');
 
@@ -38,7 +40,6 @@ export async function readLetter(
   if (answer.kind === 'identityDocument')
     return { ...about, writtenOn: null, cards: [], mentions: [] };
 
-  const scan = scanLetter(letter);
   const cards = toCards(letter, answer.findings, scan);
   return {
     ...about,

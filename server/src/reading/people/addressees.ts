@@ -77,15 +77,23 @@ function carriesOver(source: Sentence, sentence: Sentence, scan: Scan, firstIn: 
   return !areBothEvents || SAME_PEOPLE.test(sentence.text) || isPersonal(firstIn([source]));
 }
 
-function inheritedBy(own: Sentence, scan: Scan, firstIn: FirstIn): Audience | undefined {
-  const { index } = own;
-  const above = scan.sentences.slice(Math.max(0, index - REACH), index).toReversed();
-  const below = untilDated(scan.sentences.slice(index + 1, index + REACH), scan);
-  const greetings = scan.sentences.slice(0, REACH).filter((sentence) => {
+function greetingsOf(scan: Scan): Sentence[] {
+  return scan.sentences.slice(0, REACH).filter((sentence) => {
     const isTitle = sentence.index === 0 && isHeading(sentence, scan);
     const isGreeting = GREETING.test(sentence.text) && !scan.datedSentences.has(sentence);
     return isTitle || isGreeting || ADDRESS_LINE.test(sentence.text);
   });
+}
+
+function inheritedBy(
+  own: Sentence,
+  greetings: readonly Sentence[],
+  scan: Scan,
+  firstIn: FirstIn,
+): Audience | undefined {
+  const { index } = own;
+  const above = scan.sentences.slice(Math.max(0, index - REACH), index).toReversed();
+  const below = untilDated(scan.sentences.slice(index + 1, index + REACH), scan);
   return (
     firstIn(
       [...above, ...below.slice(0, 1)].filter((source) => carriesOver(source, own, scan, firstIn)),
@@ -109,6 +117,7 @@ export function addresseeFinderFor(letter: Letter, scan: Scan): (evidence: Evide
     return audiences.get(sentence);
   }
   const firstIn: FirstIn = (sentences) => sentences.map(audienceOf).find(Boolean);
+  const greetings = greetingsOf(scan);
 
   return ({ finding, quote, found }) => {
     const own = found?.clause ?? quote;
@@ -120,7 +129,7 @@ export function addresseeFinderFor(letter: Letter, scan: Scan): (evidence: Evide
     return (
       read(scan.text.slice(sentence.start, own.start)) ??
       firstIn(found?.replaces ? [found.replaces.sentence] : []) ??
-      inheritedBy(sentence, scan, firstIn) ??
+      inheritedBy(sentence, greetings, scan, firstIn) ??
       EVERYONE
     );
   };

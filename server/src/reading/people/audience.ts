@@ -19,9 +19,9 @@ function wordsOf(folded: string): string {
 }
 
 /** For a class with a name of its own, such as "Owls", "3JS" or «Солнышко». */
-function namesClass(folded: string, className: string): boolean {
+function ownNameOf(className: string): string | undefined {
   const name = wordsOf(fold(className).replace(GENERAL_WORD, ''));
-  return OWN_NAME.test(name) && ` ${wordsOf(folded)} `.includes(` ${name} `);
+  return OWN_NAME.test(name) ? name : undefined;
 }
 
 /** Gives a reader of passages, which answers undefined for one that names no child and no class. */
@@ -30,7 +30,12 @@ export function audienceReaderFor(
 ): (passage: string) => Audience | undefined {
   const findNamed = nameFinderFor(children);
   const classes = children.flatMap(({ id, classes: names }) =>
-    names.map((className) => ({ childId: id, className, own: readClassName(className) })),
+    names.map((className) => ({
+      childId: id,
+      className,
+      own: readClassName(className),
+      ownName: ownNameOf(className),
+    })),
   );
   // While a child has no class, any class's date may be theirs, so none is folded away.
   const knowsEveryYear =
@@ -42,9 +47,11 @@ export function audienceReaderFor(
     const folded = fold(passage);
     const named = findNamed(passage);
     const written = findClasses(folded);
+    const words = ` ${wordsOf(folded)} `;
     const matching = classes.filter(
-      ({ className, own }) =>
-        (own && written.some((each) => holdsClass(each, own))) || namesClass(folded, className),
+      ({ own, ownName }) =>
+        (own && written.some((each) => holdsClass(each, own))) ||
+        (ownName && words.includes(` ${ownName} `)),
     );
 
     const reasons = children.flatMap((child): Reason | [] => {

@@ -1,7 +1,7 @@
 import { MONTH, WEEKDAY } from '../dates/calendar-words';
 import { anyOf, matchesOf, pattern } from './patterns';
 
-const SYMBOL_BULLET = /^[^\p{L}\p{N}\p{Sc}\s"'«“([№#@&<|-].*[\p{L}\p{N}]/u;
+const SYMBOL_BULLET = /^[^\p{L}\p{N}\p{Sc}\s"'«“([№#@&<|-].{0,24}[\p{L}\p{N}]/u;
 const NUMBER_BULLET = /^\d{1,2}[.)] /;
 const DASH_BULLET = /^- /;
 const BULLETS = [SYMBOL_BULLET, NUMBER_BULLET, DASH_BULLET];
@@ -22,7 +22,7 @@ const ITEM_STARTS = [
   ...BULLETS,
   LABEL,
   DAY_FIRST,
-  /^\d\d?[:.]\d\d.*[a-zа-я]{3}/,
+  /^\d\d?[:.]\d\d.{0,24}[a-zа-я]{3}/,
   pattern`^[^\d:.,]{2,36} - (?:${A_DAY}|\d\d?[./]\d\d)`,
   MONTH_ALONE,
   /^(?:years?|grades?) \d/,
