@@ -50,6 +50,12 @@ test.each([
     'a month that heads its rows',
     'March\nTue 2nd Quiz in the library, room 12\nApril\nThu 1st Fair',
   ],
+  ['two deadlines', 'До 15 января сдать деньги на экскурсию\nДо 20 января принести справку'],
+  [
+    'a list after a colon',
+    'Планы на январь для родителей 6А:\nдо 19 января тест\nсобрание 21 января',
+  ],
+  ['notes under a greeting', 'Hello to all our lovely Year 3 parents,\nThe trip is on 14 May'],
   ['a ticket', 'Flight 210, Saturday 24 July 2027\nBristol 06:50 → Lisbon 09:25'],
   ['a greeting', 'Subject: The trip and what to bring along\nDear parents, it is on 14 May.'],
   ['a message under its stamp', 'Ольга Котова, [05.01.2027 18:02]\nВикторина будет завтра.'],

@@ -13,12 +13,14 @@ import {
   startAlike,
 } from './line-shapes';
 import { areLinked, isCutShort } from './loose-ends';
+import { anyOf, pattern } from './patterns';
 
 const LINES_OF_A_SENTENCE = 8;
 
 const STAMP_AT_END = /\d:\d\d\]$/;
 const STAMP_AND_AUTHOR = /^.*?(?:\D: |$)/;
-const GREETING = /^(?:dear|уважаем[а-я]+) /;
+const GREETING = pattern`^${anyOf`dear, hello, hi, уважаем…, дорогие`}`;
+const WHOLE_GREETING = pattern`${GREETING}[^,.!?]*,$`;
 const ONE_WORD = /^[a-zа-я]+$/;
 const MARK_AT_END = /(?<![ap]\.m)[.!?;:]$/;
 
@@ -28,6 +30,8 @@ interface LineBreak {
   readonly item: string;
   readonly itemAbove: string;
   readonly line: MeasuredLine;
+  /** Whether `line` took the overflow of a full line. */
+  readonly isOverflow: boolean;
   readonly next: string;
   /** From `next` on. */
   readonly below: readonly MeasuredLine[];
@@ -90,6 +94,15 @@ function endsList(lineBreak: LineBreak): boolean {
   return MARK_AT_END.test(lookAhead(lineBreak).onward);
 }
 
+/** A colon leads either to its own one day or to a list under it. */
+function isDayOfLabel(lineBreak: LineBreak): boolean {
+  const { item, line, next } = lineBreak;
+  const { itemBelow } = lookAhead(lineBreak);
+  if (saysWhen(item) || !saysWhen(next) || hasLikeBelow(lineBreak)) return false;
+  if (itemBelow && !startAlike(item, itemBelow)) return false;
+  return DAY_FIRST.test(next) || areLinked(line.text, next);
+}
+
 /** A table's row goes on until it has as many cells as the rows round it. */
 function fitsInRow({ itemAbove, item, next, below }: LineBreak): boolean {
   const rows = [itemAbove, ...below.map(({ text }) => text)];
@@ -98,8 +111,8 @@ function fitsInRow({ itemAbove, item, next, below }: LineBreak): boolean {
 
 /** A reply wraps a wrapped letter again, which leaves every other line short in mid-sentence. */
 function isWrappedTwice(lineBreak: LineBreak): boolean {
-  const { item, line, next } = lineBreak;
-  if (item === line.text || looksLikeItem(item) || MARK_AT_END.test(line.text)) return false;
+  const { item, line, isOverflow, next } = lineBreak;
+  if (!isOverflow || looksLikeItem(item) || MARK_AT_END.test(line.text)) return false;
   return isProse(lineBreak) && (isSentence(item) || areLinked(line.text, next));
 }
 
@@ -110,17 +123,18 @@ function isOneNote(lineBreak: LineBreak): boolean {
   return SENTENCE_MARK.test(item) || DAY_FIRST.test(next) || ![item, next].every(saysWhen);
 }
 
-function isLastWordOfTitle({ itemAbove, next }: LineBreak): boolean {
-  return !itemAbove && ONE_WORD.test(next) && !looksLikeItem(next);
+function isLastWordOfTitle({ itemAbove, item, next }: LineBreak): boolean {
+  return !itemAbove && !saysWhen(item) && ONE_WORD.test(next) && !looksLikeItem(next);
 }
 
 function carriesOn(lineBreak: LineBreak): boolean {
   const { item, line, next, below, opening } = lineBreak;
   if (isCutShort(line.text, next, below[1]?.text ?? '')) return true;
   if (!line.isFull && !isWrappedTwice(lineBreak)) return false;
-  if (STAMP_AT_END.test(line.text) || startsItem(lineBreak)) return false;
+  if (STAMP_AT_END.test(line.text) || WHOLE_GREETING.test(item)) return false;
+  if (startsItem(lineBreak)) return false;
+  if (line.text.endsWith(':')) return isDayOfLabel(lineBreak);
   if (areLinked(line.text, next)) return true;
-  if (line.text.endsWith(':')) return DAY_FIRST.test(next) && !hasLikeBelow(lineBreak);
   if (cellBreaksIn(next) > 0) return fitsInRow(lineBreak);
   if (endsList(lineBreak) || [item, next].every(isDiaryEntry)) return false;
   if (MESSAGE_STAMP.test(opening) || isProse(lineBreak)) return true;
@@ -138,7 +152,9 @@ function findWrapsIn(block: readonly MeasuredLine[], isLetterhead: boolean): boo
     const typed = joined(block.slice(first, Math.min(index, first + LINES_OF_A_SENTENCE)));
     const item = MESSAGE_STAMP.test(typed) ? typed.replace(STAMP_AND_AUTHOR, '') : typed;
     const below = block.slice(index, index + LINES_OF_A_SENTENCE);
-    if (carriesOn({ item, itemAbove, line, next, below, opening, isLetterhead })) return true;
+    const isOverflow = index - first > 1 && (block[index - 2]?.isFull ?? false);
+    const lineBreak = { item, itemAbove, line, isOverflow, next, below, opening, isLetterhead };
+    if (carriesOn(lineBreak)) return true;
     first = index;
     itemAbove = item;
     return false;

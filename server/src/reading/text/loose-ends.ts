@@ -8,8 +8,7 @@ const UNFINISHED = pattern`(?:${anyOf`
   в, во, на, до, по, с, со, к, и, для, от, у, о, за, не, не позднее`}(?<!\d ?[a-zа-д])|[@&№])$`;
 
 const DAY_NUMBER = /\d\d?(?:st|nd|rd|th|-го)?/;
-const ROW_OF_MONTH = pattern`
-  ^[^a-zа-я\d]*(?:${WEEKDAY},? )?${DAY_NUMBER}\>(?![:./]\d|[.)] )`;
+const ROW_OF_MONTH = pattern`^[^a-zа-я\d]*(?:${WEEKDAY},? )?${DAY_NUMBER}\>(?![:./]\d|[.)] )`;
 const BROKEN_DATE = pattern`
   \<${DAY_NUMBER}\n${MONTH}(?!:$|\.? \d\d?\>(?![:.]\d))|
   (?<!\d\w?)[a-z],? ${MONTH}\n${DAY_NUMBER}[.,]`;
@@ -18,9 +17,12 @@ const PAUSE_AT_END = /(?:,| -|\|)$/;
 const OPEN_BRACKET = /\([^()]*\n[^(]*\)|«[^«»]*\n[^«]*»/;
 const PARTED_DATE = pattern`
   ${WEEKDAY}\n(?:\d|${MONTH})|${MONTH}\.?\n(?:20\d\d|${DAY_NUMBER}$)|\d\n[ap]\.?m\>`;
-const LEANS_BACK = pattern`
-  ^(?:[|«]|[\d:.]+(?: ?[ap]m)?$|(?:в|на|с|on|from) \d|${anyOf`
-  at, to, by, until, till, and, or, of, до, по, и, а, не позднее`})`;
+const LEANS_BACK = pattern`^(?:[|«]|${anyOf`at, to, until, till, and, or, of, и, а`})`;
+const PREPOSITION = anyOf`on, from, by, в, на, с, до, по, не позднее`;
+const NUMBER = /[\d:./-]+(?:st|nd|rd|th| ?[ap]m)?/;
+/** «До 25 марта» ends the line above, whereas «до 25 марта сдать деньги» is a line of its own. */
+const NOTHING_BUT_WHEN = pattern`
+  ^(?:${NUMBER}|${PREPOSITION}(?: (?:${PREPOSITION}|at|to|${NUMBER}|${MONTH}|${WEEKDAY}),?)+)$`;
 
 /** No line that a person typed ends with "on the", or between a day and its month. */
 export function isCutShort(line: string, next: string, afterNext: string): boolean {
@@ -30,6 +32,6 @@ export function isCutShort(line: string, next: string, afterNext: string): boole
 
 /** Weaker signs, which tell only where the line is full: a comma, an open bracket, an "until". */
 export function areLinked(line: string, next: string): boolean {
-  if (PAUSE_AT_END.test(line) || LEANS_BACK.test(next)) return true;
+  if (PAUSE_AT_END.test(line) || LEANS_BACK.test(next) || NOTHING_BUT_WHEN.test(next)) return true;
   return [OPEN_BRACKET, PARTED_DATE].some((sign) => sign.test(`${line}\n${next}`));
 }
