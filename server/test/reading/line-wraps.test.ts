@@ -23,6 +23,7 @@ test.each([
   ["a label's days", 'Half term: 14 February\nStaff training days (no pupils):⏎26 November'],
   ['a number that is no bullet', 'Собрание начнётся в 18:30, кабинет⏎14. Просим не опаздывать.'],
   ["a title's last word", 'Oakfield Primary School Summer⏎Fair\nSaturday 26 June\n12-3pm'],
+  ['a lone row', 'Year 3\n14 May - trip to the Natural History⏎Museum'],
   ['a list item', 'Tuesday\n- Year 4 workshop about Vikings⏎(drama studio)'],
   ['a letter with a long link', `The parents' evening will take place⏎next Tuesday.\n\n${LINK}`],
   [

@@ -64,7 +64,7 @@ function isProse({ below }: LineBreak): boolean {
 
 function isInList(lineBreak: LineBreak): boolean {
   const { itemAbove, item } = lineBreak;
-  if (hasBullet(item) || cellBreaksIn(item) > 1) return true;
+  if (hasBullet(item) || DAY_FIRST.test(item) || cellBreaksIn(item) > 1) return true;
   return areOfOneList(itemAbove, item) || areOfOneList(item, lookAhead(lineBreak).itemBelow);
 }
 
