@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { sync } from '@/stores/sync-store';
 
 import { openApp } from '../support/app';
 import { createFamily } from '../support/server';
@@ -33,6 +35,20 @@ test('a week outside the cache loads on demand', async () => {
   await goToFarDay();
 
   expect(await findButton(/^Museum trip/)).toBeOnTheScreen();
+});
+
+test('a day in the month picker outlasts the arrival of events under a finger', async () => {
+  const { parent } = await createFamily();
+  await openApp(parent);
+  await openSection('Week');
+  await tap('Go to a date');
+  const day = await findButton('Friday 15 January 2027');
+
+  await saveNewEvent({ title: 'Dentist', date: '2027-01-15' });
+  await act(sync);
+  fireEvent.press(day);
+
+  expect(await findButton(/^Dentist/)).toBeOnTheScreen();
 });
 
 test('offline, a week outside the cache says that it needs a connection', async () => {

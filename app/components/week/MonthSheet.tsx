@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/use-days';
 import { useSchedule } from '@/hooks/use-schedule';
 import { useColours } from '@/hooks/use-theme';
 
-import { MonthDay } from './MonthDay';
+import { MonthContext, MonthDay } from './MonthDay';
 import { MonthHeader } from './MonthHeader';
 
 interface Props {
@@ -48,25 +48,18 @@ export function MonthSheet({ chosen, passes, onChoose, onClose }: Props): ReactN
       onClose={onClose}
     >
       <MonthHeader month={month} onChange={setMonth} />
-      <Calendar
-        key={month}
-        current={month}
-        firstDay={1}
-        hideExtraDays
-        customHeader={NoHeader}
-        dayComponent={({ date }) =>
-          date && (
-            <MonthDay
-              day={date.dateString}
-              isChosen={date.dateString === chosen}
-              occurrences={occurrences}
-              onChoose={choose}
-            />
-          )
-        }
-        theme={{ calendarBackground: colours.clear, weekVerticalMargin: 0 }}
-        style={styles.month}
-      />
+      <MonthContext value={{ chosen, occurrences, onChoose: choose }}>
+        <Calendar
+          key={month}
+          current={month}
+          firstDay={1}
+          hideExtraDays
+          customHeader={NoHeader}
+          dayComponent={MonthDay}
+          theme={{ calendarBackground: colours.clear, weekVerticalMargin: 0 }}
+          style={styles.month}
+        />
+      </MonthContext>
     </Sheet>
   );
 }
