@@ -60,15 +60,16 @@ export function Leaf(props: Props): ReactNode {
 
   const swipe = Gesture.Pan()
     .withTestId(isOpen ? 'week-swipe' : '')
-    .enabled(isOpen)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SWIPE_START, SWIPE_START])
     .onUpdate(({ translationX }) => {
+      if (!isOpen) return;
       const share = Math.max(-1, Math.min(1, -translationX / width));
       if (Math.sign(share) !== Math.sign(turn.get())) scheduleOnRN(onLift, Math.sign(share));
       turn.set(share);
     })
     .onEnd(({ translationX, velocityX }) => {
+      if (!isOpen) return;
       const step = -Math.sign(translationX);
       const turns = -step * (translationX + velocityX * GLIDE_SECONDS) > width * SHARE_TO_TURN;
       if (turns) scheduleOnRN(onSwipe, step);
