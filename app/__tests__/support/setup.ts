@@ -17,9 +17,6 @@ globalThis.WebSocket = WebSocket;
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// An answer from the server can redraw an element between its being found and being checked.
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 // A real server answers whenever it likes, so the app's updates cannot all be wrapped in act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
