@@ -54,9 +54,8 @@ export function findingWith(
  * whole, and so fails: that model answered some other question.
  */
 function withoutMalformed(findings: unknown): unknown {
-  if (!Array.isArray(findings) || !findings.some((each) => 'quote' in Object(each)))
-    return findings;
-  return findings.filter((each) => findingSchema.safeParse(each).success);
+  const hasQuotes = Array.isArray(findings) && findings.some((each) => 'quote' in Object(each));
+  return hasQuotes ? findings.filter((each) => findingSchema.safeParse(each).success) : findings;
 }
 
 export const letterAnswerSchema = z.object({
