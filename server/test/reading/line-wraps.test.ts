@@ -34,6 +34,11 @@ test.each([
     'a letter that was wrapped twice',
     'We will be staying at the outdoor centre⏎from Wednesday⏎9th to Friday 11th June this year.',
   ],
+  ['a range of days', 'Attendance from 3 September 2026⏎to 9 July 2027: 97%'],
+  [
+    'a quoted name that was wrapped twice',
+    'Ученики приглашают родных на праздник «Прощай,⏎первый⏎класс!». Он будет 25 мая.',
+  ],
 ])('a wrap is undone in %s', (_, text) => {
   expect(tidy(text.replaceAll('⏎', '\n')).text).toBe(text.replaceAll('⏎', ' '));
 });

@@ -129,7 +129,7 @@ function isLastWordOfTitle({ itemAbove, item, next }: LineBreak): boolean {
 
 function carriesOn(lineBreak: LineBreak): boolean {
   const { item, line, next, below, opening } = lineBreak;
-  if (isCutShort(line.text, next, below[1]?.text ?? '')) return true;
+  if (isCutShort(item, next, below[1]?.text ?? '')) return true;
   if (!line.isFull && !isWrappedTwice(lineBreak)) return false;
   if (STAMP_AT_END.test(line.text) || WHOLE_GREETING.test(item)) return false;
   if (startsItem(lineBreak)) return false;

@@ -12,9 +12,10 @@ const ROW_OF_MONTH = pattern`^[^a-zа-я\d]*(?:${WEEKDAY},? )?${DAY_NUMBER}\>(?!
 const BROKEN_DATE = pattern`
   \<${DAY_NUMBER}\n${MONTH}(?!:$|\.? \d\d?\>(?![:.]\d))|
   (?<!\d\w?)[a-z],? ${MONTH}\n${DAY_NUMBER}[.,]`;
+const BROKEN_PAIR = /«[^«»]*\n[^«]*»|\bfrom \d.*\n(?:to|until) \d/;
 
 const PAUSE_AT_END = /(?:,| -|\|)$/;
-const OPEN_BRACKET = /\([^()]*\n[^(]*\)|«[^«»]*\n[^«]*»/;
+const OPEN_BRACKET = /\([^()]*\n[^(]*\)/;
 const PARTED_DATE = pattern`
   ${WEEKDAY}\n(?:\d|${MONTH})|${MONTH}\.?\n(?:20\d\d|${DAY_NUMBER}$)|\d\n[ap]\.?m\>`;
 const LEANS_BACK = pattern`^(?:[|«]|${anyOf`at, to, until, till, and, or, of, и, а`})`;
@@ -24,10 +25,12 @@ const NUMBER = /[\d:./-]+(?:st|nd|rd|th| ?[ap]m)?/;
 const NOTHING_BUT_WHEN = pattern`
   ^(?:${NUMBER}|${PREPOSITION}(?: (?:${PREPOSITION}|at|to|${NUMBER}|${MONTH}|${WEEKDAY}),?)+)$`;
 
-/** No line that a person typed ends with "on the", or between a day and its month. */
+/** No line that a person typed ends with "on the", or inside a date, a range or «a name». */
 export function isCutShort(line: string, next: string, afterNext: string): boolean {
+  const both = `${line}\n${next}`;
   const isMonthHeading = MONTH_ALONE.test(next) && ROW_OF_MONTH.test(afterNext);
-  return UNFINISHED.test(line) || (BROKEN_DATE.test(`${line}\n${next}`) && !isMonthHeading);
+  if (BROKEN_DATE.test(both) && !isMonthHeading) return true;
+  return UNFINISHED.test(line) || BROKEN_PAIR.test(both);
 }
 
 /** Weaker signs, which tell only where the line is full: a comma, an open bracket, an "until". */
