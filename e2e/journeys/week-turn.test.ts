@@ -1,5 +1,6 @@
 import { addEvent } from '../../server/test/calendar/steps';
 import { expect, test } from '../support/fixtures';
+import { isInSight } from '../support/sight';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
@@ -17,12 +18,12 @@ test.beforeEach(async ({ page, server, openApp }) => {
 });
 
 test('the next week already lies beneath a page that is being turned', async ({ page }) => {
-  await expect(page.getByText('Book fair')).toBeVisible();
+  await expect.poll(() => isInSight(page.getByText('Book fair'))).toBe(true);
 });
 
 test('a page that is let go past the middle turns out of sight', async ({ page }) => {
   await page.mouse.up();
 
   await expect(page.getByRole('heading', { name: '11–17 January' })).toBeVisible();
-  await expect(page.getByText('Open days')).toBeHidden();
+  await expect.poll(() => isInSight(page.getByText('Open days'))).toBe(false);
 });

@@ -1,4 +1,6 @@
 import { addEvent, moveLesson } from '../../server/test/calendar/steps';
+import { expect } from '../support/fixtures';
+import { isInSight } from '../support/sight';
 
 const TITLES = {
   swimming: { en: 'Swimming', ru: 'Плавание' },
@@ -30,7 +32,7 @@ export const scenes = [
       await openWeek({ page, t });
       const leaving = await page.getByRole('button', { name: /09:00–14:30/ }).elementHandle();
       await tap(page, t('calendar.week.next'));
-      await leaving.waitForElementState('hidden');
+      await expect.poll(() => isInSight(leaving)).toBe(false);
     },
   },
   {
