@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { sync } from '@/stores/sync-store';
 
 import { openApp } from '../support/app';
 import { createFamily } from '../support/server';
-import { openSection, pick, tap } from '../support/user';
+import { openSection, pick, press, tap } from '../support/user';
 import { saveNewEvent } from '../sync/steps';
 import { addEvent, findButton, queryButton } from './steps';
 
@@ -46,7 +46,7 @@ test('a day in the month picker outlasts the arrival of events under a finger', 
 
   await saveNewEvent({ title: 'Dentist', date: '2027-01-15' });
   await act(sync);
-  fireEvent.press(day);
+  press(day);
 
   expect(await findButton(/^Dentist/)).toBeOnTheScreen();
 });

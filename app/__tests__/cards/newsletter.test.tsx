@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { expectSaved } from '../calendar/steps';
 import { createFamily } from '../support/server';
-import { tap } from '../support/user';
+import { press, tap } from '../support/user';
 import { findCard, modelWillFind, openLetter } from './steps';
 
 /** Fourteen dates: eight for other classes, two for the whole school, four for Masha and Leo. */
@@ -45,7 +45,7 @@ function cardTitles() {
 
 function sayWholeFamilyForAll() {
   const question = within(screen.getByLabelText('Who are these 2 dates for?'));
-  fireEvent.press(question.getByRole('checkbox', { name: 'Whole family' }));
+  press(question.getByRole('checkbox', { name: 'Whole family' }));
 }
 
 test("the family's own cards come first, with other classes folded away", async () => {
@@ -121,7 +121,7 @@ test('one action dismisses the rest', async () => {
 
 test('a rejected card can be copied into the event form', async () => {
   const parent = await openNewsletter();
-  fireEvent.press((await findCard('Museum trip')).getByRole('button', { name: 'Reject' }));
+  press((await findCard('Museum trip')).getByRole('button', { name: 'Reject' }));
 
   await tap(/Tap to copy into a new event/);
   await tap('Save');

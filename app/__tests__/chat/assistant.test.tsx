@@ -9,7 +9,7 @@ import { addEvent, SWIMMING } from '../../../server/test/calendar/steps';
 import { familyChat } from '../../../server/test/chat/steps';
 import { NARROW, openApp, resize, WIDE } from '../support/app';
 import { createFamily, server } from '../support/server';
-import { openSection, tap, type } from '../support/user';
+import { openSection, press, tap, type } from '../support/user';
 import { say } from './steps';
 
 const NO_ANSWER = 'Your family’s data has no answer to that.';
@@ -132,7 +132,7 @@ test('a message that could not be fetched is brought by Retry', async () => {
   const retry = await screen.findByRole('button', { name: 'Retry' });
   axios.interceptors.request.eject(losing);
 
-  fireEvent.press(retry);
+  press(retry);
 
   expect(await screen.findByText('Who has the key?')).toBeVisible();
 });

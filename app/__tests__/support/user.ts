@@ -1,8 +1,16 @@
 /** What a person does to the screen. Each step waits for its control to be there. */
 import { fireEvent, screen } from '@testing-library/react-native';
 
+let timeStamp = 0;
+
+/** `afterMs` is the time since the last press. */
+export function press(element, { afterMs = 1000, pageY = 0 } = {}) {
+  timeStamp += afterMs;
+  fireEvent.press(element, { timeStamp, nativeEvent: { pageX: 0, pageY } });
+}
+
 export async function tap(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function type(label, text) {

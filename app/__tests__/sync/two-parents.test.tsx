@@ -5,7 +5,7 @@ import { approve, eventsOf, proposeEvent, reject } from '../../../server/test/pr
 import { expectSaved } from '../calendar/steps';
 import { restartApp } from '../support/app';
 import { createFamily } from '../support/server';
-import { tap, type } from '../support/user';
+import { press, tap, type } from '../support/user';
 import { openOffline, reconnect, saveEdit } from './steps';
 
 /** Elena renames an event with no signal, while Tom gives it a place. */
@@ -124,4 +124,18 @@ test('a discarded edit does not come back', async () => {
   await restartApp(device);
 
   expect(screen.queryByText('1 change was not saved')).toBeNull();
+});
+
+test('a double tap on Discard drops one edit of two', async () => {
+  const { event, device } = await meetConflict();
+  await saveEdit(event, { note: 'Bring wellies' });
+  await reconnect(device);
+  await tap('Review');
+  const [first, second] = await screen.findAllByRole('button', { name: 'Discard' });
+
+  press(first);
+  press(second, { afterMs: 200 });
+  await restartApp(device);
+
+  expect(await screen.findByText('1 change was not saved')).toBeOnTheScreen();
 });

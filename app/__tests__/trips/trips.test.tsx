@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { BOOKING, checklistOf, planTrip } from '../../../server/test/trips/steps';
 import { fileDocument } from '../../../server/test/vault/steps';
 import { findCard, openLetter } from '../cards/steps';
 import { openApp, WIDE } from '../support/app';
 import { createFamily } from '../support/server';
-import { openSection, pick, tap, type } from '../support/user';
+import { openSection, pick, press, tap, type } from '../support/user';
 
 const CONSULATE = /for information only\. Confirm the entry rules with the consulate/;
 
@@ -160,7 +160,7 @@ test("a booking's trip card takes another traveller before approval", async () =
   const { parent, child, sibling } = await createFamily();
   await openLetter(parent, BOOKING);
 
-  fireEvent.press((await findCard('Trip')).getByRole('button', { name: 'Edit' }));
+  press((await findCard('Trip')).getByRole('button', { name: 'Edit' }));
   await tap('Masha', 'checkbox');
   await tap('Save and approve');
 

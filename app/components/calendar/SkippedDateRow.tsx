@@ -44,6 +44,7 @@ function RestoreButton({ series, date }: Props): ReactNode {
     <Touchable
       aria-label={t('calendar.skipped.restoreDay', { day })}
       disabled={restoring.isPending}
+      goesAway
       onPress={restoring.mutate}
       style={styles.restore}
     >

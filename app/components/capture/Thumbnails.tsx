@@ -31,6 +31,7 @@ export function Thumbnails({ files, onRemove }: Props): ReactNode {
           {onRemove && (
             <Touchable
               aria-label={t('capture.removePage', { number: index + 1 })}
+              goesAway
               onPress={() => onRemove(file)}
               style={StyleSheet.absoluteFill}
             >

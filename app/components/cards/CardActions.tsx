@@ -24,7 +24,13 @@ export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Pro
   return (
     <View style={styles.actions}>
       <View style={styles.lesser}>
-        <Button kind="quiet" label={t('cards.reject')} disabled={isBusy} onPress={onReject} />
+        <Button
+          kind="quiet"
+          label={t('cards.reject')}
+          disabled={isBusy}
+          goesAway
+          onPress={onReject}
+        />
         {canApply && hasFields && (
           <Button
             kind="plain"
@@ -40,6 +46,7 @@ export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Pro
           icon={isDouble ? undefined : 'check'}
           label={t(isDouble ? 'cards.addAnyway' : 'cards.approve')}
           disabled={isBusy || lacksAudience(change)}
+          goesAway
           onPress={() => (isComplete(change) ? onApprove(review) : onEdit(review))}
           style={styles.approve}
         />

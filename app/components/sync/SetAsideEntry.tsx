@@ -44,11 +44,13 @@ export function SetAsideEntry({ entry }: { readonly entry: OutboxEntry }): React
         <Button
           kind="danger"
           label={t('sync.setAside.discard')}
+          goesAway
           onPress={() => discardEntries([entry]).catch(showFailure)}
           style={styles.button}
         />
         <Button
           label={label}
+          goesAway
           onPress={() => retryEntry(entry, write).catch(showFailure)}
           style={styles.button}
         />

@@ -25,11 +25,12 @@ export interface ButtonProps {
   readonly icon?: IconName;
   readonly isBusy?: boolean;
   readonly disabled?: boolean;
+  readonly goesAway?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 export function Button(props: ButtonProps): ReactNode {
-  const { label, onPress, kind = 'primary', icon, isBusy, disabled, style } = props;
+  const { label, onPress, kind = 'primary', icon, isBusy, disabled, goesAway, style } = props;
   const styles = useStyles();
   const tone = TONES[kind];
   const colour = useColours()[tone];
@@ -39,6 +40,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      goesAway={goesAway}
       onPress={onPress}
       style={[styles.button, styles[kind], style]}
     >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,19 +8,31 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { isSlip, watchForSlip } from '@/utils/double-tap';
+
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   readonly onPress: () => void;
+  /** A tap takes this control away. A double tap must not reach what slides into its place. */
+  readonly goesAway?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** Whatever can be tapped: a button unless it is given another role, dimmed while pressed. */
-export function Touchable({ onPress, style, role = 'button', ...props }: Props): ReactNode {
+export function Touchable(props: Props): ReactNode {
+  const { onPress, goesAway, style, role = 'button', ...pressable } = props;
+
+  function press(event: GestureResponderEvent): void {
+    if (isSlip(event)) return;
+    if (goesAway) watchForSlip(event);
+    onPress();
+  }
+
   return (
     <Pressable
-      {...props}
+      {...pressable}
       role={role}
-      onPress={() => onPress()}
-      style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
+      onPress={press}
+      style={({ pressed }) => [style, (pressed || pressable.disabled) && styles.dimmed]}
     />
   );
 }
