@@ -1,4 +1,4 @@
-import { detachedAfter, isDetachedFrom } from '@pencilled/core/detached-events';
+import { isDetachedFrom, withDetached } from '@pencilled/core/detached-events';
 import {
   applyCancellation,
   applyEventDeletion,
@@ -66,11 +66,10 @@ function changeWithDetached(
   const event = snapshot.events.find((each) => each.id === id);
   if (!event || !haveSameFields(request.before, event)) return snapshot;
 
-  const successors = change(event);
   const detached = snapshot.events.filter((each) => isDetachedFrom(event, each));
-  const kept = detachedAfter(event, request, successors, detached);
+  const left = withDetached(event, request, change(event), detached);
   const others = snapshot.events.filter((each) => each !== event && !detached.includes(each));
-  return { ...snapshot, events: successors.reduce(withSaved, [...others, ...kept]) };
+  return { ...snapshot, events: left.reduce(withSaved, others) };
 }
 
 /** An event that moves in from days that are not loaded is known only from the edit itself. */

@@ -40,6 +40,11 @@ export function startsOn(event: EventDates, day: Day): boolean {
   return startDaysIn(event, { from: day, to: day }).includes(day);
 }
 
+/** Whether an occurrence would start on the day if no date were skipped. */
+export function ruleFallsOn(event: EventDates, day: Day): boolean {
+  return startsOn({ ...event, skippedDates: [] }, day);
+}
+
 /** The first day of the first occurrence that has not ended before `from`. */
 export function nextStartDay(event: EventDates, from: Day): Day | undefined {
   const lastObstacle = [event.date, ...event.skippedDates].reduce(

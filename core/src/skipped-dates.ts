@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import type { Day } from './days';
-import { isDetachedFrom } from './detached-events';
+import { findDetached } from './detached-events';
 import { eventDeletionSchema } from './event-edits';
 import type { CalendarEvent, EventFields } from './events';
-import { fieldsOfOccurrence, occurrenceOn, startsOn } from './occurrences';
+import { fieldsOfOccurrence, occurrenceOn, ruleFallsOn } from './occurrences';
 import { isSameEvent } from './same-event';
 
 /** Asks for `occurrenceDate` back. Nothing else takes a date off a series' skipped ones. */
@@ -14,7 +14,7 @@ export type Restoration = z.infer<typeof restorationSchema>;
 /** After a split or a new weekday, a series still lists days on which it would not fall anyway. */
 export function skipsDate(series: CalendarEvent, date: Day): boolean {
   if (!series.rrule || !series.skippedDates.includes(date)) return false;
-  return startsOn({ ...series, skippedDates: [] }, date);
+  return ruleFallsOn(series, date);
 }
 
 export function comingSkippedDates(series: CalendarEvent, from: Day): Day[] {
@@ -38,10 +38,7 @@ export function findReplacement(
   events: readonly CalendarEvent[],
 ): CalendarEvent | undefined {
   const lesson = fieldsOfOccurrence(occurrenceOn(series, date));
-  return (
-    events.find((event) => isDetachedFrom(series, event) && event.detachedFrom?.date === date) ??
-    events.find((event) => isCopyOf(lesson, event))
-  );
+  return findDetached(series.id, date, events) ?? events.find((event) => isCopyOf(lesson, event));
 }
 
 export function applyRestoration(series: CalendarEvent, date: Day): CalendarEvent {

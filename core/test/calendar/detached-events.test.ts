@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { detachedAfter } from '../../src/detached-events';
+import { withDetached } from '../../src/detached-events';
 import { applyEventDeletion, applyEventEdit, applyMove, scopesFor } from '../../src/event-edits';
 import { fieldsOf } from '../../src/events';
 import { occurrenceOn } from '../../src/occurrences';
@@ -16,14 +16,18 @@ function edit(event, scope, occurrenceDate, changes) {
   return applyEventEdit(event, { writeId: 'second', scope, occurrenceDate, fields });
 }
 
+function movedAfter(series, reach, successors) {
+  return withDetached(series, reach, successors, [MOVED]).filter(({ id }) => id === MOVED.id);
+}
+
 function movedAfterDeleting(scope, occurrenceDate, series = SERIES) {
   const reach = { scope, occurrenceDate };
-  return detachedAfter(series, reach, applyEventDeletion(series, reach), [MOVED]);
+  return movedAfter(series, reach, applyEventDeletion(series, reach));
 }
 
 function movedAfterEditing(scope, occurrenceDate, changes) {
   const successors = edit(SERIES, scope, occurrenceDate, changes);
-  return detachedAfter(SERIES, { scope, occurrenceDate }, successors, [MOVED]);
+  return movedAfter(SERIES, { scope, occurrenceDate }, successors);
 }
 
 test('a lesson edited alone remembers its place in the series', () => {

@@ -1,4 +1,4 @@
-import { detachedAfter } from '@pencilled/core/detached-events';
+import { withDetached } from '@pencilled/core/detached-events';
 import {
   applyEventDeletion,
   applyEventEdit,
@@ -43,8 +43,8 @@ async function replaceWithDetached(
   successors: readonly CalendarEvent[],
 ): Promise<void> {
   const detached = await listDetachedEvents(context, viewer, event.id);
-  const kept = detachedAfter(event, reach, successors, detached);
-  await replaceEvents(context, viewer, [event, ...detached], [...successors, ...kept]);
+  const left = withDetached(event, reach, successors, detached);
+  await replaceEvents(context, viewer, [event, ...detached], left);
 }
 
 export function createEvent(

@@ -1,3 +1,4 @@
+import { occurrencesIn } from '@pencilled/core/occurrences';
 import { expect, test } from 'vitest';
 
 import { assistantCard } from '../proposals/assistant-cards';
@@ -19,6 +20,11 @@ async function withSplitSeries() {
   await editEvent(parent, series, { date: '2027-01-12', place: 'New pool' }, from);
   const [earlier, later] = await eventsOf(parent);
   return { parent, earlier, later };
+}
+
+async function januaryDays(parent) {
+  const january = { from: '2027-01-01', to: '2027-01-31' };
+  return occurrencesIn(await eventsOf(parent), january).map(({ date }) => Number(date.slice(-2)));
 }
 
 test('a lesson edited alone goes with its series', async () => {
@@ -78,4 +84,37 @@ test('an event with no link to a series outlives it', async () => {
   await deleteEvent(parent, series);
 
   expect(await eventsOf(parent)).toEqual([lesson]);
+});
+
+test.each([
+  ['WE', [6, 13, 20, 27]],
+  ['TU,WE', [5, 6, 12, 13, 20, 20, 26, 27]],
+])('with a lesson moved to Wednesday, a series changed to %s falls on %j', async (days, dates) => {
+  const { parent, series } = await withMovedLesson();
+
+  await editEvent(parent, series, { rrule: `FREQ=WEEKLY;BYDAY=${days}` });
+
+  expect(await januaryDays(parent)).toEqual(dates);
+});
+
+test('a series that stops repeating does not double a first lesson edited alone', async () => {
+  const { parent } = await createFamily();
+  const whole = await addEvent(parent, SWIMMING);
+  const series = await moveLesson(parent, whole, '2027-01-05', '2027-01-05');
+
+  await editEvent(parent, series, { rrule: null });
+
+  expect(await januaryDays(parent)).toEqual([5]);
+});
+
+test('a last lesson that is made to repeat again does not double a moved one', async () => {
+  const { parent } = await createFamily();
+  const rrule = 'FREQ=WEEKLY;BYDAY=TU;UNTIL=20270112';
+  const whole = await addEvent(parent, { ...SWIMMING, rrule });
+  const series = await moveLesson(parent, whole, '2027-01-12', '2027-01-13');
+  const single = await moveLesson(parent, series, '2027-01-05', '2027-01-05');
+
+  await editEvent(parent, single, { rrule: SWIMMING.rrule });
+
+  expect(await januaryDays(parent)).toEqual([5, 13, 19, 26]);
 });
