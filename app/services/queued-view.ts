@@ -44,45 +44,51 @@ function addEvent(snapshot: Snapshot, event: CalendarEvent): Snapshot {
   return { ...snapshot, events: [...snapshot.events, event] };
 }
 
-/** `change` gives the events that take its place, or false where the server would refuse. */
+/**
+ * `change` gives what takes the place of an event and those detached from it, or false where the
+ * server would refuse.
+ */
 function changeEvent(
   snapshot: Snapshot,
   id: string,
-  change: (event: CalendarEvent) => CalendarEvent[] | false,
+  change: (event: CalendarEvent, detached: CalendarEvent[]) => CalendarEvent[] | false,
 ): Snapshot {
   const event = snapshot.events.find((each) => each.id === id);
-  const successors = event && change(event);
-  if (!successors) return snapshot;
-  return { ...snapshot, events: successors.reduce(withSaved, without(snapshot.events, id)) };
+  if (!event) return snapshot;
+  const detached = snapshot.events.filter((each) => isDetachedFrom(event, each));
+  const left = change(event, detached);
+  if (!left) return snapshot;
+
+  const replacedIds = new Set([event, ...detached, ...left].map((each) => each.id));
+  const others = snapshot.events.filter((each) => !replacedIds.has(each.id));
+  return { ...snapshot, events: [...others, ...left] };
 }
 
-/** An edit or a deletion by hand, which may reach a series' detached events too. */
-function changeWithDetached(
+function changeByHand(
   snapshot: Snapshot,
   id: string,
   request: EventDeletion,
   change: (event: CalendarEvent) => CalendarEvent[],
 ): Snapshot {
-  const event = snapshot.events.find((each) => each.id === id);
-  if (!event || !haveSameFields(request.before, event)) return snapshot;
-
-  const detached = snapshot.events.filter((each) => isDetachedFrom(event, each));
-  const left = withDetached(event, request, change(event), detached);
-  const others = snapshot.events.filter((each) => each !== event && !detached.includes(each));
-  return { ...snapshot, events: left.reduce(withSaved, others) };
+  return changeEvent(snapshot, id, (event, detached) => {
+    const stillFits = haveSameFields(request.before, event);
+    return stillFits && withDetached(event, request, change(event), detached);
+  });
 }
 
 /** An event that moves in from days that are not loaded is known only from the edit itself. */
 function editEvent(snapshot: Snapshot, id: string, edit: EventEdit): Snapshot {
   const withEvent = addEvent(snapshot, newEvent(edit.before, { ...NO_SOURCE, id }));
-  return changeWithDetached(withEvent, id, edit, (event) => applyEventEdit(event, edit));
+  return changeByHand(withEvent, id, edit, (event) => applyEventEdit(event, edit));
 }
 
 function restoreDate(snapshot: Snapshot, id: string, restoration: Restoration): Snapshot {
   const { before, occurrenceDate: date } = restoration;
-  return changeEvent(snapshot, id, (series) => {
+  return changeEvent(snapshot, id, (series, detached) => {
     const isFree = !findReplacement(series, date, snapshot.events);
-    return haveSameFields(before, series) && isFree && [applyRestoration(series, date)];
+    return (
+      haveSameFields(before, series) && isFree && [...detached, applyRestoration(series, date)]
+    );
   });
 }
 
@@ -91,12 +97,14 @@ function addRecord(snapshot: Snapshot, origin: EventOrigin, change: Change): Sna
     case 'addEvent':
       return addEvent(snapshot, newEvent(change.event, origin));
     case 'moveEvent':
-      return changeEvent(snapshot, change.eventId, (event) => {
+      return changeEvent(snapshot, change.eventId, (event, detached) => {
         const stillFits = startsOn(event, change.before.date) && !undoesAnEdit(change, event);
-        return stillFits && applyMove(event, change, origin);
+        return stillFits && [...detached, ...applyMove(event, change, origin)];
       });
     case 'cancelEvent':
-      return changeEvent(snapshot, change.eventId, (it) => applyCancellation(it, change.dates));
+      return changeEvent(snapshot, change.eventId, (event, detached) =>
+        [event, ...detached].flatMap((each) => applyCancellation(each, change.dates)),
+      );
     case 'addReminder': {
       const reminder = { ...change.reminder, id: origin.id, done: false };
       return { ...snapshot, reminders: withSaved(snapshot.reminders, reminder) };
@@ -137,7 +145,7 @@ export function withQueued(snapshot: Snapshot, { write, queuedAt }: OutboxEntry)
     case 'editEvent':
       return editEvent(snapshot, id, write.body);
     case 'deleteEvent':
-      return changeWithDetached(snapshot, id, write.body, (event) =>
+      return changeByHand(snapshot, id, write.body, (event) =>
         applyEventDeletion(event, write.body),
       );
     case 'restoreDate':

@@ -1,7 +1,8 @@
+import { isDetachedFrom } from '@pencilled/core/detached-events';
 import { documentFieldsSchema } from '@pencilled/core/documents';
 import { problemsOf } from '@pencilled/core/event-rules';
-import { type EventAudience, hasAudience } from '@pencilled/core/events';
-import { startsOn } from '@pencilled/core/occurrences';
+import { type CalendarEvent, type EventAudience, hasAudience } from '@pencilled/core/events';
+import { anyStartsOn, startsOn } from '@pencilled/core/occurrences';
 import type { Approval, Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
 import { isSameChange } from '@pencilled/core/same-event';
@@ -38,6 +39,17 @@ function reviewAddition(change: ChangeOf<'addEvent'>, flags: Flag[], present: Pr
   return { change: current, flags: [{ kind: 'alreadyInCalendar', eventId: twin.id }, ...others] };
 }
 
+/** A cancellation reaches the lessons that were edited alone too. */
+function findsOccurrence(
+  change: ChangeOf<'moveEvent' | 'cancelEvent'>,
+  event: CalendarEvent,
+  { events }: Present,
+): boolean {
+  if (change.kind === 'moveEvent') return startsOn(event, change.before.date);
+  const detached = events.filter((each) => isDetachedFrom(event, each));
+  return anyStartsOn([event, ...detached], change.dates);
+}
+
 function reviewAlteration(
   change: ChangeOf<'moveEvent' | 'cancelEvent'>,
   flags: Flag[],
@@ -46,7 +58,7 @@ function reviewAlteration(
   const days = change.kind === 'moveEvent' ? [change.before.date] : change.dates;
   const event = present.events.find(({ id }) => id === change.eventId);
   if (!event && !days.some((day) => knowsDay(present, day))) return { change, flags };
-  if (!event || !days.some((day) => startsOn(event, day))) {
+  if (!event || !findsOccurrence(change, event, present)) {
     return { change, flags: [{ kind: 'eventGone' }] };
   }
   if (change.kind === 'cancelEvent') return { change, flags };

@@ -1,6 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { addEvent, deleteEvent, editEvent, SWIMMING } from '../../../server/test/calendar/steps';
+import { sync } from '@/stores/sync-store';
+
+import {
+  addEvent,
+  deleteEvent,
+  editEvent,
+  moveLesson,
+  SWIMMING,
+} from '../../../server/test/calendar/steps';
 import { expectSaved } from '../calendar/steps';
 import { createDevice } from '../support/app';
 import { createFamily, server } from '../support/server';
@@ -85,6 +93,19 @@ test('a week off takes its lessons out of the series', async () => {
   await tap('Approve');
 
   await expectSaved(parent, [{ skippedDates: ['2027-02-16', '2027-02-18'] }]);
+});
+
+test('a week off takes out a lesson that was edited alone while the card waited', async () => {
+  const { parent, otherParent } = await createFamily();
+  const series = await addEvent(parent, SWIMMING);
+  await openLetter(parent, 'No swimming 18–22 January');
+  await findCard();
+  await moveLesson(otherParent, series, '2027-01-19', '2027-01-19');
+  await act(sync);
+
+  await tap('Approve');
+
+  await expectSaved(parent, [{ skippedDates: ['2027-01-19'] }]);
 });
 
 test('a cancellation can be edited to spare one of its dates', async () => {

@@ -7,13 +7,13 @@ import {
   newEvent,
 } from '@pencilled/core/event-edits';
 import type { EventFields } from '@pencilled/core/events';
-import { startsOn } from '@pencilled/core/occurrences';
+import { anyStartsOn, startsOn } from '@pencilled/core/occurrences';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { announceEventChange } from '../notices/event-changes';
 import { Refusal } from '../refusal';
-import { findEvent } from './read-events';
+import { findEvent, listDetachedEvents } from './read-events';
 import { insertEvent, replaceEvents, requireValidEvent } from './store-events';
 
 /** Like the other changes that a card can make, it runs inside the caller's `changeHousehold`. */
@@ -41,12 +41,15 @@ export async function moveOccurrence(
   await replaceEvents(context, viewer, [event], applyMove(event, move, origin));
 }
 
+/** A lesson that was edited alone is off too, if it is on one of the dates. */
 export async function cancelOccurrences(
   context: Context,
   viewer: Viewer,
   { eventId, dates }: { readonly eventId: string; readonly dates: readonly Day[] },
 ): Promise<void> {
   const event = await findEvent(context, viewer, eventId);
-  if (!event || !dates.some((date) => startsOn(event, date))) throw new Refusal('eventGone');
-  await replaceEvents(context, viewer, [event], applyCancellation(event, dates));
+  const all = event ? [event, ...(await listDetachedEvents(context, viewer, eventId))] : [];
+  if (!anyStartsOn(all, dates)) throw new Refusal('eventGone');
+  const left = all.flatMap((each) => applyCancellation(each, dates));
+  await replaceEvents(context, viewer, all, left);
 }

@@ -55,7 +55,7 @@ export async function insertEvent(
   );
 }
 
-/** Stores what a change left in the place of some events, of which the first is its target. */
+/** Stores what a change left in the place of some events. */
 export async function replaceEvents(
   context: Context,
   viewer: Viewer,

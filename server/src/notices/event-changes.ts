@@ -38,7 +38,7 @@ function linkTo({ kind, occurrence }: Change): string {
 
 /**
  * Tells everyone but its author of a write that changes today or tomorrow. `after` is what stands
- * in the place of `before`, which starts with the write's target, or is empty for a new event.
+ * in the place of `before`, which is empty for a new event.
  */
 export async function announceEventChange(
   context: Context,
@@ -51,7 +51,7 @@ export async function announceEventChange(
   if (!change) return;
 
   const { kind, occurrence } = change;
-  const [target] = before;
+  const target = before.find((event) => !after.includes(event));
   const family = await loadFamily(context, author);
   const isToday = occurrence.date <= author.today;
   const day = isToday ? soon.from : soon.to;

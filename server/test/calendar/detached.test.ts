@@ -118,3 +118,20 @@ test('a last lesson that is made to repeat again does not double a moved one', a
 
   expect(await januaryDays(parent)).toEqual([5, 13, 19, 26]);
 });
+
+test.each([
+  [['2027-01-12', '2027-01-19'], '2027-01-19', [5, 26]],
+  [['2027-01-19'], '2027-01-19', [5, 12, 26]],
+  [['2027-01-12', '2027-01-19'], '2027-01-22', [5, 22, 26]],
+])('a card cancels %j after the 19th was edited alone to %s', async (dates, movedTo, left) => {
+  const family = await createFamily();
+  const { parent } = family;
+  const series = await addEvent(parent, SWIMMING);
+  const change = { kind: 'cancelEvent', eventId: series.id, before: someEvent(SWIMMING), dates };
+  const card = await assistantCard(family, change);
+  await moveLesson(parent, series, '2027-01-19', movedTo);
+
+  await approve(parent, card);
+
+  expect(await januaryDays(parent)).toEqual(left);
+});
