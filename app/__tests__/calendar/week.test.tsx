@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -92,6 +92,17 @@ test('a screen reader does not meet the week that lies ready beneath', async () 
   await screen.findByLabelText('Monday 11 January', { includeHiddenElements: true });
 
   expect(queryButton('Monday 11 January')).toBeNull();
+});
+
+test('a tap does not land on the week that was just turned away', async () => {
+  const { parent } = await createFamily();
+  await openWeek(parent);
+  const tuesday = await findButton('Tuesday 5 January');
+  await tap('Next week');
+
+  fireEvent.press(tuesday);
+
+  expect(screen.getByRole('heading', { name: '11–17 January' })).toBeOnTheScreen();
 });
 
 test.each([

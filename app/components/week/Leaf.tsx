@@ -80,7 +80,13 @@ export function Leaf(props: Props): ReactNode {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Animated.View
         aria-hidden={!isOpen}
-        style={[styles.paper, { zIndex: level }, level === 0 && styles.unseen, turning]}
+        style={[
+          styles.paper,
+          { zIndex: level },
+          level === 0 && styles.unseen,
+          turnedBy !== 0 && styles.leaving,
+          turning,
+        ]}
       >
         {children}
       </Animated.View>
@@ -96,4 +102,5 @@ const useStyles = themedStyles((colours) => ({
   },
   // With `display: none`, its views would be made and laid out only at the tap.
   unseen: { opacity: 0 },
+  leaving: { pointerEvents: 'none' },
 }));
