@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '@/services/api';
 import type { OutboxEntry } from '@/services/outbox-entries';
-import { alteredEventIdOf, madeAgainst, madeAgainstRecord } from '@/services/outbox-rules';
+import { alteredEventIdOf } from '@/services/outbox-rules';
+import { detachedTargetOf, madeAgainst, madeAgainstRecord } from '@/services/remade-writes';
 import { isRecordWrite, type Write } from '@/services/writes';
 import { findTwin } from '@/utils/twin-event';
 
@@ -22,7 +23,9 @@ interface Retry {
 
 function useAlteredEvent(write: Write): CalendarEvent | undefined {
   const eventId = alteredEventIdOf(write);
-  const cached = useSnapshot(({ events }) => events.find(({ id }) => id === eventId));
+  const cached = useSnapshot(
+    ({ events }) => detachedTargetOf(write, events) ?? events.find(({ id }) => id === eventId),
+  );
   const { data: fetched } = useQuery({
     queryKey: ['events', eventId],
     queryFn: () => api.get(`/events/${eventId}`, eventSchema),

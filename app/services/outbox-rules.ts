@@ -1,12 +1,9 @@
 import { ERROR_STATUS, errorBodySchema } from '@pencilled/core/errors';
-import { type CalendarEvent, fieldsOf, haveSameFields } from '@pencilled/core/events';
-import { changesTo, differsFrom, type Fields } from '@pencilled/core/record-edits';
-import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 
 import type { Failure } from '@/utils/failure';
 
 import type { OutboxEntry } from './outbox-entries';
-import { isEventEdit, isRecordWrite, type RecordWrite, type Write, writeSchema } from './writes';
+import { isEventEdit, isRecordWrite, type Write } from './writes';
 
 const SERVER_FAULTS_BEFORE_SETTING_ASIDE = 3;
 
@@ -61,30 +58,4 @@ export function heldBackBy(failed: OutboxEntry, entries: readonly OutboxEntry[])
     heldBack.push({ ...entry, state: 'setAside', reason: failed.reason });
   }
   return heldBack;
-}
-
-/** The write made anew against an event that has changed since, or nothing if it still fits. */
-export function madeAgainst(event: CalendarEvent, write: Write): Write | undefined {
-  if (write.kind === 'approve' && write.body.kind === 'moveEvent') {
-    const body = { ...write.body, ...refreshMove(write.body, event) };
-    return undoesAnEdit(write.body, event) ? { ...write, body } : undefined;
-  }
-  if (!isEventEdit(write) || haveSameFields(write.body.before, event)) return undefined;
-  return writeSchema.parse({ ...write, body: { ...write.body, before: fieldsOf(event) } });
-}
-
-/**
- * The same for a reminder or a contact. Only what the person changed is sent again, so a tick keeps
- * the other parent's new text. A record that the phone no longer has is saved whole.
- */
-export function madeAgainstRecord(
-  record: Fields | undefined,
-  write: RecordWrite,
-): Write | undefined {
-  if (!write.body?.before) return undefined;
-  const { before, ...fields } = write.body;
-  if (!record) return writeSchema.parse({ ...write, body: fields });
-  if (!differsFrom(record, before)) return undefined;
-  const body = { ...record, ...changesTo(before, fields), before: record };
-  return writeSchema.parse({ ...write, body });
 }

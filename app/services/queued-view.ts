@@ -7,6 +7,7 @@ import {
   type EventDeletion,
   type EventEdit,
   type EventOrigin,
+  holdsDate,
   newEvent,
 } from '@pencilled/core/event-edits';
 import { type CalendarEvent, haveSameFields } from '@pencilled/core/events';
@@ -71,7 +72,7 @@ function changeByHand(
   change: (event: CalendarEvent) => CalendarEvent[],
 ): Snapshot {
   return changeEvent(snapshot, id, (event, detached) => {
-    const stillFits = haveSameFields(request.before, event);
+    const stillFits = haveSameFields(request.before, event) && holdsDate(event, request);
     return stillFits && withDetached(event, request, change(event), detached);
   });
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addDays, type Day } from './days';
 import { type CalendarEvent, changedFields, type EventFields, eventFieldsSchema } from './events';
 import { daySchema, idSchema } from './fields';
-import { nextStartDay, type Occurrence, startsOn } from './occurrences';
+import { nextStartDay, type Occurrence, ruleFallsOn, startsOn } from './occurrences';
 import { repeatOf, toRrule } from './series';
 
 const SCOPES = ['one', 'following', 'all'] as const;
@@ -57,6 +57,12 @@ export function scopesFor({ event, date }: Occurrence): readonly Scope[] {
   // An earlier date counts though it is skipped, since it may live on as a detached event.
   const firstDate = nextStartDay({ ...event, skippedDates: [] }, event.date);
   return firstDate === date ? ['one', 'all'] : SCOPES;
+}
+
+/** "This and following" can start from a date that has since been skipped. */
+export function holdsDate(event: CalendarEvent, { scope, occurrenceDate }: Reach): boolean {
+  if (scope === 'all') return true;
+  return scope === 'one' ? startsOn(event, occurrenceDate) : ruleFallsOn(event, occurrenceDate);
 }
 
 /** The next version of an event, or nothing if the change leaves it no occurrence. */

@@ -4,6 +4,7 @@ import {
   applyEventEdit,
   type EventDeletion,
   type EventEdit,
+  holdsDate,
   type Reach,
 } from '@pencilled/core/event-edits';
 import { type CalendarEvent, type EventFields, haveSameFields } from '@pencilled/core/events';
@@ -27,11 +28,11 @@ async function requireUnchanged(
   context: Context,
   viewer: Viewer,
   id: string,
-  { before, scope, occurrenceDate }: EventDeletion,
+  { before, ...reach }: EventDeletion,
 ): Promise<CalendarEvent> {
   const event = await getEvent(context, viewer, id);
   if (!haveSameFields(before, event)) throw new Refusal('editConflict');
-  if (scope !== 'all' && !startsOn(event, occurrenceDate)) throw new Refusal('notFound');
+  if (!holdsDate(event, reach)) throw new Refusal('notFound');
   return event;
 }
 

@@ -1,0 +1,61 @@
+import { findDetached } from '@pencilled/core/detached-events';
+import type { EventEdit } from '@pencilled/core/event-edits';
+import {
+  type CalendarEvent,
+  type EventFields,
+  fieldsOf,
+  haveSameFields,
+} from '@pencilled/core/events';
+import { changesTo, differsFrom, type Fields } from '@pencilled/core/record-edits';
+import { repeatOf, toRrule } from '@pencilled/core/series';
+import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
+
+import { isEventEdit, type RecordWrite, type Write, writeSchema } from './writes';
+
+/** The one lesson that a write is for, if someone else has since edited it alone. */
+export function detachedTargetOf(
+  write: Write,
+  events: readonly CalendarEvent[],
+): CalendarEvent | undefined {
+  if (write.kind !== 'editEvent' && write.kind !== 'deleteEvent') return undefined;
+  const { scope, occurrenceDate } = write.body;
+  return scope === 'one' ? findDetached(write.id, occurrenceDate, events) : undefined;
+}
+
+/** The series may have been split since, and its old end would then double every later lesson. */
+function withLatestEnd({ before, fields }: EventEdit, event: CalendarEvent): EventFields {
+  if (!before.rrule || !fields.rrule || !event.rrule) return fields;
+  const repeat = repeatOf(fields.rrule);
+  if (repeat.until !== repeatOf(before.rrule).until) return fields;
+  return { ...fields, rrule: toRrule({ ...repeat, until: repeatOf(event.rrule).until }) };
+}
+
+/** The write made anew against an event that has changed since, or nothing if it still fits. */
+export function madeAgainst(event: CalendarEvent, write: Write): Write | undefined {
+  if (write.kind === 'approve' && write.body.kind === 'moveEvent') {
+    const body = { ...write.body, ...refreshMove(write.body, event) };
+    return undoesAnEdit(write.body, event) ? { ...write, body } : undefined;
+  }
+  if (!isEventEdit(write) || haveSameFields(write.body.before, event)) return undefined;
+
+  const edit = write.kind === 'editEvent' && { fields: withLatestEnd(write.body, event) };
+  const occurrenceDate = event.id === write.id ? write.body.occurrenceDate : event.date;
+  const body = { ...write.body, ...edit, occurrenceDate, before: fieldsOf(event) };
+  return writeSchema.parse({ ...write, id: event.id, body });
+}
+
+/**
+ * The same for a reminder or a contact. Only what the person changed is sent again, so a tick keeps
+ * the other parent's new text. A record that the phone no longer has is saved whole.
+ */
+export function madeAgainstRecord(
+  record: Fields | undefined,
+  write: RecordWrite,
+): Write | undefined {
+  if (!write.body?.before) return undefined;
+  const { before, ...fields } = write.body;
+  if (!record) return writeSchema.parse({ ...write, body: fields });
+  if (!differsFrom(record, before)) return undefined;
+  const body = { ...record, ...changesTo(before, fields), before: record };
+  return writeSchema.parse({ ...write, body });
+}
