@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { addDays, weekdayOf } from '@pencilled/core/days';
 import { occurrencesIn } from '@pencilled/core/occurrences';
+import { toRrule } from '@pencilled/core/series';
 import { comingSkippedDates, findReplacement } from '@pencilled/core/skipped-dates';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
@@ -33,7 +35,8 @@ const anySteps = fc.array(
       'add',
       'edit',
       'edit',
-      'edit',
+      'move',
+      'move',
       'delete',
       'restore',
       'approve',
@@ -69,6 +72,12 @@ async function startHeldUpPhone() {
   return { ...family, series, relay, device };
 }
 
+function dayLater({ rrule }, from) {
+  const date = addDays(from, 1);
+  const repeat = { every: 'week', weekdays: [weekdayOf(date)], until: addDays(date, 28) };
+  return { date, rrule: rrule && toRrule(repeat) };
+}
+
 function changeOccurrence({ action, scope, number }) {
   const occurrences = occurrencesIn(shown().events, shown().window);
   if (occurrences.length === 0) return undefined;
@@ -76,7 +85,8 @@ function changeOccurrence({ action, scope, number }) {
   const target = { scope, occurrenceDate: date };
   if (action === 'delete')
     return queueWrite({ kind: 'deleteEvent', id: event.id, body: deletionOf(event, target) });
-  const body = editOf(event, { title: `Edit ${number}`, date }, target);
+  const changes = action === 'move' ? dayLater(event, date) : { title: `Edit ${number}`, date };
+  const body = editOf(event, changes, target);
   return queueWrite({ kind: 'editEvent', id: event.id, body });
 }
 
