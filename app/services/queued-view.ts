@@ -1,6 +1,5 @@
-import { isDetachedFrom, withDetached } from '@pencilled/core/detached-events';
+import { cancelWithDetached, isDetachedFrom, withDetached } from '@pencilled/core/detached-events';
 import {
-  applyCancellation,
   applyEventDeletion,
   applyEventEdit,
   applyMove,
@@ -46,13 +45,13 @@ function addEvent(snapshot: Snapshot, event: CalendarEvent): Snapshot {
 }
 
 /**
- * `change` gives what takes the place of an event and those detached from it, or false where the
- * server would refuse.
+ * `change` gives what takes the place of an event and those detached from it, unless the server
+ * would refuse.
  */
 function changeEvent(
   snapshot: Snapshot,
   id: string,
-  change: (event: CalendarEvent, detached: CalendarEvent[]) => CalendarEvent[] | false,
+  change: (event: CalendarEvent, detached: CalendarEvent[]) => CalendarEvent[] | false | undefined,
 ): Snapshot {
   const event = snapshot.events.find((each) => each.id === id);
   if (!event) return snapshot;
@@ -104,7 +103,7 @@ function addRecord(snapshot: Snapshot, origin: EventOrigin, change: Change): Sna
       });
     case 'cancelEvent':
       return changeEvent(snapshot, change.eventId, (event, detached) =>
-        [event, ...detached].flatMap((each) => applyCancellation(each, change.dates)),
+        cancelWithDetached(event, change.dates, detached),
       );
     case 'addReminder': {
       const reminder = { ...change.reminder, id: origin.id, done: false };

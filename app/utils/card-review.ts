@@ -1,8 +1,8 @@
-import { isDetachedFrom } from '@pencilled/core/detached-events';
+import { cancelWithDetached, isDetachedFrom } from '@pencilled/core/detached-events';
 import { documentFieldsSchema } from '@pencilled/core/documents';
 import { problemsOf } from '@pencilled/core/event-rules';
 import { type CalendarEvent, type EventAudience, hasAudience } from '@pencilled/core/events';
-import { anyStartsOn, startsOn } from '@pencilled/core/occurrences';
+import { startsOn } from '@pencilled/core/occurrences';
 import type { Approval, Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
 import { isSameChange } from '@pencilled/core/same-event';
@@ -39,7 +39,6 @@ function reviewAddition(change: ChangeOf<'addEvent'>, flags: Flag[], present: Pr
   return { change: current, flags: [{ kind: 'alreadyInCalendar', eventId: twin.id }, ...others] };
 }
 
-/** A cancellation reaches the lessons that were edited alone too. */
 function findsOccurrence(
   change: ChangeOf<'moveEvent' | 'cancelEvent'>,
   event: CalendarEvent,
@@ -47,7 +46,7 @@ function findsOccurrence(
 ): boolean {
   if (change.kind === 'moveEvent') return startsOn(event, change.before.date);
   const detached = events.filter((each) => isDetachedFrom(event, each));
-  return anyStartsOn([event, ...detached], change.dates);
+  return cancelWithDetached(event, change.dates, detached) !== undefined;
 }
 
 function reviewAlteration(

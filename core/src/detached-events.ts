@@ -69,3 +69,19 @@ export function withDetached(
   });
   return [...successors.flatMap((part) => skipDatesOf(kept, part)), ...kept];
 }
+
+/**
+ * The same after a card's cancellation, or undefined if it finds nothing to cancel. One of its lessons
+ * that has since been edited alone goes too, unless it was moved off those dates.
+ */
+export function cancelWithDetached(
+  series: CalendarEvent,
+  dates: readonly Day[],
+  detached: readonly CalendarEvent[],
+): CalendarEvent[] | undefined {
+  const named = [series, ...dates.flatMap((date) => findDetached(series.id, date, detached) ?? [])];
+  if (!named.some((event) => dates.some((date) => startsOn(event, date)))) return undefined;
+  return [series, ...detached].flatMap((event) =>
+    named.includes(event) ? applyCancellation(event, dates) : event,
+  );
+}

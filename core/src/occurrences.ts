@@ -40,10 +40,6 @@ export function startsOn(event: EventDates, day: Day): boolean {
   return startDaysIn(event, { from: day, to: day }).includes(day);
 }
 
-export function anyStartsOn(events: readonly EventDates[], days: readonly Day[]): boolean {
-  return events.some((event) => days.some((day) => startsOn(event, day)));
-}
-
 /** Whether an occurrence would start on the day if no date were skipped. */
 export function ruleFallsOn(event: EventDates, day: Day): boolean {
   return startsOn({ ...event, skippedDates: [] }, day);

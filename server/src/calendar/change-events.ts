@@ -1,13 +1,8 @@
 import type { Day } from '@pencilled/core/days';
-import {
-  applyCancellation,
-  applyMove,
-  type EventOrigin,
-  type Move,
-  newEvent,
-} from '@pencilled/core/event-edits';
+import { cancelWithDetached } from '@pencilled/core/detached-events';
+import { applyMove, type EventOrigin, type Move, newEvent } from '@pencilled/core/event-edits';
 import type { EventFields } from '@pencilled/core/events';
-import { anyStartsOn, startsOn } from '@pencilled/core/occurrences';
+import { startsOn } from '@pencilled/core/occurrences';
 
 import type { Viewer } from '../access';
 import type { Context } from '../context';
@@ -41,15 +36,14 @@ export async function moveOccurrence(
   await replaceEvents(context, viewer, [event], applyMove(event, move, origin));
 }
 
-/** A lesson that was edited alone is off too, if it is on one of the dates. */
 export async function cancelOccurrences(
   context: Context,
   viewer: Viewer,
   { eventId, dates }: { readonly eventId: string; readonly dates: readonly Day[] },
 ): Promise<void> {
   const event = await findEvent(context, viewer, eventId);
-  const all = event ? [event, ...(await listDetachedEvents(context, viewer, eventId))] : [];
-  if (!anyStartsOn(all, dates)) throw new Refusal('eventGone');
-  const left = all.flatMap((each) => applyCancellation(each, dates));
-  await replaceEvents(context, viewer, all, left);
+  const detached = await listDetachedEvents(context, viewer, eventId);
+  const left = event && cancelWithDetached(event, dates, detached);
+  if (!left) throw new Refusal('eventGone');
+  await replaceEvents(context, viewer, [event, ...detached], left);
 }

@@ -22,6 +22,11 @@ async function withSplitSeries() {
   return { parent, earlier, later };
 }
 
+function cancellingCard(family, { id: eventId }, dates) {
+  const before = someEvent(SWIMMING);
+  return assistantCard(family, { kind: 'cancelEvent', eventId, before, dates });
+}
+
 async function januaryDays(parent) {
   const january = { from: '2027-01-01', to: '2027-01-31' };
   return occurrencesIn(await eventsOf(parent), january).map(({ date }) => Number(date.slice(-2)));
@@ -127,11 +132,21 @@ test.each([
   const family = await createFamily();
   const { parent } = family;
   const series = await addEvent(parent, SWIMMING);
-  const change = { kind: 'cancelEvent', eventId: series.id, before: someEvent(SWIMMING), dates };
-  const card = await assistantCard(family, change);
+  const card = await cancellingCard(family, series, dates);
   await moveLesson(parent, series, '2027-01-19', movedTo);
 
   await approve(parent, card);
 
   expect(await januaryDays(parent)).toEqual(left);
+});
+
+test('a card for one date leaves another lesson that was moved to that day', async () => {
+  const family = await createFamily();
+  const { parent } = family;
+  const series = await addEvent(parent, SWIMMING);
+  await moveLesson(parent, series, '2027-01-19', '2027-01-26');
+
+  await approve(parent, await cancellingCard(family, series, ['2027-01-26']));
+
+  expect(await januaryDays(parent)).toEqual([5, 12, 26]);
 });
