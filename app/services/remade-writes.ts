@@ -1,3 +1,4 @@
+import type { Day } from '@pencilled/core/days';
 import { findDetached } from '@pencilled/core/detached-events';
 import type { EventEdit } from '@pencilled/core/event-edits';
 import {
@@ -7,19 +8,39 @@ import {
   haveSameFields,
 } from '@pencilled/core/events';
 import { changesTo, differsFrom, type Fields } from '@pencilled/core/record-edits';
+import { isSameEvent } from '@pencilled/core/same-event';
 import { repeatOf, toRrule } from '@pencilled/core/series';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 
 import { isEventEdit, type RecordWrite, type Write, writeSchema } from './writes';
 
-/** The one lesson that a write is for, if someone else has since edited it alone. */
-export function detachedTargetOf(
+/** No link is stored between the parts of a split series: the later one is known by its looks. */
+function findLaterPart(
+  series: CalendarEvent,
+  date: Day,
+  events: readonly CalendarEvent[],
+): CalendarEvent | undefined {
+  const end = series.rrule && repeatOf(series.rrule).until;
+  if (!end) return undefined;
+  const lesson = { ...series, date, startTime: null, rrule: null };
+  return events.find(
+    (each) => each.rrule && each.date > end && isSameEvent({ ...each, skippedDates: [] }, lesson),
+  );
+}
+
+/** Where the date of a write has gone, if someone else has since split it off or edited it alone. */
+export function newTargetOf(
   write: Write,
   events: readonly CalendarEvent[],
 ): CalendarEvent | undefined {
   if (write.kind !== 'editEvent' && write.kind !== 'deleteEvent') return undefined;
   const { scope, occurrenceDate } = write.body;
-  return scope === 'one' ? findDetached(write.id, occurrenceDate, events) : undefined;
+  if (scope === 'all') return undefined;
+
+  const series = events.find(({ id }) => id === write.id);
+  const laterPart = series && findLaterPart(series, occurrenceDate, events);
+  const lesson = scope === 'one' && findDetached(laterPart?.id ?? write.id, occurrenceDate, events);
+  return lesson || laterPart;
 }
 
 /** The series may have been split since, and its old end would then double every later lesson. */
@@ -39,7 +60,8 @@ export function madeAgainst(event: CalendarEvent, write: Write): Write | undefin
   if (!isEventEdit(write) || haveSameFields(write.body.before, event)) return undefined;
 
   const edit = write.kind === 'editEvent' && { fields: withLatestEnd(write.body, event) };
-  const occurrenceDate = event.id === write.id ? write.body.occurrenceDate : event.date;
+  const isLoneLesson = event.id !== write.id && !event.rrule;
+  const occurrenceDate = isLoneLesson ? event.date : write.body.occurrenceDate;
   const body = { ...write.body, ...edit, occurrenceDate, before: fieldsOf(event) };
   return writeSchema.parse({ ...write, id: event.id, body });
 }
