@@ -4,7 +4,7 @@ import type { Card } from '@pencilled/core/proposals';
 import { Refusal } from '../refusal';
 import { applyBreak } from './checks/breaks';
 import { findChangedEvent } from './checks/changed-event';
-import { checkCancellation, checkMove } from './checks/changes';
+import { checkCancellations, checkMove } from './checks/changes';
 import { type Evidence, gatherEvidence, sourcePhraseOf } from './checks/evidence';
 import { type Checked, checkNewEvent, checkTrip } from './checks/new-records';
 import { withoutRepeats } from './checks/repeats';
@@ -14,19 +14,14 @@ import type { Finding } from './letter-model';
 import { addresseeFinderFor } from './people/addressees';
 import { type Audience, EVERYONE } from './people/audience';
 
-function check(
-  evidence: Evidence,
-  audience: Audience,
-  letter: Letter,
-  scan: Scan,
-): Checked | undefined {
+function check(evidence: Evidence, audience: Audience, letter: Letter, scan: Scan): Checked[] {
   const { action } = evidence.finding;
-  if (action === 'trip') return checkTrip(evidence, letter, scan);
+  if (action === 'trip') return [checkTrip(evidence, letter, scan)];
   const known = findChangedEvent(evidence, audience, letter.events);
-  if (action === 'cancel') return known && checkCancellation(evidence, known, letter, scan);
-  if (known) return checkMove(evidence, known, letter, scan);
+  if (action === 'cancel') return known ? checkCancellations(evidence, known, letter, scan) : [];
+  if (known) return [checkMove(evidence, known, letter, scan)];
   const childIds = audience.reasons.map((reason) => reason.childId);
-  return checkNewEvent(evidence, childIds, letter, scan);
+  return [checkNewEvent(evidence, childIds, letter, scan)];
 }
 
 /** Passes a model's findings through the checks. One with no quote in the text gets no card. */
@@ -39,17 +34,17 @@ export function toCards(
   const findAddressees = addresseeFinderFor(letter, scan);
   const quoted = gatherEvidence(findings, scan);
 
-  const cards = quoted.flatMap((evidence): Card | [] => {
+  const cards = quoted.flatMap((evidence) => {
     const audience = findAddressees(evidence);
-    const checked = check(evidence, audience, letter, scan);
-    if (!checked) return [];
-    // What is in the family's calendar is theirs, whatever class the letter names.
-    const isOurs = checked.change.kind !== 'addEvent' && audience.concerns === 'otherClasses';
-    return {
-      ...sourcePhraseOf(letter.text, scan, evidence.quote, evidence.found ?? evidence.quote),
-      change: checked.change,
-      remarks: { ...(isOurs ? EVERYONE : audience), flags: checked.flags },
-    };
+    return check(evidence, audience, letter, scan).map(({ change, flags }): Card => {
+      // What is in the family's calendar is theirs, whatever class the letter names.
+      const isOurs = change.kind !== 'addEvent' && audience.concerns === 'otherClasses';
+      return {
+        ...sourcePhraseOf(letter.text, scan, evidence.quote, evidence.found ?? evidence.quote),
+        change,
+        remarks: { ...(isOurs ? EVERYONE : audience), flags },
+      };
+    });
   });
 
   const breaks = quoted.filter(({ finding }) => finding.action === 'cancel' && !finding.eventId);

@@ -1,13 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { addDays, type Day } from '@pencilled/core/days';
+import { findDetached, isDetachedFrom } from '@pencilled/core/detached-events';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
 import {
   extraDaysOf,
   fieldsOfOccurrence,
+  type Occurrence,
   occurrenceNear,
   occurrenceOn,
   startDaysIn,
+  startsOn,
 } from '@pencilled/core/occurrences';
 
 import type { Scan } from '../dates/find-dates';
@@ -44,6 +47,21 @@ function oldDayOf({ finding, found }: Evidence, today: Day): Day | null {
   return passedWithin(DAYS_JUST_PAST, found.replaces, today) ?? found.replaces.date;
 }
 
+/** A model names the series even for a lesson that has been edited or moved alone. */
+function movingOccurrence(
+  known: CalendarEvent,
+  oldDay: Day | null,
+  newDay: Day,
+  { events }: Letter,
+): Occurrence {
+  if (oldDay && startsOn(known, oldDay)) return occurrenceOn(known, oldDay);
+  const day = oldDay ?? newDay;
+  const lesson =
+    events.find((event) => isDetachedFrom(known, event) && event.date === day) ??
+    findDetached(known.id, day, events);
+  return occurrenceNear(lesson ?? known, oldDay ?? addDays(newDay, -HALF_A_WEEK));
+}
+
 export function checkMove(
   evidence: Evidence,
   known: CalendarEvent,
@@ -53,8 +71,9 @@ export function checkMove(
   const { finding, found } = evidence;
   const keepsDay = !found && finding.date === finding.previousDate;
   const { date, endDate, flags } = checkDays(evidence, letter);
-  const oldDay = oldDayOf(evidence, letter.today) ?? addDays(date, -HALF_A_WEEK);
-  const before = fieldsOfOccurrence(occurrenceNear(known, oldDay));
+  const oldDay = oldDayOf(evidence, letter.today);
+  const moving = movingOccurrence(known, oldDay, date, letter);
+  const before = fieldsOfOccurrence(moving);
   const event = withValidEnd({
     ...before,
     ...movedTimes(before, finding),
@@ -71,13 +90,13 @@ export function checkMove(
     // A move that was already made is offered as an addition, which is then marked a duplicate.
     change: isMadeAlready
       ? { kind: 'addEvent', event }
-      : { kind: 'moveEvent', eventId: known.id, before, event },
+      : { kind: 'moveEvent', eventId: moving.event.id, before, event },
     flags: [...(keepsDay ? [] : flags), ...checkTimes(evidence, scan)],
   };
 }
 
 /** Undefined when a series has no lesson on the days that are off. */
-export function checkCancellation(
+function checkCancellation(
   evidence: Evidence,
   known: CalendarEvent,
   letter: Letter,
@@ -105,4 +124,21 @@ export function checkCancellation(
     change: cancel(known.date, [known.date]),
     flags: [{ kind: 'dateDisagrees', foundDate: date }],
   };
+}
+
+/** A lesson that was edited alone is an event of its own, so it gets a card of its own. */
+export function checkCancellations(
+  evidence: Evidence,
+  known: CalendarEvent,
+  letter: Letter,
+  scan: Scan,
+): Checked[] {
+  const { date, endDate } = checkDays(evidence, letter);
+  const lessons = letter.events.filter(
+    (event) =>
+      isDetachedFrom(known, event) && date <= event.date && event.date <= (endDate ?? date),
+  );
+  return [known, ...lessons].flatMap(
+    (event) => checkCancellation(evidence, event, letter, scan) ?? [],
+  );
 }
