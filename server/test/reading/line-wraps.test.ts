@@ -68,3 +68,16 @@ test.each([
 ])('the lines stay apart in %s', (_, text) => {
   expect(tidy(text).text).toBe(text);
 });
+
+test.each([7, 8, 9, 20])('a list stays apart under a paragraph of %i wrapped lines', (count) => {
+  const paragraph = `${'It has been a very busy term and we thank you for the⏎'.repeat(count)}help.`;
+  const text = `${paragraph}\nDates:\n14 May - trip\n21 May - disco`;
+
+  expect(tidy(text.replaceAll('⏎', '\n')).text).toBe(text.replaceAll('⏎', ' '));
+});
+
+test('a very long line that is cut short is joined whole', () => {
+  const line = `${'From 1 to 9 we count. '.repeat(4_000)}The trip is on`;
+
+  expect(tidy(`${line}\n14 May.`).text).toBe(`${line} 14 May.`);
+});

@@ -14,6 +14,7 @@ export interface Line {
 }
 
 export interface MeasuredLine {
+  /** Without its middle, if it is very long. */
   readonly text: string;
   /** Whether the first word of the next line would not have fitted on it. */
   readonly isFull: boolean;
@@ -34,12 +35,18 @@ function widthOf(lines: readonly Line[]): number {
   return wrappable.reduce((widest, { width }) => Math.max(widest, width), 0);
 }
 
+/** Only its two ends tell how a line joins its neighbours, so no rule works on a long stretch. */
+function endsOf(text: string): string {
+  if (text.length <= 2 * WIDEST_PAGE) return text;
+  return `${text.slice(0, WIDEST_PAGE)} ${text.slice(-WIDEST_PAGE)}`;
+}
+
 function measure(block: readonly Line[], pageWidth: number): MeasuredLine[] {
   const room = Math.max(pageWidth * FULL_SHARE, NARROWEST_PAGE);
   return block.map(({ text, width }, index) => {
     const nextWord = block[index + 1]?.text.split(' ', 1)[0];
     const overflows = nextWord !== undefined && width + 1 + nextWord.length > room;
-    return { text, isFull: overflows && pageWidth <= WIDEST_PAGE };
+    return { text: endsOf(text), isFull: overflows && pageWidth <= WIDEST_PAGE };
   });
 }
 

@@ -26,7 +26,7 @@ const MARK_AT_END = /(?<![ap]\.m)[.!?;:]$/;
 
 /** An item is a line as its writer typed it: a paragraph, a row, a heading or a message. */
 interface LineBreak {
-  /** As far as `line`. */
+  /** Its first few lines, and then `line`. */
   readonly item: string;
   readonly itemAbove: string;
   readonly line: MeasuredLine;
@@ -149,7 +149,8 @@ function findWrapsIn(block: readonly MeasuredLine[], isLetterhead: boolean): boo
   return block.map(({ text: next }, index) => {
     const line = block[index - 1];
     if (!line) return false;
-    const typed = joined(block.slice(first, Math.min(index, first + LINES_OF_A_SENTENCE)));
+    const start = block.slice(first, Math.min(index - 1, first + LINES_OF_A_SENTENCE));
+    const typed = joined([...start, line]);
     const item = MESSAGE_STAMP.test(typed) ? typed.replace(STAMP_AND_AUTHOR, '') : typed;
     const below = block.slice(index, index + LINES_OF_A_SENTENCE);
     const isOverflow = index - first > 1 && (block[index - 2]?.isFull ?? false);
