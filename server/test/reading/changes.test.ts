@@ -84,3 +84,16 @@ test('a cancellation whose quote calls nothing off is flagged', () => {
 
   expect(card.remarks.flags).toEqual([{ kind: 'dateDisagrees', foundDate: null }]);
 });
+
+test.each([
+  'Swimming on 12 January is at 6pm, not 5pm',
+  '12 января плавание не в 17:00, а в 18:00',
+])('"%s" moves the lesson, even if a model adds one', (text) => {
+  const finding = { title: 'Swimming', date: '2027-01-12', startTime: '18:00' };
+
+  expect(cardFor(text, finding, { events: [SWIMMING] }).change).toMatchObject({
+    kind: 'moveEvent',
+    before: { date: '2027-01-12', startTime: '17:00' },
+    event: { date: '2027-01-12', startTime: '18:00' },
+  });
+});

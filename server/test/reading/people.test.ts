@@ -94,3 +94,7 @@ test("a message's author is not its subject", () => {
 test('a child whom only the model names is not matched', () => {
   expect(childrenOf('The fair is on 14 May', { who: ['Masha'] })).toEqual([]);
 });
+
+test('«3-и классы» holds a child in the third year', () => {
+  expect(cardFor('14 мая — 3-и классы: экскурсия', {}).change.event.childIds).toEqual(['Masha']);
+});

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { whensIn } from '../dates/steps';
+import { datesIn, whensIn } from '../dates/steps';
 
 test.each([
   ['Friday', '2027-01-08'],
@@ -59,3 +59,28 @@ test.each(['Маша болела 8 декабря.', 'Лев отсутство
     expect(whensIn(text)).toEqual([]);
   },
 );
+
+test.each(['Тренировки пн, ср в 17:00.', 'Rehearsals Monday and Wednesday at 5pm.'])(
+  '"%s" comes round every week',
+  (text) => {
+    expect(datesIn(text)).toMatchObject([{ repeat: { weekdays: ['MO', 'WE'] } }]);
+  },
+);
+
+test.each(['Остаток на 06.01.2027 составляет 300 руб.', 'Your balance as at 6 January is £4.'])(
+  'the day of the balance in "%s" is no event',
+  (text) => {
+    expect(whensIn(text)).toEqual([]);
+  },
+);
+
+test.each([
+  ['Субботняя игра отменяется.', ['2027-01-09']],
+  ['Пятничного занятия не будет.', ['2027-01-08']],
+  ['Субботняя игра 23 января отменяется.', ['2027-01-23']],
+  ['Субботние занятия отменяются.', []],
+  ['Воскресная школа теперь в другом здании.', []],
+  ['Желаем приятного субботнего вечера!', []],
+])('with a weekday as an adjective, "%s" names %j', (text, days) => {
+  expect(whensIn(text)).toEqual(days);
+});

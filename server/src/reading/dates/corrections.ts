@@ -124,6 +124,16 @@ export function applyCorrections(dates: readonly FoundDate[], page: Page): Found
   return corrected;
 }
 
+/** «Завтра не в 17:00, а в 18:15» moves an event within its day, with no word for moving. */
+export function markNewTimes(dates: readonly FoundDate[], page: Page): FoundDate[] {
+  return dates.map((found) => {
+    const isOneEvent = found.role === 'event' && found.startTime && !found.repeat;
+    if (!isOneEvent || found.replaces || MOVED.test(found.sentence.text)) return found;
+    const old = spansIn(page.times, found.clause).find(({ role }) => role === 'former');
+    return old ? { ...found, replaces: { ...found, startTime: old.time, role: 'former' } } : found;
+  });
+}
+
 function isEchoOf(earlier: FoundDate, found: FoundDate, folded: string): boolean {
   if (earlier.role !== 'event' || earlier.repeat || isCounted(earlier)) return false;
   const day = firstOfWeekdays([weekdayOf(found.date)], earlier.date);

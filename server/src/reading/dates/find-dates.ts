@@ -6,7 +6,7 @@ import { blankOut, spansIn } from '../text/spans';
 import { tidy, type TidyText, toOriginal } from '../text/tidy';
 import { attachOwnTimes, borrowTimes } from './attach-times';
 import { splitIntoClauses } from './clauses';
-import { applyCorrections, dropEchoes } from './corrections';
+import { applyCorrections, dropEchoes, markNewTimes } from './corrections';
 import { type Dateline, findDatelines } from './datelines';
 import { expandDayHeadings } from './day-headings';
 import { joinEnds, joinRanges, timeSpans } from './day-spans';
@@ -31,6 +31,7 @@ const PAGE_REFINERS = [
   joinEnds,
   timeSpans,
   applyCorrections,
+  markNewTimes,
 ];
 
 export interface DateSettings {

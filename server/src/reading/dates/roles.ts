@@ -19,6 +19,8 @@ const ISSUED_BEFORE = pattern`${anyOf`
   (?<!be )(?:issued|purchased|printed|dated|paid|booked on|made on),
   (?:booking|order|issue|invoice) date, (?:letter|e-?mail) of, date of (?:issue|booking), от,
   дата (?:заказа|покупки|оформления|выдачи|бронирования)`}:?\s(?:on )?$`;
+const BALANCE_BEFORE = pattern`${anyOf`
+  balance (?:as )?(?:at|on), (?:по состоянию|задолженность|долг|баланс|остаток) на`} $`;
 const DEADLINE_AFTER = pattern`^[^.]{0,30}${anyOf`
   deadline, last day to, due(?! to), крайний срок, последний день (?:сдачи|оплаты|записи|приема)`}`;
 const PLANNED_BEFORE = pattern`${anyOf`
@@ -62,6 +64,7 @@ function isPast(found: FoundDate, page: Page): boolean {
   if (!mayBePast) return false;
 
   const { before } = surroundingsOf(page.folded, found);
+  if (BALANCE_BEFORE.test(before)) return true;
   if (!isCounted(found) && ISSUED_BEFORE.test(before)) return true;
   const isInForce = !found.endDate && !isCounted(found) && SINCE_BEFORE.test(before);
   return (isInForce || PAST_TENSE.test(clause)) && !STILL_TO_COME.test(clause);

@@ -4,6 +4,7 @@ import { firstOfWeekdays } from '@pencilled/core/series';
 import { anyOf, pattern } from '../text/patterns';
 import type { Sentence } from '../text/sentences';
 import { cover, joinNeighbours, type Span, spansIn, surroundingsOf } from '../text/spans';
+import { LIST_WORD, WEEKDAY } from './calendar-words';
 import { areListed } from './clauses';
 import { type FoundDate, isCounted, type Page } from './found-date';
 import type { WrittenDay } from './parsers';
@@ -17,11 +18,13 @@ const WEEKLY = pattern`${FORTNIGHTLY}|${anyOf`
   еженедельн…, каждую неделю, раза? в неделю`}`;
 const TIMETABLE = anyOf`timetable, schedule, clubs, расписани[ея], график, кружки, секции`;
 const ONE_WEEK_ONLY = anyOf`(?:this|next) week, (?:эт|следующ)… недел…, chang…, изменени…`;
-const HABIT = pattern`${anyOf`
-  (?:classes|lessons|sessions|practices|rehearsals)(?=:),
-  (?:classes|lessons|sessions|practices|rehearsals) (?:are|run|take place|will (?:be|run|take place)),
-  (?:club|group|choir|squad|team) (?:meets|runs|trains|rehearses), we (?:train|rehearse),
-  (?:занятия|тренировки|репетиции)(?: проходят| проводятся| будут проходить|(?=:))`}`;
+const LESSONS = anyOf`
+  classes, lessons, sessions, practices, rehearsals, занятия, тренировки, репетиции`;
+const ARE_HELD = anyOf`
+  are, run, take place, will (?:be|run|take place), проходят, проводятся, будут проходить`;
+const SEVERAL_WEEKDAYS = pattern`${WEEKDAY}${LIST_WORD}${WEEKDAY}`;
+const HABIT = pattern`${LESSONS}(?::| ${ARE_HELD}| (?:- )?${SEVERAL_WEEKDAYS})|${anyOf`
+  (?:club|group|choir|squad|team) (?:meets|runs|trains|rehearses), we (?:train|rehearse)`}`;
 const STARTING_BEFORE = pattern`${anyOf`(?<!week )(?:starting|beginning)(?: on)?, начиная со?`} $`;
 const AND_BEFORE = /(?: and| и|,) (?:on |во? )?$/;
 

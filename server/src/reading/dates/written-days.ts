@@ -6,7 +6,7 @@ import { applyMonthHeadings, applySchoolYear, applyWeekHeadings } from './headin
 import { MONTH_DATE_PARSERS } from './month-dates';
 import { numericDate, yearFirstDate } from './numeric-dates';
 import { runParsers, type WrittenDay } from './parsers';
-import { namedWeekday } from './weekdays';
+import { namedWeekday, weekdayAdjective } from './weekdays';
 import { WORDED_DAY_PARSERS } from './worded-days';
 import { DEADLINE_BEFORE } from './wording';
 
@@ -104,6 +104,7 @@ export function findWrittenDays(folded: string, isMonthFirst: boolean): WrittenD
     ...MONTH_DATE_PARSERS,
     ...WORDED_DAY_PARSERS,
     namedWeekday,
+    weekdayAdjective,
   ];
   const phrases = dropTimes(runParsers(parsers, folded), folded);
   const days = joinTrailingWeekdays(joinLeadingWords(phrases, folded), folded);

@@ -43,7 +43,7 @@ const ORDINAL = pattern`${ORDINALS.map((word) => word.source).join('|')}`;
 const LINK = /, | ?- ?| to | through | and | & | и | по |\//;
 const NOT_A_DAY = pattern`(?![:.]\d|/\d\d|(?:-\d+| and \d+)? ${MONTH}(?! [a-z])| ?[ap]m)`;
 const YEAR = pattern`(?:1[0-3]|[1-9]|k|${ORDINAL})\>`;
-const NTH = pattern`\<(?:(?:1[0-3]|[1-9])(?:st|nd|rd|th|-?(?:[ыи]?[хемй]|го|ого))?\>|${ORDINAL})`;
+const NTH = pattern`\<(?:(?:1[0-3]|[1-9])(?:st|nd|rd|th|-?(?:[ыи]?[хемй]|и|го|ого))?\>|${ORDINAL})`;
 
 /** "Years 3, 4 and 5", "grades K–2". */
 const SEVERAL_YEARS = pattern`\<(?:years|yrs|grades) ${YEAR}(?:${LINK}${YEAR}${NOT_A_DAY}){0,12}`;

@@ -6,10 +6,12 @@ import { type Span, spanOf, surroundingsOf } from './spans';
 const LONGEST_SENTENCE = 600;
 
 const BREAK = /\s*\n\s*|(?<=[.!?]) |$/;
+/** «Музей им. А. С. Пушкина». */
+const INITIALS = pattern`\<(?:им\.|имени) ?(?:[а-я]\. ?)?[а-я]`;
 const ABBREVIATION = pattern`(?:${anyOf`
   mrs?, ms, dr, st, rd, no, rm, approx, dep, arr, e\.g, i\.e, vs, ул, пр, пер, просп, каб, ауд, кл,
   стр, упр, им, исх, тел, ст, корп, гр, нач, отпр, приб, руб, (?<!\d{4} ?|\.\d\d ?)г,
-  (?<![\d.'-] ?)[a-zа-я]`}|(?:^|\n)\d\d?)\.$`;
+  (?<![\d.'-] ?)[a-zа-я]`}|${INITIALS}|(?:^|\n)\d\d?)\.$`;
 /** These may end a sentence, but not when a number or a small word comes next. */
 const DATE_ABBREVIATION = pattern`
   (?:${SHORT_MONTH}|${SHORT_WEEKDAY}|[ap]\.m|\d ?(?:г|ч|час|мин)|\d\.\d\d)\.$`;
