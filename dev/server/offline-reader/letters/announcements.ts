@@ -23,6 +23,7 @@ const SMALL_TALK = anyOf`
 const CLOSED = anyOf`closed, no school, не учимся, закрыт…`;
 const OWN_ABSENCE = anyOf`
   (?:we|i)(?:'re|'m| are| am) away, can't (?:do|make|come), мы уезжаем, нас не будет, не сможем`;
+const DOUBT = anyOf`knows? (?:if|whether), is it, isn't, am i right, разве, ли`;
 
 /** Tells an announcement from a question, office hours or a "see you on Monday". */
 export function isAnnounced(found: FoundDate, scan: Scan): boolean {
@@ -30,6 +31,7 @@ export function isAnnounced(found: FoundDate, scan: Scan): boolean {
   if (found.replaces) return true;
   if (SMALL_PRINT.test(clause) || (NO_NEWS.test(clause) && !found.startTime)) return false;
   if (scan.isChat && !found.startTime && OWN_ABSENCE.test(clause)) return false;
+  if (scan.isChat && clause.endsWith('?') && DOUBT.test(clause)) return false;
   if (!isCounted(found)) return true;
   if (OFFICE_HOURS.test(clause)) return false;
 

@@ -22,7 +22,8 @@ const CLOSED = anyOf`closed, закрыт…, не работает`;
 /** These are events of their own, though they are worded like cancellations. */
 const DAY_OFF = anyOf`
   no (?:school|pupils|students|uniform|children), inset, training days?,
-  (?:уроков|занятий) (?:нет|не будет), не учимся, в (?:школу|сад) не идем, выходн…`;
+  (?:уроков|занятий|(?:первого|последнего) урока) (?:нет|не будет), не учимся,
+  в (?:школу|сад) не идем, выходн…`;
 const ANY_LESSON = anyOf`
   lessons?, class(?:es)?, sessions?, training, practice, match, game, appointment, kick[ -]off,
   прием, заняти…, урок…, трениров…, игр[аыу]`;

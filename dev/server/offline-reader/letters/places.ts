@@ -16,15 +16,16 @@ const LABEL = pattern`${anyOf`
 const LEADS_TO_PLACE = pattern`
   ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|by|visit…|в|на) )(?:the |our |my |a |their )?$`;
 const NAMES_EVENT = pattern`^ (?:${ENGLISH_EVENT}|(?:day|week|notice|books?|is|will)\>)`;
-const VERB_AFTER = pattern`^ (?:не|[а-я]+(?:[аия]ла?|тся|[еи]т))\>`;
+const VERB_AFTER = pattern`^ (?:не|(?:занят|закрыт)[ао]?|[а-я]+(?:[аия]ла?|тся|[еи]т))\>`;
 const NUMBER_OR_NAME = /^\.? ?(?:№ ?)?\d+[a-zа-я]?(?![\d\p{L}-])|^ [«"][^»"]{1,40}[»"]/iu;
+const NAMED_AFTER = /^ (?:им\.|имени) ?(?:\p{L}\. ?){0,2}\p{L}+/iu;
 const ADJECTIVE = /(?:[ыио]й|[ая]я|[ое]е|[ое]м|ей|ую|ого)$/i;
 const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на|у) (?:наш[а-я]+ )?$/i;
 const NO_PLACE = anyOf`
   approx, around, least, home, end, start, same, latest, moment, time, school, arriv…, прибыти…`;
 const AT = pattern`
   (?:@|${anyOf`
-    at, (?:trip|visit|outing|travel…) to, will visit, visiting`}) (?:the )?(?!${NO_PLACE})`;
+    at, (?:trip|visit|outing|travel…|off|head…) to, will visit, visiting`}) (?:the )?(?!${NO_PLACE})`;
 const RUSSIAN_DESTINATION = pattern`${anyOf`
   поездк…, экскурси…, поход…, фестивал…, турнир…, соревновани…, сборы, (?:по)?едем, едет,
   идем`} (?=(?:во?|на) (?!экскурси|поход|поездк))`;
@@ -66,7 +67,8 @@ function russianVenue(words: string): string | undefined {
     const after = words.slice(end);
     const isCell = LEADS_TO_PLACE.test(fold(before)) && !VERB_AFTER.test(fold(after));
     if (!preposition && !isCell) continue;
-    const rest = NUMBER_OR_NAME.exec(after)?.[0] ?? ['', ...wordsStarting(after, 2)].join(' ');
+    const ownName = NUMBER_OR_NAME.exec(after) ?? NAMED_AFTER.exec(after);
+    const rest = ownName?.[0] ?? ['', ...wordsStarting(after, 2)].join(' ');
     const isDeclined = /[аеиую]$/i.test(name) || preposition.includes('наш');
     return (isDeclined ? preposition.toLowerCase() : '') + name + rest;
   }
