@@ -75,3 +75,6 @@ export const RUSSIAN_HOLIDAYS = `Каникулы в 2026/2027 учебном г
 export const TYPED_NOTE = 'Judo runs weekly from Tuesday 19 January until 23 March';
 
 export const RUSSIAN_NOTE = 'Летим в Португалию с 24 июля по 7 августа всей семьёй';
+
+export const RUSSIAN_DIARY = `17 апреля — субботник во дворе
+14 мая — чаепитие в нашем ДК`;

@@ -69,8 +69,8 @@ function russianVenue(words: string): string | undefined {
     if (!preposition && !isCell) continue;
     const ownName = NUMBER_OR_NAME.exec(after) ?? NAMED_AFTER.exec(after);
     const rest = ownName?.[0] ?? ['', ...wordsStarting(after, 2)].join(' ');
-    const isDeclined = /[аеиую]$/i.test(name) || preposition.includes('наш');
-    return (isDeclined ? preposition.toLowerCase() : '') + name + rest;
+    const isDeclined = /[аеиую]$/i.test(name) || fold(preposition).includes('наш');
+    return (isDeclined ? preposition : '') + name + rest;
   }
   return undefined;
 }
