@@ -98,3 +98,15 @@ test('a child whom only the model names is not matched', () => {
 test('«3-и классы» holds a child in the third year', () => {
   expect(cardFor('14 мая — 3-и классы: экскурсия', {}).change.event.childIds).toEqual(['Masha']);
 });
+
+test.each([
+  ['Тема: экскурсия 14 мая', []],
+  ['Тема собрания 14 мая — летний лагерь', []],
+  ['14 мая сочинение на тему весны', []],
+  ['Тёма: экскурсия 14 мая', ['Тёма']],
+  ['Тема едет на экскурсию 14 мая', ['Тёма']],
+])('in a family with a Тёма, "%s" is for %j', (text, childIds) => {
+  const members = [childWith({ displayName: 'Тёма' })];
+
+  expect(cardFor(text, {}, { members }).change.event.childIds).toEqual(childIds);
+});

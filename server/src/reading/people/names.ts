@@ -21,7 +21,10 @@ const DATE_WORDS_BEFORE = pattern`
   \<(?:in|of|next|last|this|until|since|early|late|в|конц[ае]|начал[ае])) $`;
 const DAY_NUMBER_AFTER = pattern`^ (?:the )?\d{1,4}(?![\d:])`;
 
-const EVERYDAY_WORD = /^(?:mark|grace|hope|rose|max|bill|art|вер[аыеу]|роман[ауе]?|свет[ауе])$/;
+const EVERYDAY_WORD =
+  /^(?:mark|grace|hope|rose|max|bill|art|вер[аыеу]|роман[ауе]?|свет[ауе]|тем(?:[аыеу]|ой))$/;
+/** In «Тема: учебники» and «Тема собрания» a capital letter does not make it Тёма. */
+const TOPIC = /^тема(?::|\s(?:урока|занятия|собрания|встречи))/i;
 const VERB = /^(?:will|may)$/;
 const PERSON_BEFORE = pattern`\<(?:for|with|is|to|dear|bring|take|invite) $`;
 const PERSON_AFTER = pattern`
@@ -52,6 +55,7 @@ function isThePerson(text: string, match: RegExpExecArray): boolean {
   const span = spanOf(match);
   const { before, after } = surroundingsOf(match.input, span);
   if (ADULT_TITLE_BEFORE.test(before) || PATRONYMIC_AFTER.test(after)) return false;
+  if (TOPIC.test(textOf(text, span) + after)) return false;
 
   const isInDate = DATE_WORDS_BEFORE.test(before) || DAY_NUMBER_AFTER.test(after);
   if (MONTH_NAME.test(match[0]) && isInDate && !after.startsWith("'s")) return false;
