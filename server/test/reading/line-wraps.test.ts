@@ -24,6 +24,10 @@ test.each([
   ['a number that is no bullet', 'Собрание начнётся в 18:30, кабинет⏎14. Просим не опаздывать.'],
   ["a title's last word", 'Oakfield Primary School Summer⏎Fair\nSaturday 26 June\n12-3pm'],
   ['a lone row', 'Year 3\n14 May - trip to the Natural History⏎Museum'],
+  [
+    "a bullet's name",
+    '• Saturday 4th December, 11am-2pm:⏎Winter fair\n• Tuesday 7th December: Quiz',
+  ],
   ['a list item', 'Tuesday\n- Year 4 workshop about Vikings⏎(drama studio)'],
   ['a letter with a long link', `The parents' evening will take place⏎next Tuesday.\n\n${LINK}`],
   [

@@ -103,6 +103,14 @@ function isDayOfLabel(lineBreak: LineBreak): boolean {
   return DAY_FIRST.test(next) || areLinked(line.text, next);
 }
 
+/** Between two bullets of one list, plain words after a colon belong to the first. */
+function isRestOfBullet(lineBreak: LineBreak): boolean {
+  const { item, next } = lineBreak;
+  return (
+    hasBullet(item) && !looksLikeItem(next) && startAlike(item, lookAhead(lineBreak).itemBelow)
+  );
+}
+
 /** A table's row goes on until it has as many cells as the rows round it. */
 function fitsInRow({ itemAbove, item, next, below }: LineBreak): boolean {
   const rows = [itemAbove, ...below.map(({ text }) => text)];
@@ -133,7 +141,7 @@ function carriesOn(lineBreak: LineBreak): boolean {
   if (!line.isFull && !isWrappedTwice(lineBreak)) return false;
   if (STAMP_AT_END.test(line.text) || WHOLE_GREETING.test(item)) return false;
   if (startsItem(lineBreak)) return false;
-  if (line.text.endsWith(':')) return isDayOfLabel(lineBreak);
+  if (line.text.endsWith(':')) return isDayOfLabel(lineBreak) || isRestOfBullet(lineBreak);
   if (areLinked(line.text, next)) return true;
   if (cellBreaksIn(next) > 0) return fitsInRow(lineBreak);
   if (endsList(lineBreak) || [item, next].every(isDiaryEntry)) return false;
