@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { changesFrom } from '../../../server/test/reading/steps';
+import { changesFrom, readWithOfflineReader, SPORTS_DAY } from '../../../server/test/reading/steps';
 
 test.each([
   ['Year 3 are off to Cobb Orchard on 14 May.', 'Cobb Orchard'],
   ['Встреча 14 мая в музее им. А. С. Пушкина.', 'В музее им. А. С. Пушкина'],
   ['Выставка пройдёт 14 мая в художественной школе.', 'В художественной школе'],
+  ['Экскурсия 14 мая\nКуда: хлебозавод', 'Хлебозавод'],
+  ['The quiz is on 14 May, while I am at work.', ''],
   ['Репетиция будет только 14 мая, зал закрыт.', ''],
 ])('the place of "%s" is %j', async (text, place) => {
   expect(await changesFrom(text)).toMatchObject([{ event: { place } }]);
@@ -28,4 +30,16 @@ test('a short school day is an event, though it is worded like a cancellation', 
   expect(await changesFrom('14 мая первого урока не будет, приходим к 9:20.')).toMatchObject([
     { kind: 'addEvent', event: { date: '2027-05-14', startTime: '09:20' } },
   ]);
+});
+
+test.each(['have taken the decision', 'are forced'])('"we %s to cancel" cancels', async (words) => {
+  const changes = await changesFrom(`We ${words} to cancel Sports Day.`, { events: [SPORTS_DAY] });
+
+  expect(changes).toMatchObject([{ kind: 'cancelEvent', eventId: 'Sports day' }]);
+});
+
+test('a quote does not end on the "not" of the day that it replaces', async () => {
+  const { cards } = await readWithOfflineReader('The quiz is on Friday not Saturday.');
+
+  expect(cards).toMatchObject([{ sourcePhrase: 'The quiz is on Friday' }]);
 });

@@ -84,3 +84,19 @@ test.each([
 ])('with a weekday as an adjective, "%s" names %j', (text, days) => {
   expect(whensIn(text)).toEqual(days);
 });
+
+test.each(['GMT', 'PST', 'CEST', 'GMT+3', '+0300'])(
+  'a forwarded mail\'s date in the zone %s dates its "tomorrow"',
+  (zone) => {
+    const mail = `From: Kate\nDate: 6 January 2027 at 15:31:07 ${zone}\n\nThe quiz is tomorrow.`;
+
+    expect(whensIn(mail)).toEqual(['2027-01-07']);
+  },
+);
+
+test.each(['We received your form on 7 January.', 'Во вторник кто-то оставил в классе шапку.'])(
+  'the report "%s" announces nothing',
+  (text) => {
+    expect(whensIn(text)).toEqual([]);
+  },
+);

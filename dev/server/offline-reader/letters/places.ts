@@ -11,7 +11,7 @@ import { ENGLISH_EVENT, ENGLISH_VENUE, RUSSIAN_VENUE } from './vocabulary';
 const MOST_WORDS = 4;
 
 const LABEL = pattern`${anyOf`
-  where, venue, location, place, address, где, адрес…,
+  where, venue, location, place, address, где, куда, адрес…,
   (?:место|пункт)(?: проведения| сбора| встречи)?`}(?::| -|\t)\s?`;
 const LEADS_TO_PLACE = pattern`
   ^\W*$|(?:[\t|,(:@-] ?|\<(?:at|in|to|on|from|outside|by|visit…|в|на) )(?:the |our |my |a |their )?$`;
@@ -22,7 +22,7 @@ const NAMED_AFTER = /^ (?:им\.|имени) ?(?:\p{L}\. ?){0,2}\p{L}+/iu;
 const ADJECTIVE = /(?:[ыио]й|[ая]я|[ое]е|[ое]м|ей|ую|ого)$/i;
 const RUSSIAN_PREPOSITION = /(?<=^|\s)(?:во?|на|у) (?:наш[а-я]+ )?$/i;
 const NO_PLACE = anyOf`
-  approx, around, least, home, end, start, same, latest, moment, time, school, arriv…, прибыти…`;
+  approx, around, least, home, work, end, start, same, latest, moment, time, school, arriv…, прибыти…`;
 const AT = pattern`
   (?:@|${anyOf`
     at, (?:trip|visit|outing|travel…|off|head…) to, will visit, visiting`}) (?:the )?(?!${NO_PLACE})`;

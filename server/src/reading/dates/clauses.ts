@@ -14,7 +14,7 @@ const CLAUSE_BREAKS = [
   / - | \(/,
 ];
 const PREPOSITIONS_AT_END =
-  /(?: (?:on|at|to|by|the|from|until|of|instead|starting|beginning|начиная|на|во?|с|до|по|вместо)){0,3} ?$/;
+  /(?: (?:on|at|to|by|the|from|until|of|not|instead|starting|beginning|начиная|на|во?|с|до|по|вместо)){0,3} ?$/;
 
 export function areListed(first: Span, second: Span, folded: string): boolean {
   return LIST.test(textBetween(folded, first, second));

@@ -23,8 +23,9 @@ const WROTE = anyOf`wrote:?, пишет, написал…`;
 const OWN_DATE_LEAD = pattern`
   ^$|\t$|^(?:date|dated|дата):? $|^г\. [а-я-]+, $|(?:№|исх).* от $|
   ${anyOf`newsletter, bulletin, news, issue, week ending, ref, выпуск, новости, вестник`}.{0,30}$`;
+const TIME_ZONE = /(?:gmt|utc)?[+-][\d:]{1,5}|gmt|utc|[a-z]{1,2}[sde]t|msk|мск/;
 const OWN_DATE_TAIL = pattern`
-  ^(?:\.?,? (?:at |в )?${CLOCK}(?: [+-]\d{4})?)?[.)]?(?:$|\s(?:[-|] )?(?:№|issue))`;
+  ^(?:\.?,? (?:at |в )?${CLOCK}(?: ${TIME_ZONE})?)?[.)]?(?:$|\s(?:[-|] )?(?:№|issue))`;
 const PROSE = /\.$/m;
 const EVENT_DETAIL = /^(?:time|where|venue|время|начало|место):/m;
 

@@ -12,7 +12,8 @@ export const MOVED = anyOf`
   теперь`;
 
 export const CANCELLED = pattern`${anyOf`
-  cancell?ed, cancell?ing, (?:had|have|has|need|decided|having) to cancel, call(?:ed|ing)? off,
+  cancell?ed, cancell?ing, (?:had|have|has|need|decided|decision|forced|having) to cancel,
+  call(?:ed|ing)? off,
   (?:is|are) off(?! to), отмен(?:ен[аоы]?|я…|ил[аи]?|ить)(?! запис| брон),
   отмена(?! запис| брон| до), не будет, не состо…, не провод…, не занима…,
   не (?:идем|пойдем|едем|поедем), не смо… провести, провести не смо…,
@@ -47,9 +48,9 @@ const REGULAR_PAST = pattern`
 
 export const PAST_TENSE = pattern`${REGULAR_PAST}|${anyOf`
   was, were, had, did, took, went, came, won, lost, beat, ran, sang, met, made, began, gave, saw,
-  raised, absent, held, paid, sent, since, thank(?:s| you)[^.]* (?:who|for), well done,
+  raised, absent, held, paid, sent, received, since, thank(?:s| you)[^.]* (?:who|for), well done,
   congratulations, был[аио]?, (?:про|при)ш(?:ел|л[аио]), [а-я]+[аяие]л(?:ся|ась|ось|ись), спасибо,
-  благодарим, поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли,
+  благодарим, поздравляем, (?!медал|фестивал|детал)[а-я]{2,}[аяи]ли, кто-то [а-я]+л,
   (?:заня|ста|побыва|посети|прове|приня|выступи|победи|с?ходи|с?ъ?езди|получи|выигра|боле|[а-я]+ствова)л[ао]?,
   (?:оплачен|получен|оформлен|выдан|утвержден|создан)[аоы]?, [а-я]{3,}[лч]ен[оы]`}`;
 
