@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 
-import { changesFrom, readWithOfflineReader, SPORTS_DAY } from '../../../server/test/reading/steps';
+import {
+  changesFrom,
+  knownEvent,
+  readWithOfflineReader,
+  SPORTS_DAY,
+} from '../../../server/test/reading/steps';
 
 test.each([
   ['Year 3 are off to Cobb Orchard on 14 May.', 'Cobb Orchard'],
@@ -42,4 +47,19 @@ test('a quote does not end on the "not" of the day that it replaces', async () =
   const { cards } = await readWithOfflineReader('The quiz is on Friday not Saturday.');
 
   expect(cards).toMatchObject([{ sourcePhrase: 'The quiz is on Friday' }]);
+});
+
+test.each([
+  ['No football training tomorrow', 'Piano', []],
+  ['Завтра тренировки не будет', 'Стоматолог', []],
+  ['Football training tomorrow is at 6pm, not 5pm', 'Dentist', ['addEvent']],
+  ['No lesson tomorrow', 'Piano', ['cancelEvent']],
+  ['No swimming lesson tomorrow', 'Плавание', ['cancelEvent']],
+  ['Your appointment tomorrow is at 11am, not 10am', 'Dentist', ['moveEvent']],
+])('"%s", on a day that has only %s, gives %j', async (text, title, kinds) => {
+  const events = [knownEvent({ title, date: '2027-01-08', startTime: '10:00' })];
+
+  const changes = await changesFrom(text, { events });
+
+  expect(changes.map(({ kind }) => kind)).toEqual(kinds);
 });

@@ -6,7 +6,8 @@ import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
 import { CALLED_OFF, CANCELLED, MOVED } from '@pencilled/server/reading/dates/wording';
 import { type Finding, findingWith, type KnownEvent } from '@pencilled/server/reading/letter-model';
-import { anyOf, pattern } from '@pencilled/server/reading/text/patterns';
+import { languageOf } from '@pencilled/server/reading/text/language';
+import { anyOf, fold, pattern } from '@pencilled/server/reading/text/patterns';
 import type { Sentence } from '@pencilled/server/reading/text/sentences';
 import { spansIn, textOf } from '@pencilled/server/reading/text/spans';
 
@@ -27,6 +28,7 @@ const DAY_OFF = anyOf`
 const ANY_LESSON = anyOf`
   lessons?, class(?:es)?, sessions?, training, practice, match, game, appointment, kick[ -]off,
   прием, заняти…, урок…, трениров…, игр[аыу]`;
+const APPOINTMENT = anyOf`appointment, dentist, doctor, прием, врач…, стоматолог…`;
 const NONE_OF_IT = pattern`
   \<no (?:\S+ )?(?:${ENGLISH_EVENT}|${ANY_LESSON})|${ANY_LESSON} нет|except|кроме`;
 
@@ -44,11 +46,19 @@ function namedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] {
   return events.filter((_, index) => scores[index] === best);
 }
 
+/** "The lesson" may be any lesson, but not the dentist. "Football training" is only football. */
+function mayMean(sentence: Sentence, ownName: string, { title }: KnownEvent): boolean {
+  if (!ANY_LESSON.test(sentence.text)) return false;
+  if (APPOINTMENT.test(fold(title))) return APPOINTMENT.test(sentence.text);
+  const activity = eventNameIn(fold(ownName).replace(ANY_LESSON, ''));
+  return !activity || languageOf(activity) !== languageOf(title);
+}
+
 /** The events on a date that its clause, its sentence or the words above it name. */
 function eventsOn(found: FoundDate, scan: Scan, events: readonly KnownEvent[]): KnownEvent[] {
   const onDay = events.filter((event) => occursOn(event, found));
   if (onDay.length === 0) return [];
-  const ownName = eventNameIn(wordsOf(scan, found.sentence));
+  const ownName = eventNameIn(wordsOf(scan, found.sentence)) ?? '';
   const isVague = !ownName || ANY_LESSON.test(found.sentence.text);
   const areas = [found.clause, found.sentence, ...(isVague ? sentencesAbove(scan, found) : [])];
   const named = areas
@@ -57,7 +67,7 @@ function eventsOn(found: FoundDate, scan: Scan, events: readonly KnownEvent[]): 
   if (named) return named;
   const atTime = onDay.filter(({ startTime }) => startTime && startTime === found.startTime);
   if (atTime.length > 0) return atTime;
-  return onDay.length === 1 && ANY_LESSON.test(found.sentence.text) ? onDay : [];
+  return onDay.length === 1 ? onDay.filter((event) => mayMean(found.sentence, ownName, event)) : [];
 }
 
 function isCalledOff(found: FoundDate, scan: Scan): boolean {
