@@ -60,6 +60,13 @@ export function lastDayOf(event: EventDates): Day | null {
   return lastStart && addDays(lastStart, extraDaysOf(event));
 }
 
+/** From an event's first day to its last, but no further than a year. */
+export function firstYearOf(event: EventDates): DayRange {
+  const yearOn = addDays(event.date, LONGEST_GAP);
+  const lastDay = lastDayOf(event);
+  return { from: event.date, to: lastDay && lastDay < yearOn ? lastDay : yearOn };
+}
+
 export function occurrenceOn(event: CalendarEvent, date: Day): Occurrence {
   return { event, date, lastDate: event.endDate ? addDays(date, extraDaysOf(event)) : date };
 }

@@ -1,5 +1,5 @@
 import type { EventFields } from './events';
-import { startsOn } from './occurrences';
+import { firstYearOf, startDaysIn, startsOn } from './occurrences';
 import type { Change } from './proposals';
 import { repeatOf } from './series';
 
@@ -42,12 +42,14 @@ function haveLikeTitles(first: EventFields, second: EventFields): boolean {
   return shareTime || shared === Math.min(firstWords.length, secondWords.length);
 }
 
+/** Any shared lesson counts: a reminder's first one may be off, or come before the series begins. */
 function coversDays(known: EventFields, proposed: EventFields): boolean {
-  if (!startsOn(known, proposed.date)) return false;
-  if (!proposed.rrule) return true;
+  if (!proposed.rrule) return startsOn(known, proposed.date);
   if (!known.rrule) return false;
   const { weekdays } = repeatOf(known.rrule);
-  return repeatOf(proposed.rrule).weekdays.every((weekday) => weekdays.includes(weekday));
+  if (repeatOf(proposed.rrule).weekdays.some((weekday) => !weekdays.includes(weekday)))
+    return false;
+  return startDaysIn(known, firstYearOf(proposed)).some((day) => startsOn(proposed, day));
 }
 
 function mayBeForSameChild(first: EventFields, second: EventFields): boolean {

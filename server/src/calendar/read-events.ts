@@ -1,4 +1,3 @@
-import type { Day } from '@pencilled/core/days';
 import { searchEvents } from '@pencilled/core/event-search';
 import { type CalendarEvent, eventSchema } from '@pencilled/core/events';
 import type { DayRange } from '@pencilled/core/fields';
@@ -76,14 +75,13 @@ export function listEvents(
   return selectEvents(context, viewer, touching(range), limit);
 }
 
-export async function listEventsOn(
+export async function listEventsInAny(
   context: Context,
   viewer: Viewer,
-  days: readonly Day[],
+  ranges: readonly DayRange[],
 ): Promise<CalendarEvent[]> {
-  if (days.length === 0) return [];
-  const filters = [...new Set(days)].map((day) => touching({ from: day, to: day }));
-  return selectEvents(context, viewer, or(...filters));
+  if (ranges.length === 0) return [];
+  return selectEvents(context, viewer, or(...ranges.map(touching)));
 }
 
 export function listDetachedEvents(

@@ -21,7 +21,7 @@ import type { Context } from '../context';
 import { writeOnce } from '../household/write-once';
 import { Refusal } from '../refusal';
 import { addEvent } from './change-events';
-import { getEvent, listDetachedEvents, listEventsOn } from './read-events';
+import { getEvent, listDetachedEvents, listEvents } from './read-events';
 import { replaceEvents, requireValidEvent } from './store-events';
 
 async function requireUnchanged(
@@ -105,7 +105,7 @@ export function restoreDate(
 
     const others = [
       ...(await listDetachedEvents(context, viewer, id)),
-      ...(await listEventsOn(context, viewer, [date])),
+      ...(await listEvents(context, viewer, { from: date, to: date })),
     ];
     if (findReplacement(series, date, others)) throw new Refusal('dateReplaced');
     await replaceEvents(context, viewer, [series], [applyRestoration(series, date)]);

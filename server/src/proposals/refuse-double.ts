@@ -1,3 +1,4 @@
+import { firstYearOf } from '@pencilled/core/occurrences';
 import type { Change } from '@pencilled/core/proposals';
 import { isSameChange } from '@pencilled/core/same-event';
 
@@ -14,8 +15,7 @@ async function listSavedAlike(context: Context, viewer: Viewer, change: Change):
     return trips.map((trip) => ({ kind: 'addTrip', trip }));
   }
   if (change.kind !== 'addEvent') return [];
-  const { date } = change.event;
-  const events = await listEvents(context, viewer, { from: date, to: date });
+  const events = await listEvents(context, viewer, firstYearOf(change.event));
   return events.map((event) => ({ kind: 'addEvent', event }));
 }
 

@@ -1,10 +1,11 @@
 import type { CalendarEvent } from '@pencilled/core/events';
+import { firstYearOf } from '@pencilled/core/occurrences';
 import type { Card } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
 import { isSameEvent } from '@pencilled/core/same-event';
 
 import type { Viewer } from '../access';
-import { listEventsOn } from '../calendar/read-events';
+import { listEventsInAny } from '../calendar/read-events';
 import type { Context } from '../context';
 import { listPendingProposals } from '../proposals/read-proposals';
 import { mayDouble } from './checks/repeats';
@@ -31,8 +32,10 @@ export async function flagDuplicates(
   cards: readonly Card[],
 ): Promise<Card[]> {
   if (cards.length === 0) return [];
-  const days = cards.flatMap(({ change }) => (change.kind === 'addEvent' ? change.event.date : []));
-  const events = await listEventsOn(context, viewer, days);
+  const ranges = cards.flatMap(({ change }) =>
+    change.kind === 'addEvent' ? firstYearOf(change.event) : [],
+  );
+  const events = await listEventsInAny(context, viewer, ranges);
   const pending = await listPendingProposals(context, viewer);
 
   return cards.map((card, index) => {

@@ -55,6 +55,12 @@ export function readWithAnswer(text, answer, known = {}) {
   return readLetter(letterOf(text, known), async () => ({ title: '', kind: 'letter', ...answer }));
 }
 
+/** Every card that comes of one finding, which quotes the whole text unless it says otherwise. */
+export async function cardsOf(text, finding, events) {
+  const findings = [findingWith({ quote: text, ...finding })];
+  return (await readWithAnswer(text, { findings }, { events })).cards;
+}
+
 export function readWithOfflineReader(text, known = {}) {
   return readLetter(letterOf(text, known), async (input) => readOffline(input));
 }
