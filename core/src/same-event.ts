@@ -67,6 +67,11 @@ export function isSameEvent(known: EventFields, proposed: EventFields): boolean 
   );
 }
 
+/** Whether two events bear one name and may be one child's, whatever their days and times. */
+export function areNamesakes(first: EventFields, second: EventFields): boolean {
+  return mayBeForSameChild(first, second) && haveLikeTitles(first, { ...second, startTime: null });
+}
+
 function startTogether(first: EventFields, second: EventFields): boolean {
   return first.date === second.date && first.startTime === second.startTime;
 }

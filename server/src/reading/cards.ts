@@ -1,9 +1,10 @@
+import type { CalendarEvent } from '@pencilled/core/events';
 import { MAX_LETTER_CARDS } from '@pencilled/core/limits';
 import type { Card } from '@pencilled/core/proposals';
 
 import { Refusal } from '../refusal';
 import { applyBreak } from './checks/breaks';
-import { findChangedEvent } from './checks/changed-event';
+import { audienceOfChange, findChangedEvent } from './checks/changed-event';
 import { checkCancellations, checkMove } from './checks/changes';
 import { type Evidence, gatherEvidence, sourcePhraseOf } from './checks/evidence';
 import { type Checked, checkNewEvent, checkTrip } from './checks/new-records';
@@ -12,16 +13,20 @@ import type { Scan } from './dates/find-dates';
 import { type Letter, scanLetter } from './letter';
 import type { Finding } from './letter-model';
 import { addresseeFinderFor } from './people/addressees';
-import { type Audience, EVERYONE } from './people/audience';
+import { type Audience, childIdsOf } from './people/audience';
 
-function check(evidence: Evidence, audience: Audience, letter: Letter, scan: Scan): Checked[] {
+function check(
+  evidence: Evidence,
+  known: CalendarEvent | undefined,
+  audience: Audience,
+  letter: Letter,
+  scan: Scan,
+): Checked[] {
   const { action } = evidence.finding;
   if (action === 'trip') return [checkTrip(evidence, letter, scan)];
-  const known = findChangedEvent(evidence, audience, letter.events);
   if (action === 'cancel') return known ? checkCancellations(evidence, known, letter, scan) : [];
   if (known) return [checkMove(evidence, known, letter, scan)];
-  const childIds = audience.reasons.map((reason) => reason.childId);
-  return [checkNewEvent(evidence, childIds, letter, scan)];
+  return [checkNewEvent(evidence, childIdsOf(audience), letter, scan)];
 }
 
 /** Passes a model's findings through the checks. One with no quote in the text gets no card. */
@@ -35,16 +40,14 @@ export function toCards(
   const quoted = gatherEvidence(findings, scan);
 
   const cards = quoted.flatMap((evidence) => {
-    const audience = findAddressees(evidence);
-    return check(evidence, audience, letter, scan).map(({ change, flags }): Card => {
-      // What is in the family's calendar is theirs, whatever class the letter names.
-      const isOurs = change.kind !== 'addEvent' && audience.concerns === 'otherClasses';
-      return {
-        ...sourcePhraseOf(letter.text, scan, evidence.quote, evidence.found ?? evidence.quote),
-        change,
-        remarks: { ...(isOurs ? EVERYONE : audience), flags },
-      };
-    });
+    const addressees = findAddressees(evidence);
+    const known = findChangedEvent(evidence, addressees, letter.events);
+    const audience = known ? audienceOfChange(evidence, known, addressees, letter) : addressees;
+    return check(evidence, known, audience, letter, scan).map(({ change, flags }): Card => ({
+      ...sourcePhraseOf(letter.text, scan, evidence.quote, evidence.found ?? evidence.quote),
+      change,
+      remarks: { ...audience, flags },
+    }));
   });
 
   const breaks = quoted.filter(({ finding }) => finding.action === 'cancel' && !finding.eventId);

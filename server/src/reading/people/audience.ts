@@ -1,3 +1,4 @@
+import type { EventAudience } from '@pencilled/core/events';
 import type { Reason, Remarks } from '@pencilled/core/remarks';
 
 import type { LetterMember } from '../letter';
@@ -9,6 +10,16 @@ import { nameFinderFor } from './names';
 export type Audience = Pick<Remarks, 'concerns' | 'reasons'>;
 
 export const EVERYONE: Audience = { concerns: 'everyone', reasons: [] };
+
+export function childIdsOf({ reasons }: Audience): string[] {
+  return reasons.map((reason) => reason.childId);
+}
+
+/** Whether it names children or classes, and none of those whom the event is for. */
+export function leavesOut(audience: Audience, { childIds }: EventAudience): boolean {
+  if (audience.concerns === 'everyone' || childIds.length === 0) return false;
+  return !childIdsOf(audience).some((id) => childIds.includes(id));
+}
 
 /** Not a bare «5А», which may as well be a house or a seat. */
 const OWN_NAME = /[a-z]|[а-я]{2}/;

@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+
+import { cardsOf, SWIMMING } from './steps';
+
+const MASHAS = { ...SWIMMING, id: "Masha's", childIds: ['Masha'] };
+const LEOS = { ...SWIMMING, id: "Leo's", childIds: ['Leo'], startTime: '16:00' };
+const CANCEL = { action: 'cancel', title: 'Swimming', date: '2027-01-26', eventId: "Masha's" };
+
+test.each(['Year 6 swimming on 26 January is cancelled', 'У Льва плавание 26 января отменяется'])(
+  '"%s" cancels his lesson, though a model names his sister\'s',
+  async (text) => {
+    expect(await cardsOf(text, CANCEL, [MASHAS, LEOS])).toMatchObject([
+      { change: { eventId: "Leo's", dates: ['2027-01-26'] } },
+    ]);
+  },
+);
+
+test('a move finds the lesson of the child whom it names', async () => {
+  const text = "Leo's swimming has moved from 26 January to 27 January";
+  const finding = { ...CANCEL, action: 'move', date: '2027-01-27' };
+
+  expect(await cardsOf(text, finding, [MASHAS, LEOS])).toMatchObject([
+    { change: { kind: 'moveEvent', eventId: "Leo's" } },
+  ]);
+});
+
+test.each(['Year 4', 'Year 6'])(
+  "a cancellation for %s of a Year 3 child's lesson is folded away",
+  async (year) => {
+    const cards = await cardsOf(`${year} swimming on 26 January is off`, CANCEL, [MASHAS]);
+
+    expect(cards).toMatchObject([{ remarks: { concerns: 'otherClasses' } }]);
+  },
+);
+
+test("a letter to one child's class can cancel the other's club", async () => {
+  const quote = 'Swimming on 26 January is off.';
+
+  const [card] = await cardsOf(`Dear Year 6 parents,\n\n${quote}`, { ...CANCEL, quote }, [MASHAS]);
+
+  expect(card.remarks.concerns).toBe('ourChildren');
+});
+
+test("another class's event that the family took on is theirs to cancel", async () => {
+  const joined = { ...MASHAS, sourcePhrase: 'Year 4 swimming is on Tuesdays and Thursdays' };
+
+  const [card] = await cardsOf('Year 4 swimming on 26 January is off', CANCEL, [joined]);
+
+  expect(card.remarks.concerns).toBe('everyone');
+});
