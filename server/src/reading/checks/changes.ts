@@ -22,6 +22,7 @@ import { textOf } from '../text/spans';
 import { checkDays, DAYS_JUST_PAST } from './days';
 import type { Evidence } from './evidence';
 import { type Checked, toLine, withValidEnd } from './new-records';
+import { partHolding, partsOfSeries } from './series-parts';
 import { checkTimes } from './times';
 
 /** Where the letter names no old day, the lesson that moves is the one in the same few days. */
@@ -47,19 +48,20 @@ function oldDayOf({ finding, found }: Evidence, today: Day): Day | null {
   return passedWithin(DAYS_JUST_PAST, found.replaces, today) ?? found.replaces.date;
 }
 
-/** A model names the series even for a lesson that has been edited or moved alone. */
+/** A model names the series even for a lesson that has been edited alone or split off. */
 function movingOccurrence(
   known: CalendarEvent,
   oldDay: Day | null,
   newDay: Day,
   { events }: Letter,
 ): Occurrence {
-  if (oldDay && startsOn(known, oldDay)) return occurrenceOn(known, oldDay);
   const day = oldDay ?? newDay;
+  const series = partHolding(day, known, events);
+  if (oldDay && startsOn(series, oldDay)) return occurrenceOn(series, oldDay);
   const lesson =
-    events.find((event) => isDetachedFrom(known, event) && event.date === day) ??
-    findDetached(known.id, day, events);
-  return occurrenceNear(lesson ?? known, oldDay ?? addDays(newDay, -HALF_A_WEEK));
+    events.find((event) => isDetachedFrom(series, event) && event.date === day) ??
+    findDetached(series.id, day, events);
+  return occurrenceNear(lesson ?? series, oldDay ?? addDays(newDay, -HALF_A_WEEK));
 }
 
 export function checkMove(
@@ -126,7 +128,7 @@ function checkCancellation(
   };
 }
 
-/** A lesson that was edited alone is an event of its own, so it gets a card of its own. */
+/** Each part of a split series, and each lesson that was edited alone, gets a card of its own. */
 export function checkCancellations(
   evidence: Evidence,
   known: CalendarEvent,
@@ -134,11 +136,11 @@ export function checkCancellations(
   scan: Scan,
 ): Checked[] {
   const { date, endDate } = checkDays(evidence, letter);
-  const lessons = letter.events.filter(
-    (event) =>
-      isDetachedFrom(known, event) && date <= event.date && event.date <= (endDate ?? date),
-  );
-  return [known, ...lessons].flatMap(
+  const parts = partsOfSeries(known, letter.events);
+  const lessons = letter.events
+    .filter((event) => parts.some((part) => isDetachedFrom(part, event)))
+    .filter((event) => date <= event.date && event.date <= (endDate ?? date));
+  return [...parts, ...lessons].flatMap(
     (event) => checkCancellation(evidence, event, letter, scan) ?? [],
   );
 }
