@@ -4,7 +4,7 @@ import type { Change } from './proposals';
 import { repeatOf } from './series';
 
 const STEM_LENGTH = 5;
-const ENDING = /(?<=\p{L}{3})(?:ing|e?s|e|[аяыи]ми|[ое](?:го|му)|[аяоеыиую]{1,2}[йхм]?|ь)$/u;
+const ENDING = /(?<=\p{L}{3})(?:ing|e?s|e|[аяыи]ми|[ое](?:го|му|в)|[аяоеыиую]{1,2}[йхм]?|ь)$/u;
 const SMALL_WORDS = new Set(
   'the and for with our day year class grade school club для день урок класс класса'.split(' '),
 );

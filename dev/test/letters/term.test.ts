@@ -165,3 +165,30 @@ test('a letter that names no child leaves the choice to a parent', async () => {
     { event: { childIds: [], wholeFamily: false } },
   ]);
 });
+
+test('the reason for a break is not what is cancelled', async () => {
+  const halfTerm = knownEvent({ title: 'Half term', date: '2027-02-15', endDate: '2027-02-19' });
+  const text = 'There is no swimming 15–19 February because of half term.';
+
+  expect(await changesFrom(text, { events: [halfTerm, SWIMMING] })).toMatchObject([
+    { kind: 'cancelEvent', eventId: 'Swimming' },
+  ]);
+});
+
+test('«танцев не будет» cancels «Танцы»', async () => {
+  const events = [knownEvent({ title: 'Танцы', date: '2027-03-20' })];
+
+  expect(await changesFrom('20 марта танцев не будет.', { events })).toMatchObject([
+    { kind: 'cancelEvent' },
+  ]);
+});
+
+test.each([
+  ['The disco on 12 February is not cancelled.', 'Disco'],
+  ['The disco that was cancelled is back on: Friday 12 February at 6pm.', 'Disco'],
+  ['Дискотека 12 февраля в 18:00 не отменяется.', 'Дискотека'],
+])('"%s" cancels nothing', async (text, title) => {
+  const events = [knownEvent({ title, date: '2027-02-12', startTime: '18:00' })];
+
+  expect(await changesFrom(text, { events })).toMatchObject([{ kind: 'addEvent' }]);
+});

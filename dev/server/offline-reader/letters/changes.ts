@@ -4,7 +4,7 @@ import { nextStartDay, startDaysIn } from '@pencilled/core/occurrences';
 import { keyWordsOf } from '@pencilled/core/same-event';
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
-import { CALLED_OFF, CANCELLED, MOVED } from '@pencilled/server/reading/dates/wording';
+import { BACK_ON, CALLED_OFF, CANCELLED, MOVED } from '@pencilled/server/reading/dates/wording';
 import { type Finding, findingWith, type KnownEvent } from '@pencilled/server/reading/letter-model';
 import { languageOf } from '@pencilled/server/reading/text/language';
 import { anyOf, fold, pattern } from '@pencilled/server/reading/text/patterns';
@@ -18,6 +18,7 @@ import { ENGLISH_EVENT } from './vocabulary';
 const SUPPOSING = anyOf`if, unless, in case, should it, may be, might, если, в случае`;
 const PUT_OFF = anyOf`postponed, откладыва…, отложен…, перен[ео]с…`;
 const NONE_THIS_WEEK = /\bno .* week|недел.* нет/;
+const REASON = pattern`${anyOf`because of, due to, owing to, during, из-за, в связи со?`}[^,;:]*`;
 const IT = anyOf`it, он[аио]?, его, ее`;
 const CLOSED = anyOf`closed, закрыт…, не работает`;
 /** These are events of their own, though they are worded like cancellations. */
@@ -39,11 +40,17 @@ function occursOn(event: KnownEvent, { date, endDate }: FoundDate): boolean {
 }
 
 /** Those of the events whose titles have the most words in the text, if any has one. */
-function namedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] {
+function bestNamedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] {
   const words = new Set(keyWordsOf(text));
   const scores = events.map(({ title }) => keyWordsOf(title).filter((it) => words.has(it)).length);
   const best = scores.reduce((most, score) => Math.max(most, score), 1);
   return events.filter((_, index) => scores[index] === best);
+}
+
+/** "No ballet because of half term" names the ballet. A reason that comes first has no clear end. */
+function namedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] {
+  const news = fold(text).replace(REASON, '');
+  return bestNamedIn(CALLED_OFF.test(news) || MOVED.test(news) ? news : text, events);
 }
 
 /** "The lesson" may be any lesson, but not the dentist. "Football training" is only football. */
@@ -75,6 +82,7 @@ function isCalledOff(found: FoundDate, scan: Scan): boolean {
   const goesOn =
     next?.line === found.sentence.line && IT.test(next.text) && !/\bno /.test(next.text);
   const wording = textOf(scan.folded, found.clause) + (goesOn ? next.text : '');
+  if (BACK_ON.test(wording)) return false;
   return CALLED_OFF.test(wording) && !SUPPOSING.test(found.sentence.text + wording);
 }
 
@@ -158,6 +166,7 @@ export function findUndatedChanges(scan: Scan, events: readonly KnownEvent[]): F
   return scan.sentences
     .filter((sentence) => !scan.datedSentences.has(sentence))
     .filter(({ text }) => (CALLED_OFF.test(text) || MOVED.test(text)) && !SUPPOSING.test(text))
+    .filter(({ text }) => !BACK_ON.test(text))
     .slice(0, MAX_LETTER_CARDS)
     .flatMap((sentence) => undatedChangeIn(sentence, scan, events));
 }

@@ -26,6 +26,11 @@ export const CALLED_OFF = pattern`${CANCELLED}|${anyOf`
   no(?! later| need| more| charge| cost| longer| earlier| problem| worries)(?= [a-z]),
   except, apart from, excluding, нет, кроме`}`;
 
+/** Takes a cancellation back, or denies that there was one. */
+export const BACK_ON = anyOf`
+  (?:is|are|\S+'s) back on(?=[.,:;!]|$| for| again), reinstated,
+  (?:not|\S+n't|no longer)(?: been| being| be)? (?:cancell?ed|called off), не отмен…`;
+
 /** Just before a day or a time that no longer holds. */
 export const FORMER_BEFORE = pattern`${anyOf`
   instead of, rather than, not, originally(?: \S+ for)?, previously, (?<=\()was, вместо, а не,
