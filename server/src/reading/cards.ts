@@ -7,7 +7,9 @@ import { applyBreak } from './checks/breaks';
 import { audienceOfChange, findChangedEvent } from './checks/changed-event';
 import { checkCancellations, checkMove } from './checks/changes';
 import { type Evidence, gatherEvidence, sourcePhraseOf } from './checks/evidence';
+import { checkLastingMove } from './checks/lasting-moves';
 import { type Checked, checkNewEvent, checkTrip } from './checks/new-records';
+import { checkTimetable } from './checks/new-timetables';
 import { withoutRepeats } from './checks/repeats';
 import type { Scan } from './dates/find-dates';
 import { type Letter, scanLetter } from './letter';
@@ -25,8 +27,11 @@ function check(
   const { action } = evidence.finding;
   if (action === 'trip') return [checkTrip(evidence, letter, scan)];
   if (action === 'cancel') return known ? checkCancellations(evidence, known, letter, scan) : [];
-  if (known) return [checkMove(evidence, known, letter, scan)];
-  return [checkNewEvent(evidence, childIdsOf(audience), letter, scan)];
+  if (known)
+    return checkLastingMove(checkMove(evidence, known, letter, scan), evidence, letter, scan);
+  const added = checkNewEvent(evidence, childIdsOf(audience), letter, scan);
+  if (audience.concerns === 'otherClasses') return [added];
+  return checkTimetable(added, evidence, letter, scan);
 }
 
 /** Passes a model's findings through the checks. One with no quote in the text gets no card. */

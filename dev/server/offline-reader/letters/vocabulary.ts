@@ -66,5 +66,5 @@ export const SMALL_WORD = anyOf`
   it's, don't, dear, hold…, host…, run(?:s|ning), attend…, sit, sits, join, start…, begin…, ends?,
   take…, taking, bring, serving, singing, going, visiting, need…, forget, remember, reminder, add,
   в, во, на, у, к, с, со, до, по, о, об, от, для, за, из, и, а, но, не, что, это, как, если, где,
-  уже, мы, вы, вас, нас, наш…, ваш…, сам, этот?, вс[ея]х?,
+  вместо, уже, мы, вы, вас, нас, наш…, ваш…, сам, этот?, вс[ея]х?,
   [а-я]+(?:тся|[еиую]т|[аяеид]ем|ите|йте|ть)(?<!кабинет|балет|совет|институт)`;

@@ -38,7 +38,8 @@ export function findChangedEvent(
   events: readonly CalendarEvent[],
 ): CalendarEvent | undefined {
   const { action, eventId, title, previousDate } = finding;
-  if (action === 'trip') return undefined;
+  const isTimetable = action === 'move' && finding.repeat && found?.repeat;
+  if (action === 'trip' || isTimetable) return undefined;
   if (action === 'add' && (!found?.replaces || finding.repeat)) return undefined;
   const oldDay = action === 'cancel' ? found?.date : (found?.replaces?.date ?? previousDate);
   const withId = events.find(({ id }) => id === eventId);

@@ -17,7 +17,6 @@ import type { Scan } from '../dates/find-dates';
 import { passedWithin } from '../dates/resolve-day';
 import { CALLED_OFF, MOVED } from '../dates/wording';
 import type { Letter } from '../letter';
-import type { Finding } from '../letter-model';
 import { textOf } from '../text/spans';
 import { checkDays, DAYS_JUST_PAST } from './days';
 import type { Evidence } from './evidence';
@@ -28,12 +27,10 @@ import { checkTimes } from './times';
 /** Where the letter names no old day, the lesson that moves is the one in the same few days. */
 const HALF_A_WEEK = 3;
 
+type Times = Pick<EventFields, 'startTime' | 'endTime'>;
+
 /** An event keeps its times unless new ones are given, and its length unless a new end is. */
-function movedTimes(
-  before: EventFields,
-  finding: Finding,
-): Pick<EventFields, 'startTime' | 'endTime'> {
-  const { startTime, endTime } = finding;
+export function movedTimes(before: EventFields, { startTime, endTime }: Times): Times {
   if (!startTime) return { startTime: before.startTime, endTime: before.endTime };
   if (endTime || !before.startTime || !before.endTime) return { startTime, endTime };
 
@@ -97,6 +94,11 @@ export function checkMove(
   };
 }
 
+export function cancellationOf(known: CalendarEvent, dates: Day[]): Checked['change'] {
+  const before = fieldsOfOccurrence(occurrenceOn(known, dates[0] ?? known.date));
+  return { kind: 'cancelEvent', eventId: known.id, before, dates };
+}
+
 /** Undefined when a series has no lesson on the days that are off. */
 function checkCancellation(
   evidence: Evidence,
@@ -105,25 +107,19 @@ function checkCancellation(
   scan: Scan,
 ): Checked | undefined {
   const { date, endDate, flags } = checkDays(evidence, letter);
-  const cancel = (first: Day, dates: Day[]): Checked['change'] => ({
-    kind: 'cancelEvent',
-    eventId: known.id,
-    before: fieldsOfOccurrence(occurrenceOn(known, first)),
-    dates,
-  });
 
   // "The disco is off" needs no date, since there is only one disco.
   if (!known.rrule && !evidence.found) {
     const quote = textOf(scan.folded, evidence.quote);
     const saysSo = CALLED_OFF.test(quote) || MOVED.test(quote);
-    return { change: cancel(known.date, [known.date]), flags: saysSo ? [] : flags };
+    return { change: cancellationOf(known, [known.date]), flags: saysSo ? [] : flags };
   }
 
   const dates = startDaysIn(known, { from: date, to: endDate ?? date });
-  if (dates[0]) return { change: cancel(dates[0], dates), flags };
+  if (dates.length > 0) return { change: cancellationOf(known, dates), flags };
   if (known.rrule) return undefined;
   return {
-    change: cancel(known.date, [known.date]),
+    change: cancellationOf(known, [known.date]),
     flags: [{ kind: 'dateDisagrees', foundDate: date }],
   };
 }

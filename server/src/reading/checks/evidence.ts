@@ -1,8 +1,8 @@
-import type { Day } from '@pencilled/core/days';
+import { type Day, type Time, weekdayOf } from '@pencilled/core/days';
 import { MAX_QUOTE_CHARACTERS } from '@pencilled/core/limits';
 
 import type { Scan } from '../dates/find-dates';
-import type { FoundDate } from '../dates/found-date';
+import { type FoundDate, isLive } from '../dates/found-date';
 import type { Finding } from '../letter-model';
 import { type LocatedQuote, quoteAt, quoteFinderFor } from '../quotes';
 import { overlap, type Span } from '../text/spans';
@@ -18,6 +18,13 @@ export interface Evidence {
 
 export function isSameDayOfYear(first: Day, second: Day | null): boolean {
   return first.slice(5) === second?.slice(5);
+}
+
+/** Whether one of a letter's dates, single or weekly, holds for that day at that time. */
+export function stillStates(dates: readonly FoundDate[], day: Day, time: Time | null): boolean {
+  return dates
+    .filter((found) => isLive(found) && found.startTime === time)
+    .some(({ date, repeat }) => date === day || repeat?.weekdays.includes(weekdayOf(day)));
 }
 
 function likeness(found: FoundDate, finding: Finding, quote: Span): number {

@@ -41,6 +41,10 @@ function startOf({ finding, found }: Evidence, rows: readonly FoundDate[], scan:
   return stated ?? foundStart ?? addDays(scan.today, 1);
 }
 
+export function guessedEnd(firstDay: Day, repeat: Repeat): Day {
+  return lastDayAfterWeeks(GUESSED_WEEKS, firstDay, repeat);
+}
+
 /** A series starts on one of its own weekdays, and runs to a day in the letter or for 12 weeks. */
 export function checkSeries(evidence: Evidence, claimed: Repeat, scan: Scan): CheckedSeries {
   const { finding, found } = evidence;
@@ -51,7 +55,7 @@ export function checkSeries(evidence: Evidence, claimed: Repeat, scan: Scan): Ch
   const [statedEnd, otherEnd] = new Set(ends.filter((day) => day && day >= date));
   const every = found?.repeat?.every === 'otherWeek' ? 'otherWeek' : claimed.every;
   const repeat: Repeat = { ...claimed, every, weekdays };
-  const until = statedEnd ?? lastDayAfterWeeks(GUESSED_WEEKS, date, repeat);
+  const until = statedEnd ?? guessedEnd(date, repeat);
 
   const flags: Flag[] = [];
   const written = [found && weekdayOf(found.date), ...rows.flatMap((row) => row.repeat?.weekdays)];

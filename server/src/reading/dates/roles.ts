@@ -87,6 +87,8 @@ function formerOf(dates: readonly FoundDate[], { folded }: Page): FoundDate | un
   const marked = dates.find((found) => found.role === 'former');
   const [first, second] = dates;
   if (marked || !first || !second) return marked;
+  // In "From 4 March it moves to Fridays", the first date is where the series starts.
+  if (second.repeat && !isCounted(first)) return undefined;
   const between = folded.slice(first.end, second.start);
   const wasPlanned = PLANNED_BEFORE.test(surroundingsOf(folded, first).before);
   if (wasPlanned && TAKES_PLACE.test(between) && !/ (?:and|и|а) /.test(between)) return first;

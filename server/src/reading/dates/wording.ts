@@ -11,6 +11,10 @@ export const MOVED = anyOf`
   перен[ео]с…, изменен[ао], измени(?:л…)?, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время),
   теперь`;
 
+/** Comes on top of what was announced before, not in its place. */
+export const ADDED = anyOf`
+  also, as well, too, extra, additional, another, second, дополнительн…, добав…, еще, также, втор(?:ое|ая)`;
+
 export const CANCELLED = pattern`${anyOf`
   cancell?ed, cancell?ing, (?:had|have|has|need|decided|decision|forced|having) to cancel,
   call(?:ed|ing)? off,

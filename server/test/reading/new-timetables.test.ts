@@ -1,0 +1,101 @@
+import { expect, test } from 'vitest';
+
+import { cardsOf, changesFrom, knownEvent, readWithOfflineReader, SWIMMING } from './steps';
+
+const CHESS = knownEvent({
+  title: 'Chess',
+  date: '2027-01-14',
+  startTime: '15:30',
+  endTime: '16:30',
+  place: 'Library',
+  childIds: ['Leo'],
+  rrule: 'FREQ=WEEKLY;BYDAY=TH;UNTIL=20270318',
+});
+const MARCH = ['2027-03-04', '2027-03-11', '2027-03-18'];
+const NEW_TIME = 'From 4 March chess will be every Thursday at 4.15pm instead of 3.30pm.';
+
+test.each([
+  [NEW_TIME, 'Chess'],
+  ['С 4 марта шахматы будут по четвергам в 16:15 вместо 15:30.', 'Шахматы'],
+])('"%s" replaces the rest of the series', async (text, title) => {
+  const rest = { date: '2027-03-04', startTime: '16:15', rrule: CHESS.rrule };
+
+  expect(await changesFrom(text, { events: [{ ...CHESS, title }] })).toMatchObject([
+    { kind: 'cancelEvent', dates: MARCH },
+    { kind: 'addEvent', event: rest },
+  ]);
+});
+
+test('a series at a new time keeps what the letter does not change', async () => {
+  const events = [{ ...CHESS, skippedDates: ['2027-03-11'] }];
+
+  expect((await changesFrom(NEW_TIME, { events })).at(-1).event).toMatchObject({
+    endTime: '17:15',
+    place: 'Library',
+    childIds: ['Leo'],
+    skippedDates: ['2027-03-11'],
+  });
+});
+
+test.each(['add', 'move'])(
+  'a new weekday replaces the old when a model says %s',
+  async (action) => {
+    const repeat = { every: 'week', weekdays: ['FR'], until: null };
+    const finding = { action, repeat, title: 'Chess', date: '2027-03-05', eventId: 'Chess' };
+
+    expect(await cardsOf('Chess moves to Fridays from 5 March', finding, [CHESS])).toMatchObject([
+      { change: { dates: MARCH } },
+      { change: { event: { startTime: '15:30', rrule: 'FREQ=WEEKLY;BYDAY=FR;UNTIL=20270319' } } },
+    ]);
+  },
+);
+
+test.each([
+  'From 18 March swimming on Thursdays will now be at 6pm.',
+  'Swimming moves from Thursdays to Fridays, starting 19 March.',
+])('"%s" leaves the Tuesdays alone', async (text) => {
+  const [cancellation] = await changesFrom(text, { events: [SWIMMING] });
+
+  expect(cancellation.dates).toEqual(['2027-03-18', '2027-03-25']);
+});
+
+test.each([
+  'Chess will now also run on Mondays at 4pm.',
+  'Chess is now on Mondays at 4pm and Thursdays at 3.30pm.',
+  'Chess is on Mondays at 4pm.',
+  "Masha's chess is now on Thursdays at 5pm.",
+])('"%s" cancels nothing', async (text) => {
+  const changes = await changesFrom(text, { events: [CHESS] });
+
+  expect(new Set(changes.map(({ kind }) => kind))).toEqual(new Set(['addEvent']));
+});
+
+test('a series at another hour, with no word of a change, is flagged', async () => {
+  const text = 'Chess is every Thursday at 4pm until 18 March.';
+  const flagged = { remarks: { flags: [{ kind: 'timeDisagrees', foundTime: '16:00' }] } };
+
+  const { cards } = await readWithOfflineReader(text, { events: [CHESS] });
+
+  expect(cards).toMatchObject([flagged, flagged]);
+});
+
+test('a series that runs on into next term adds only its new lessons', async () => {
+  const text = 'Chess will continue every Thursday at 3.30pm until 27 May.';
+
+  expect(await changesFrom(text, { events: [CHESS] })).toMatchObject([
+    { event: { date: '2027-03-25', rrule: 'FREQ=WEEKLY;BYDAY=TH;UNTIL=20270527' } },
+  ]);
+});
+
+test.each([
+  ['From 4 March chess will start at 4.15pm instead of 3.30pm.', 'Chess'],
+  ['Chess is moving to 4.15pm for the rest of term.', 'Chess'],
+  ['С 4 марта шахматы переносятся на 16:15.', 'Шахматы'],
+])('"%s" moves every later lesson', async (text, title) => {
+  const known = { events: [{ ...CHESS, title }], today: '2027-03-01' };
+
+  expect(await changesFrom(text, known)).toMatchObject([
+    { kind: 'cancelEvent', dates: MARCH },
+    { event: { date: '2027-03-04', startTime: '16:15', rrule: CHESS.rrule } },
+  ]);
+});
