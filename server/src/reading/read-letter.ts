@@ -6,6 +6,7 @@ import type { Mention } from '@pencilled/core/remarks';
 import { Refusal } from '../refusal';
 import { toCards } from './cards';
 import { toLine } from './checks/new-records';
+import { checkRestatement } from './checks/restatements';
 import { type Letter, scanLetter, toLetterInput } from './letter';
 import { type LetterAnswer, letterAnswerSchema, type LetterInput } from './letter-model';
 import { findMentions } from './mentions';
@@ -40,7 +41,9 @@ export async function readLetter(
   if (answer.kind === 'identityDocument')
     return { ...about, writtenOn: null, cards: [], mentions: [] };
 
-  const cards = toCards(letter, answer.findings, scan);
+  const cards = toCards(letter, answer.findings, scan).map((card) =>
+    checkRestatement(card, letter, scan),
+  );
   return {
     ...about,
     writtenOn: scan.writtenOn,
