@@ -29,10 +29,14 @@ export function keyWordsOf(text: string): string[] {
   return [...new Set(stems)];
 }
 
+export function speaksOfDeadline(text: string): boolean {
+  return DEADLINE.test(text);
+}
+
 /** "Museum trip" is "Trip to the Castle Museum", but it is not "Pay for the museum trip". */
 function haveLikeTitles(first: EventFields, second: EventFields): boolean {
   if (first.title.toLowerCase() === second.title.toLowerCase()) return true;
-  if (DEADLINE.test(first.title) !== DEADLINE.test(second.title)) return false;
+  if (speaksOfDeadline(first.title) !== speaksOfDeadline(second.title)) return false;
 
   const firstWords = keyWordsOf(first.title);
   const secondWords = keyWordsOf(second.title);

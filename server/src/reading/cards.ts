@@ -8,6 +8,7 @@ import { audienceOfChange, findChangedEvent } from './checks/changed-event';
 import { checkCancellations, checkMove } from './checks/changes';
 import { type Evidence, gatherEvidence, sourcePhraseOf } from './checks/evidence';
 import { checkLastingMove } from './checks/lasting-moves';
+import { checkNewEnd } from './checks/new-ends';
 import { type Checked, checkNewEvent, checkTrip } from './checks/new-records';
 import { checkTimetable } from './checks/new-timetables';
 import { withoutRepeats } from './checks/repeats';
@@ -27,6 +28,8 @@ function check(
   const { action } = evidence.finding;
   if (action === 'trip') return [checkTrip(evidence, letter, scan)];
   if (action === 'cancel') return known ? checkCancellations(evidence, known, letter, scan) : [];
+  const newEnd = checkNewEnd(evidence, audience, letter, scan);
+  if (newEnd) return [newEnd];
   if (known)
     return checkLastingMove(checkMove(evidence, known, letter, scan), evidence, letter, scan);
   const added = checkNewEvent(evidence, childIdsOf(audience), letter, scan);

@@ -61,6 +61,16 @@ function movingOccurrence(
   return occurrenceNear(lesson ?? series, oldDay ?? addDays(newDay, -HALF_A_WEEK));
 }
 
+/** A move that was already made is offered as an addition, which is then marked a duplicate. */
+export function moveOf(
+  known: CalendarEvent,
+  before: EventFields,
+  event: EventFields,
+): Checked['change'] {
+  if (isDeepStrictEqual(event, before)) return { kind: 'addEvent', event };
+  return { kind: 'moveEvent', eventId: known.id, before, event };
+}
+
 export function checkMove(
   evidence: Evidence,
   known: CalendarEvent,
@@ -86,10 +96,7 @@ export function checkMove(
     flags.push({ kind: 'dateDisagrees', foundDate: oldDay });
   }
   return {
-    // A move that was already made is offered as an addition, which is then marked a duplicate.
-    change: isMadeAlready
-      ? { kind: 'addEvent', event }
-      : { kind: 'moveEvent', eventId: moving.event.id, before, event },
+    change: moveOf(moving.event, before, event),
     flags: [...(keepsDay ? [] : flags), ...checkTimes(evidence, scan)],
   };
 }
