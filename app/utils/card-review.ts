@@ -14,7 +14,7 @@ import { withoutFormerMembers } from './event-form';
 import { findTwin } from './twin-event';
 
 /** The server's flags, and those that only the passing of time can raise. */
-export type CardFlag = Flag | { readonly kind: 'editedSince' | 'eventGone' };
+export type CardFlag = Flag | { readonly kind: 'editedSince' | 'eventGone' | 'eventWaiting' };
 
 /** A waiting card, held against the calendar as it stands now. */
 export interface Review {
@@ -54,6 +54,9 @@ function reviewAlteration(
   flags: Flag[],
   present: Present,
 ): Review {
+  if (present.proposals.some(({ id }) => id === change.eventId)) {
+    return { change, flags: [{ kind: 'eventWaiting' }] };
+  }
   const days = change.kind === 'moveEvent' ? [change.before.date] : change.dates;
   const event = present.events.find(({ id }) => id === change.eventId);
   if (!event && !days.some((day) => knowsDay(present, day))) return { change, flags };

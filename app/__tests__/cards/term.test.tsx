@@ -9,6 +9,7 @@ import {
   moveLesson,
   SWIMMING,
 } from '../../../server/test/calendar/steps';
+import { approveCard, sendLetter } from '../../../server/test/inbox/steps';
 import { expectSaved } from '../calendar/steps';
 import { createDevice } from '../support/app';
 import { createFamily, server } from '../support/server';
@@ -82,6 +83,27 @@ test('a move of an event that has been deleted cannot be approved', async () => 
 
   expect(await screen.findByText(/no longer in the calendar/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+test('a move of an event whose card still waits cannot be approved yet', async () => {
+  const { parent } = await createFamily();
+  await sendLetter(server.controls, parent, 'Sports day is on 23 June');
+
+  await openLetter(parent, SPORTS_DAY_MOVED);
+
+  expect(await screen.findByText(/Approve that card first/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+test("a move can be approved once its event's card has been", async () => {
+  const { parent, otherParent } = await createFamily();
+  const { content } = await sendLetter(server.controls, parent, 'Sports day is on 23 June');
+  await openLetter(parent, SPORTS_DAY_MOVED);
+  await approveCard(otherParent, content.proposals[0]);
+
+  await tap('Approve');
+
+  await expectSaved(parent, [{ date: '2027-07-01', wholeFamily: true }]);
 });
 
 test('a week off takes its lessons out of the series', async () => {

@@ -17,7 +17,7 @@ interface Props {
 export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Props): ReactNode {
   const { change } = review;
   const { t } = useTranslation();
-  const canApply = !hasFlag(review, 'eventGone');
+  const canApply = !hasFlag(review, 'eventGone') && !hasFlag(review, 'eventWaiting');
   const hasFields = change.kind !== 'cancelEvent' || change.dates.length > 1;
   const isDouble = hasFlag(review, 'alreadyInCalendar');
 

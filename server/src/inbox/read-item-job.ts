@@ -16,6 +16,7 @@ import { createProposals } from '../proposals/create-proposals';
 import { flagDuplicates } from '../reading/duplicates';
 import { loadLetter, MOST_EVENTS_SHOWN } from '../reading/letter';
 import { type Reading, readLetter } from '../reading/read-letter';
+import { withWaitingEvents } from '../reading/waiting-events';
 import { Refusal } from '../refusal';
 import { hasMachineReadableZone } from '../vault/machine-zone';
 import { readDocumentCard } from '../vault/read-document';
@@ -85,7 +86,8 @@ async function findCards(
   if (item.subject === 'identityDocument' || hasMachineReadableZone(text)) {
     return readAsDocument(context, reader, item, text);
   }
-  const letter = await loadLetter(context, reader, text, MOST_EVENTS_SHOWN);
+  const loaded = await loadLetter(context, reader, text, MOST_EVENTS_SHOWN);
+  const letter = await withWaitingEvents(context, reader, loaded);
   const reading = await readLetter(letter, (input) =>
     askModel(context, reader.id, (model, signal) => model.findInLetter(input, signal)),
   );

@@ -30,7 +30,7 @@ function updated(before: EventFields, event: EventFields): EventFields {
 }
 
 /**
- * A reminder that gives a known event a time, a place or another last day changes that event.
+ * A reminder that gives an all-day event a time or a place, or a span another last day, changes it.
  * Another hour may also mean a second event, so it is flagged.
  */
 export function checkRestatement(card: Card, letter: Letter, scan: Scan): Card {
@@ -42,7 +42,9 @@ export function checkRestatement(card: Card, letter: Letter, scan: Scan): Card {
 
   const before = fieldsOfOccurrence(occurrenceOn(known, change.event.date));
   const event = updated(before, change.event);
-  if (haveSameFields(before, event)) return card;
+  const isTimedAlike =
+    before.startTime && haveSameFields(before, { ...event, place: before.place });
+  if (isTimedAlike || haveSameFields(before, event)) return card;
   const move: Card = { ...card, change: { kind: 'moveEvent', eventId: known.id, before, event } };
   if (!before.startTime || before.startTime === event.startTime) return move;
 
