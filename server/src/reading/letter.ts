@@ -30,7 +30,7 @@ export interface Letter {
 }
 
 /** The days whose events a letter may move or cancel. */
-function comingDays(today: Day): DayRange {
+export function comingDays(today: Day): DayRange {
   return { from: today, to: addMonths(today, MONTHS_AHEAD) };
 }
 

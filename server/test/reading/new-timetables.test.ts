@@ -52,6 +52,7 @@ test.each(['add', 'move'])(
 
 test.each([
   'From 18 March swimming on Thursdays will now be at 6pm.',
+  'From 15 March, swimming moves from Thursdays to Fridays.',
   'Swimming moves from Thursdays to Fridays, starting 19 March.',
 ])('"%s" leaves the Tuesdays alone', async (text) => {
   const [cancellation] = await changesFrom(text, { events: [SWIMMING] });
@@ -98,4 +99,24 @@ test.each([
     { kind: 'cancelEvent', dates: MARCH },
     { event: { date: '2027-03-04', startTime: '16:15', rrule: CHESS.rrule } },
   ]);
+});
+
+test('a move that does not say which of two weekdays it leaves is flagged', async () => {
+  const text = 'Swimming moves to Fridays from 19 March.';
+
+  const { cards } = await readWithOfflineReader(text, { events: [SWIMMING] });
+
+  expect(cards[0].remarks.flags).toEqual([{ kind: 'dateDisagrees', foundDate: '2027-03-19' }]);
+});
+
+test('a move that leaves the rest of term unchanged moves one lesson', async () => {
+  const text = 'Chess has moved from 4 March to 5 March, and the rest of term is unchanged.';
+
+  expect(await changesFrom(text, { events: [CHESS] })).toMatchObject([{ kind: 'moveEvent' }]);
+});
+
+test('a cancellation for the rest of term takes every later lesson', async () => {
+  const text = 'Chess is cancelled from 4 March for the rest of term.';
+
+  expect(await changesFrom(text, { events: [CHESS] })).toMatchObject([{ dates: MARCH }]);
 });

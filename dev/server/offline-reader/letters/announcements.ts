@@ -1,15 +1,13 @@
 import { keyWordsOf } from '@pencilled/core/same-event';
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import { type FoundDate, isCounted } from '@pencilled/server/reading/dates/found-date';
+import { UNCHANGED } from '@pencilled/server/reading/dates/wording';
 import { anyOf } from '@pencilled/server/reading/text/patterns';
 import { textOf } from '@pencilled/server/reading/text/spans';
 
 import { eventNameIn } from './event-names';
 import { wordsOf } from './passages';
 
-const NO_NEWS = anyOf`
-  as (?:usual|normal|planned), still on, unchanged, unaffected, back to normal,
-  как обычно, по расписанию, без изменений, в силе, в обычном режиме`;
 const OFFICE_HOURS = anyOf`
   office (?:is open|hours), opening hours, lines are open, (?:режим|часы) работы`;
 const SMALL_PRINT = anyOf`
@@ -29,7 +27,7 @@ const DOUBT = anyOf`knows? (?:if|whether), is it, isn't, am i right, разве,
 export function isAnnounced(found: FoundDate, scan: Scan): boolean {
   const clause = textOf(scan.folded, found.clause);
   if (found.replaces) return true;
-  if (SMALL_PRINT.test(clause) || (NO_NEWS.test(clause) && !found.startTime)) return false;
+  if (SMALL_PRINT.test(clause) || (UNCHANGED.test(clause) && !found.startTime)) return false;
   if (scan.isChat && !found.startTime && OWN_ABSENCE.test(clause)) return false;
   if (scan.isChat && clause.endsWith('?') && DOUBT.test(clause)) return false;
   if (!isCounted(found)) return true;

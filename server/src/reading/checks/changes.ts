@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { addDays, type Day } from '@pencilled/core/days';
 import { findDetached, isDetachedFrom } from '@pencilled/core/detached-events';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
+import type { DayRange } from '@pencilled/core/fields';
 import {
   extraDaysOf,
   fieldsOfOccurrence,
@@ -16,10 +17,11 @@ import {
 import type { Scan } from '../dates/find-dates';
 import { passedWithin } from '../dates/resolve-day';
 import { CALLED_OFF, MOVED } from '../dates/wording';
-import type { Letter } from '../letter';
+import { comingDays, type Letter } from '../letter';
 import { textOf } from '../text/spans';
 import { checkDays, DAYS_JUST_PAST } from './days';
 import type { Evidence } from './evidence';
+import { isForGood } from './for-good';
 import { type Checked, toLine, withValidEnd } from './new-records';
 import { partHolding, partsOfSeries } from './series-parts';
 import { checkTimes } from './times';
@@ -106,6 +108,11 @@ export function cancellationOf(known: CalendarEvent, dates: Day[]): Checked['cha
   return { kind: 'cancelEvent', eventId: known.id, before, dates };
 }
 
+function daysOff(evidence: Evidence, letter: Letter, scan: Scan): DayRange {
+  const { date, endDate } = checkDays(evidence, letter);
+  return { from: date, to: endDate ?? (isForGood(evidence, scan) ? comingDays(date).to : date) };
+}
+
 /** Undefined when a series has no lesson on the days that are off. */
 function checkCancellation(
   evidence: Evidence,
@@ -113,7 +120,7 @@ function checkCancellation(
   letter: Letter,
   scan: Scan,
 ): Checked | undefined {
-  const { date, endDate, flags } = checkDays(evidence, letter);
+  const { date, flags } = checkDays(evidence, letter);
 
   // "The disco is off" needs no date, since there is only one disco.
   if (!known.rrule && !evidence.found) {
@@ -122,7 +129,7 @@ function checkCancellation(
     return { change: cancellationOf(known, [known.date]), flags: saysSo ? [] : flags };
   }
 
-  const dates = startDaysIn(known, { from: date, to: endDate ?? date });
+  const dates = startDaysIn(known, daysOff(evidence, letter, scan));
   if (dates.length > 0) return { change: cancellationOf(known, dates), flags };
   if (known.rrule) return undefined;
   return {
@@ -138,11 +145,11 @@ export function checkCancellations(
   letter: Letter,
   scan: Scan,
 ): Checked[] {
-  const { date, endDate } = checkDays(evidence, letter);
+  const { from, to } = daysOff(evidence, letter, scan);
   const parts = partsOfSeries(known, letter.events);
   const lessons = letter.events
     .filter((event) => parts.some((part) => isDetachedFrom(part, event)))
-    .filter((event) => date <= event.date && event.date <= (endDate ?? date));
+    .filter((event) => from <= event.date && event.date <= to);
   return [...parts, ...lessons].flatMap(
     (event) => checkCancellation(evidence, event, letter, scan) ?? [],
   );

@@ -3,23 +3,11 @@ import { repeatOf, toRrule } from '@pencilled/core/series';
 
 import type { Scan } from '../dates/find-dates';
 import type { Letter } from '../letter';
-import { anyOf, pattern } from '../text/patterns';
-import { surroundingsOf, textOf } from '../text/spans';
 import type { Evidence } from './evidence';
+import { isForGood } from './for-good';
+import { endingWith, handOver, lessonsDuring } from './handovers';
 import type { Checked } from './new-records';
-import { endingWith, handOver, lessonsDuring } from './new-timetables';
 import { guessedEnd } from './series';
-
-const FOR_GOOD = anyOf`
-  rest of (?:the |this )?(?:term|year|season), from now on, onwards, permanently,
-  until (?:further notice|the end of (?:the )?(?:term|year|season)),
-  до конца (?:четверти|(?:учебного )?года|сезона|триместра), впредь, отныне`;
-const FROM_BEFORE = pattern`${anyOf`from, as of, со?`} $`;
-
-function isForGood({ found, quote }: Evidence, { folded }: Scan): boolean {
-  if (FOR_GOOD.test(textOf(folded, found?.sentence ?? quote))) return true;
-  return Boolean(found && !found.endDate && FROM_BEFORE.test(surroundingsOf(folded, found).before));
-}
 
 /** "From 4 March chess starts at 4.15" names one lesson, but moves every later one too. */
 export function checkLastingMove(

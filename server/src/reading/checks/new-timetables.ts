@@ -1,27 +1,18 @@
-import { addDays, type Day, mondayOf, weekdayOf } from '@pencilled/core/days';
+import { addDays, type Day, weekdayOf } from '@pencilled/core/days';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
-import {
-  firstYearOf,
-  lastDayOf,
-  nextStartDay,
-  startDaysIn,
-  startsOn,
-} from '@pencilled/core/occurrences';
+import { firstYearOf, lastDayOf, nextStartDay, startsOn } from '@pencilled/core/occurrences';
 import type { Flag } from '@pencilled/core/remarks';
 import { areNamesakes, isSameEvent } from '@pencilled/core/same-event';
-import { repeatOf, toRrule } from '@pencilled/core/series';
+import { repeatOf } from '@pencilled/core/series';
 
 import type { Scan } from '../dates/find-dates';
 import { ADDED, MOVED } from '../dates/wording';
 import type { Letter } from '../letter';
 import { textOf } from '../text/spans';
-import { cancellationOf, movedTimes } from './changes';
+import { movedTimes } from './changes';
 import { type Evidence, stillStates } from './evidence';
+import { endingWith, handOver, type Handover, lessonsDuring } from './handovers';
 import { type Checked, withValidEnd } from './new-records';
-
-function sundayOf(day: Day): Day {
-  return addDays(mondayOf(day), 6);
-}
 
 /** Where both children have such a series and the letter names neither, it may mean either. */
 function namesakesOf(
@@ -48,16 +39,6 @@ function succeeding(old: CalendarEvent, series: EventFields): EventFields {
   });
 }
 
-/** The week in which the old series ends is a better end than a guess. */
-export function endingWith(old: CalendarEvent, series: EventFields): EventFields | undefined {
-  const oldEnd = lastDayOf(old);
-  if (!oldEnd || !series.rrule) return undefined;
-  const repeat = repeatOf(series.rrule);
-  const endless = { ...series, rrule: toRrule({ ...repeat, until: null }) };
-  const until = startDaysIn(endless, { from: series.date, to: sundayOf(oldEnd) }).at(-1);
-  return until ? { ...series, rrule: toRrule({ ...repeat, until }) } : undefined;
-}
-
 /** "Swimming continues until 25 May" adds the lessons after those that the calendar has. */
 function extension(series: EventFields, known: readonly CalendarEvent[]): EventFields | undefined {
   const last = known.at(-1);
@@ -67,12 +48,6 @@ function extension(series: EventFields, known: readonly CalendarEvent[]): EventF
     .at(-1);
   const date = end && nextStartDay(series, addDays(end, 1));
   return last && date ? succeeding(last, { ...series, date }) : undefined;
-}
-
-/** The lessons of `old` in the new series' weeks, from a day on. */
-export function lessonsDuring(series: EventFields, old: CalendarEvent, from: Day): Day[] {
-  const weeks = { from: mondayOf(series.date), to: sundayOf(firstYearOf(series).to) };
-  return startDaysIn(old, weeks).filter((day) => day >= from);
 }
 
 function announcesChange({ finding, found, quote }: Evidence, scan: Scan): boolean {
@@ -87,34 +62,26 @@ function replacedLessons(
   scan: Scan,
 ): Day[] {
   const lessons = lessonsDuring(series, old, scan.today);
-  const left = evidence.found?.replaces?.repeat?.weekdays ?? [];
+  const former = evidence.found?.replaces;
+  const left = former ? (former.repeat?.weekdays ?? [weekdayOf(former.date)]) : [];
   const named = lessons.filter((day) => startsOn(series, day) || left.includes(weekdayOf(day)));
   const replaced = named.length === 0 && announcesChange(evidence, scan) ? lessons : named;
   const otherDates = scan.dates.filter((found) => found !== evidence.found);
   return replaced.filter((day) => !stillStates(otherDates, day, old.startTime));
 }
 
-/** The lessons that one series gives up. */
-interface Handover {
-  readonly old: CalendarEvent;
-  readonly dates: Day[];
-}
-
-/** A card moves only one date, so a series changes by two cards: its lessons go, and others come. */
-export function handOver(
+/** One new weekday may not stand for two old ones, and another hour may be a second lesson. */
+function doubtsAbout(
   handovers: readonly Handover[],
   series: EventFields,
-  flags: Flag[],
-): Checked[] {
-  const given = handovers.flatMap(({ dates }) => dates);
-  const daysOff = handovers
-    .flatMap(({ old }) => old.skippedDates)
-    .filter((day) => startsOn(series, day) && !given.includes(day));
-  const event = { ...series, skippedDates: [...new Set([...series.skippedDates, ...daysOff])] };
-  return [
-    ...handovers.map(({ old, dates }) => ({ change: cancellationOf(old, dates), flags })),
-    { change: { kind: 'addEvent', event }, flags },
-  ];
+  isAnnounced: boolean,
+): Flag[] {
+  const weekdaysGiven = new Set(handovers.flatMap(({ dates }) => dates.map(weekdayOf)));
+  if (series.rrule && weekdaysGiven.size > repeatOf(series.rrule).weekdays.length) {
+    return [{ kind: 'dateDisagrees', foundDate: series.date }];
+  }
+  const isRetimed = handovers.some(({ old }) => old.startTime !== series.startTime);
+  return isRetimed && !isAnnounced ? [{ kind: 'timeDisagrees', foundTime: series.startTime }] : [];
 }
 
 /** Holds a new series against those of its name, which it may extend or take over from. */
@@ -145,9 +112,7 @@ export function checkTimetable(
     .filter(({ dates }) => dates.length > 0);
   if (handovers.length === 0) return [checked];
 
-  const mayBeSecondLesson = !announcesChange(evidence, scan) && series.startTime !== last.startTime;
-  const doubts: Flag[] = mayBeSecondLesson
-    ? [{ kind: 'timeDisagrees', foundTime: series.startTime }]
-    : [];
+  const doubts =
+    otherFlags.length > 0 ? [] : doubtsAbout(handovers, series, announcesChange(evidence, scan));
   return handOver(handovers, series, [...(ended ? otherFlags : flags), ...doubts]);
 }

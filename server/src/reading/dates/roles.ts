@@ -83,12 +83,13 @@ function roleOf(found: FoundDate, page: Page): FoundDate['role'] {
  * In "moved from 23 June to 1 July" and "on Friday instead of Thursday", which day is the
  * old one.
  */
-function formerOf(dates: readonly FoundDate[], { folded }: Page): FoundDate | undefined {
+function formerOf(dates: readonly FoundDate[], page: Page): FoundDate | undefined {
+  const { folded } = page;
   const marked = dates.find((found) => found.role === 'former');
   const [first, second] = dates;
   if (marked || !first || !second) return marked;
   // In "From 4 March it moves to Fridays", the first date is where the series starts.
-  if (second.repeat && !isCounted(first)) return undefined;
+  if (second.repeat && !isCounted(first)) return formerOf(dates.slice(1), page);
   const between = folded.slice(first.end, second.start);
   const wasPlanned = PLANNED_BEFORE.test(surroundingsOf(folded, first).before);
   if (wasPlanned && TAKES_PLACE.test(between) && !/ (?:and|и|а) /.test(between)) return first;
@@ -108,7 +109,8 @@ export function assignRoles(dates: readonly FoundDate[], page: Page): FoundDate[
   const former = formerOf(withRoles, page);
   if (!former) return withRoles;
 
-  const successor = withRoles.find((found) => found !== former && found.role !== 'former');
+  const others = withRoles.filter((found) => found !== former && found.role !== 'former');
+  const successor = others.find((found) => found.repeat && isCounted(former)) ?? others[0];
   return withRoles.map((found) => {
     if (found === former) return { ...found, role: 'former' };
     if (found !== successor) return found;

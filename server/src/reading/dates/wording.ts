@@ -11,6 +11,10 @@ export const MOVED = anyOf`
   перен[ео]с…, изменен[ао], измени(?:л…)?, сдви[гн]…, передви[гн]…, вместо, нов(?:ая дата|ое время),
   теперь`;
 
+export const UNCHANGED = anyOf`
+  as (?:usual|normal|planned), still on, unchanged, unaffected, back to normal,
+  как обычно, по расписанию, без изменений, в силе, в обычном режиме`;
+
 /** Comes on top of what was announced before, not in its place. */
 export const ADDED = anyOf`
   also, as well, too, extra, additional, another, second, дополнительн…, добав…, еще, также, втор(?:ое|ая)`;
