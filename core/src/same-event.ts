@@ -9,7 +9,7 @@ const SMALL_WORDS = new Set(
   'the and for with our day year class grade school club для день урок класс класса'.split(' '),
 );
 const DEADLINE =
-  /\b(?:pay|payment|due|deadline|deposit|consent|form|slip)\b|плат|сдать|срок|внести/i;
+  /\b(?:pay|payment|due(?! to)|deadline|deposit|consent|form|slip)\b|плат|сдать|срок|внести/i;
 
 /** The telling words of a title, cut so that "trips" meets "trip" and «скрипки» meets «скрипка». */
 export function keyWordsOf(text: string): string[] {

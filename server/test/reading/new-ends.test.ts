@@ -16,6 +16,8 @@ test.each([
 
 test.each([
   ['The deadline to pay for the camp has been extended to 5 February.', 'Camp', 'Pay for the camp'],
+  ['Payment for the camp is now due by 5 February.', 'Camp', 'Pay for the camp'],
+  ['Срок оплаты лагеря перенесён на 5 февраля.', 'Лагерь', 'Оплатить лагерь'],
   ['Срок оплаты лагеря продлён до 5 февраля.', 'Лагерь', 'Оплатить лагерь'],
 ])('"%s" moves the deadline', async (text, camp, payment) => {
   const events = [
@@ -35,3 +37,15 @@ test('an extended deadline leaves another payment alone', async () => {
     { kind: 'addEvent' },
   ]);
 });
+
+test.each(['Due to the snow the trip has moved to 23 February.', 'The trip is cancelled.'])(
+  '"%s" is not about its payment',
+  async (text) => {
+    const events = [
+      knownEvent({ title: 'Pay for the trip', date: '2027-01-29' }),
+      knownEvent({ title: 'Trip', date: '2027-02-09' }),
+    ];
+
+    expect(await changesFrom(text, { events })).toMatchObject([{ eventId: 'Trip' }]);
+  },
+);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { cardsOf, SWIMMING } from './steps';
+import { cardsOf, changesFrom, SWIMMING } from './steps';
 
 const MASHAS = { ...SWIMMING, id: "Masha's", childIds: ['Masha'] };
 const LEOS = { ...SWIMMING, id: "Leo's", childIds: ['Leo'], startTime: '16:00' };
@@ -47,4 +47,13 @@ test("another class's event that the family took on is theirs to cancel", async 
   const [card] = await cardsOf('Year 4 swimming on 26 January is off', CANCEL, [joined]);
 
   expect(card.remarks.concerns).toBe('everyone');
+});
+
+test("a move of a day's lessons that names no child moves both children's", async () => {
+  const text = 'Swimming has moved from 26 January to 27 January';
+
+  expect(await changesFrom(text, { events: [MASHAS, LEOS] })).toMatchObject([
+    { eventId: "Masha's", event: { startTime: '17:00' } },
+    { eventId: "Leo's", event: { startTime: '16:00' } },
+  ]);
 });

@@ -1,7 +1,7 @@
 import { addDays, type Day, mondayOf } from '@pencilled/core/days';
 import { MAX_LETTER_CARDS } from '@pencilled/core/limits';
 import { nextStartDay, startDaysIn } from '@pencilled/core/occurrences';
-import { keyWordsOf } from '@pencilled/core/same-event';
+import { keyWordsOf, speaksOfDeadline } from '@pencilled/core/same-event';
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
 import { BACK_ON, CALLED_OFF, CANCELLED, MOVED } from '@pencilled/server/reading/dates/wording';
@@ -44,7 +44,10 @@ function bestNamedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] 
   const words = new Set(keyWordsOf(text));
   const scores = events.map(({ title }) => keyWordsOf(title).filter((it) => words.has(it)).length);
   const best = scores.reduce((most, score) => Math.max(most, score), 1);
-  return events.filter((_, index) => scores[index] === best);
+  const named = events.filter((_, index) => scores[index] === best);
+  // "The trip" is as much in "Pay for the trip" as in "Trip".
+  const alike = named.filter(({ title }) => speaksOfDeadline(title) === speaksOfDeadline(text));
+  return alike.length > 0 ? alike : named;
 }
 
 /** "No ballet because of half term" names the ballet. A reason that comes first has no clear end. */
@@ -91,19 +94,22 @@ function asMove(
   found: FoundDate,
   scan: Scan,
   events: readonly KnownEvent[],
-): Finding {
+): Finding[] {
   const old = found.replaces;
   const above = sentencesAbove(scan, old ?? found).map((sentence) => sentence.text);
   const subject = eventNameIn(wordsOf(scan, found.sentence))
     ? finding.title
     : [finding.title, ...above].join(' ');
-  const [onDay] = eventsOn(old ?? found, scan, events);
+  const [onDay, ...others] = eventsOn(old ?? found, scan, events);
   const event = onDay ?? (old && old.basis !== 'weekday' ? undefined : namedIn(subject, events)[0]);
-  if (!event) return finding;
+  if (!event) return [finding];
 
   const hasNoNewDay = onDay && !old && !found.startTime && PUT_OFF.test(found.sentence.text);
-  if (hasNoNewDay) return { ...finding, action: 'cancel', eventId: event.id };
-  return { ...finding, action: 'move', eventId: event.id, previousDate: old?.date ?? null };
+  if (hasNoNewDay) return [{ ...finding, action: 'cancel', eventId: event.id }];
+  const isWholeDay = old && !old.startTime && !found.startTime;
+  const moved = [event, ...others.filter(({ title }) => isWholeDay && title === event.title)];
+  const previousDate = old?.date ?? null;
+  return moved.map(({ id }) => ({ ...finding, action: 'move', eventId: id, previousDate }));
 }
 
 /** Turns an addition into a move or into cancellations, where its wording says so. */
@@ -116,7 +122,7 @@ export function asChanges(
   if (found.repeat || (found.role === 'deadline' && !found.replaces)) return [finding];
   const wording = textOf(scan.folded, found.clause);
   if (found.replaces || (MOVED.test(wording) && !CALLED_OFF.test(wording))) {
-    return [asMove(finding, found, scan, events)];
+    return asMove(finding, found, scan, events);
   }
   const isOff = isCalledOff(found, scan);
   if (!isOff && !CLOSED.test(wording)) return [finding];

@@ -3,11 +3,11 @@ import { type CalendarEvent, fieldsOf } from '@pencilled/core/events';
 import { keyWordsOf, speaksOfDeadline } from '@pencilled/core/same-event';
 
 import type { Scan } from '../dates/find-dates';
+import { MOVED } from '../dates/wording';
 import type { Letter } from '../letter';
 import { type Audience, leavesOut } from '../people/audience';
 import { anyOf, fold, pattern } from '../text/patterns';
-import { surroundingsOf } from '../text/spans';
-import { moveOf } from './changes';
+import { movedTimes, moveOf } from './changes';
 import { checkDays } from './days';
 import type { Evidence } from './evidence';
 import type { Checked } from './new-records';
@@ -41,10 +41,12 @@ export function checkNewEnd(
 ): Checked | undefined {
   const { finding, found } = evidence;
   if (!found || found.repeat || found.endDate || finding.endDate) return undefined;
-  if (!NEW_END_BEFORE.test(surroundingsOf(scan.folded, found).before)) return undefined;
+  const lead = scan.folded.slice(found.clause.start, found.start);
+  const isDeadline = speaksOfDeadline(lead);
+  const isPutOff = isDeadline && !found.replaces && MOVED.test(lead);
+  if (!isPutOff && !NEW_END_BEFORE.test(lead)) return undefined;
 
   const { date, flags } = checkDays(evidence, letter);
-  const isDeadline = speaksOfDeadline(found.sentence.text);
   const mayEndThen = (event: CalendarEvent): boolean =>
     isDeadline ? !event.endDate && speaksOfDeadline(event.title) : endsNear(event, date);
   const [known, another] = letter.events
@@ -53,6 +55,8 @@ export function checkNewEnd(
   if (!known || another) return undefined;
 
   const before = fieldsOf(known);
-  const event = isDeadline ? { ...before, date } : { ...before, endDate: date };
+  const event = isDeadline
+    ? { ...before, ...movedTimes(before, found), date }
+    : { ...before, endDate: date };
   return { change: moveOf(known, before, event), flags };
 }
