@@ -28,12 +28,18 @@ function knowsDay({ window }: Present, day: string): boolean {
   return window.from <= day && day <= window.to;
 }
 
+/** The event that the card doubled when it was made is still its twin after a move. */
+function findFlaggedTwin(flags: Flag[], { events }: Present): CalendarEvent | undefined {
+  const flag = flags.find((each) => each.kind === 'alreadyInCalendar');
+  return flag && events.find(({ id }) => id === flag.eventId);
+}
+
 function reviewAddition(change: ChangeOf<'addEvent'>, flags: Flag[], present: Present): Review {
   const event = withoutFormerMembers(change.event, present.members);
   const current = { ...change, event };
   if (!knowsDay(present, event.date)) return { change: current, flags };
 
-  const twin = findTwin(present.events, event);
+  const twin = findTwin(present.events, event) ?? findFlaggedTwin(flags, present);
   const others = flags.filter(({ kind }) => kind !== 'alreadyInCalendar');
   if (!twin) return { change: current, flags: others };
   return { change: current, flags: [{ kind: 'alreadyInCalendar', eventId: twin.id }, ...others] };

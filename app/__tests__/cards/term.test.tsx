@@ -11,7 +11,7 @@ import {
 } from '../../../server/test/calendar/steps';
 import { approveCard, sendLetter } from '../../../server/test/inbox/steps';
 import { expectSaved } from '../calendar/steps';
-import { createDevice } from '../support/app';
+import { createDevice, openApp } from '../support/app';
 import { createFamily, server } from '../support/server';
 import { tap } from '../support/user';
 import { findCard, modelWillFind, openLetter } from './steps';
@@ -151,6 +151,18 @@ test('a trip that is off leaves the calendar', async () => {
   await tap('Approve');
 
   await expectSaved(parent, []);
+});
+
+test('a second card for an event stays flagged once that event has moved', async () => {
+  const { parent } = await createFamily();
+  const event = await addEvent(parent, SPORTS_DAY);
+  const { id } = await sendLetter(server.controls, parent, 'Sports day is on 23 June');
+  await editEvent(parent, event, { date: '2027-07-01' });
+
+  const device = await openApp(parent);
+  await device.appEvents.openLink(`pencilled://inbox/${id}`);
+
+  expect((await findCard()).getByText('Already in the calendar')).toBeOnTheScreen();
 });
 
 test('an event that is already in the calendar can be added anyway', async () => {
