@@ -16,6 +16,7 @@ const NEW_TIME = 'From 4 March chess will be every Thursday at 4.15pm instead of
 
 test.each([
   [NEW_TIME, 'Chess'],
+  ['From 4 March chess is on Thursdays at 4.15pm instead of 3.30pm, until 18 March.', 'Chess'],
   ['С 4 марта шахматы будут по четвергам в 16:15 вместо 15:30.', 'Шахматы'],
 ])('"%s" replaces the rest of the series', async (text, title) => {
   const rest = { date: '2027-03-04', startTime: '16:15', rrule: CHESS.rrule };

@@ -79,6 +79,11 @@ function roleOf(found: FoundDate, page: Page): FoundDate['role'] {
   return DEADLINE_BEFORE.test(before) || DEADLINE_AFTER.test(after) ? 'deadline' : 'event';
 }
 
+/** In "from 4 March it moves to Fridays, until 26 March", the dates only bound the series. */
+function isBoundOf(series: FoundDate, found: FoundDate): boolean {
+  return series.repeat !== null && !isCounted(found);
+}
+
 /**
  * In "moved from 23 June to 1 July" and "on Friday instead of Thursday", which day is the
  * old one.
@@ -88,8 +93,7 @@ function formerOf(dates: readonly FoundDate[], page: Page): FoundDate | undefine
   const marked = dates.find((found) => found.role === 'former');
   const [first, second] = dates;
   if (marked || !first || !second) return marked;
-  // In "From 4 March it moves to Fridays", the first date is where the series starts.
-  if (second.repeat && !isCounted(first)) return formerOf(dates.slice(1), page);
+  if (isBoundOf(second, first) || isBoundOf(first, second)) return formerOf(dates.slice(1), page);
   const between = folded.slice(first.end, second.start);
   const wasPlanned = PLANNED_BEFORE.test(surroundingsOf(folded, first).before);
   if (wasPlanned && TAKES_PLACE.test(between) && !/ (?:and|и|а) /.test(between)) return first;
