@@ -87,7 +87,9 @@ async function findCards(
     return readAsDocument(context, reader, item, text);
   }
   const loaded = await loadLetter(context, reader, text, MOST_EVENTS_SHOWN);
-  const letter = await withWaitingEvents(context, reader, loaded);
+  // The sender sees the cards too, and may not see those that wait for the reader.
+  const isOwn = item.submittedBy === reader.id;
+  const letter = isOwn ? await withWaitingEvents(context, reader, loaded) : loaded;
   const reading = await readLetter(letter, (input) =>
     askModel(context, reader.id, (model, signal) => model.findInLetter(input, signal)),
   );

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { sendLetter } from '../inbox/steps';
+import { finishReading, sendLetter } from '../inbox/steps';
 import { approve, eventsOf, proposeEvent } from '../proposals/steps';
 import { controls, createFamily } from '../support/server';
 
@@ -26,4 +26,16 @@ test("the model is not shown a nanny's waiting card", async () => {
   await sendLetter(controls, parent, ASSEMBLY);
 
   expect(JSON.stringify(controls.modelCalls())).not.toContain('Playdate');
+});
+
+test("a nanny's letter that a parent has read shows her nothing of the parent's waiting card", async () => {
+  const { parent, nanny } = await createFamily();
+  await sendLetter(controls, parent, ASSEMBLY);
+  await nanny.put('/consent', { agreed: false });
+  const { id } = await sendLetter(controls, nanny, 'The assembly has moved to 19 March.');
+
+  await parent.post(`/inbox/${id}/reading`);
+  await finishReading(controls, parent, id);
+
+  expect((await nanny.snapshot()).proposals).toMatchObject([{ change: { kind: 'addEvent' } }]);
 });
