@@ -4,7 +4,7 @@ import { problemsOf } from '@pencilled/core/event-rules';
 import { type CalendarEvent, type EventAudience, hasAudience } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Approval, Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
-import type { Flag } from '@pencilled/core/remarks';
+import type { Flag, Remarks } from '@pencilled/core/remarks';
 import { isSameChange } from '@pencilled/core/same-event';
 import type { Snapshot } from '@pencilled/core/snapshot';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
@@ -14,7 +14,10 @@ import { withoutFormerMembers } from './event-form';
 import { findTwin } from './twin-event';
 
 /** The server's flags, and those that only the passing of time can raise. */
-export type CardFlag = Flag | { readonly kind: 'editedSince' | 'eventGone' | 'eventWaiting' };
+export type CardFlag =
+  | Flag
+  | { readonly kind: NonNullable<Remarks['oldNews']> }
+  | { readonly kind: 'editedSince' | 'eventGone' | 'eventWaiting' };
 
 /** A waiting card, held against the calendar as it stands now. */
 export interface Review {
@@ -29,12 +32,12 @@ function knowsDay({ window }: Present, day: string): boolean {
 }
 
 /** The event that the card doubled when it was made is still its twin after a move. */
-function findFlaggedTwin(flags: Flag[], { events }: Present): CalendarEvent | undefined {
+function findFlaggedTwin(flags: CardFlag[], { events }: Present): CalendarEvent | undefined {
   const flag = flags.find((each) => each.kind === 'alreadyInCalendar');
   return flag && events.find(({ id }) => id === flag.eventId);
 }
 
-function reviewAddition(change: ChangeOf<'addEvent'>, flags: Flag[], present: Present): Review {
+function reviewAddition(change: ChangeOf<'addEvent'>, flags: CardFlag[], present: Present): Review {
   const event = withoutFormerMembers(change.event, present.members);
   const current = { ...change, event };
   if (!knowsDay(present, event.date)) return { change: current, flags };
@@ -57,7 +60,7 @@ function findsOccurrence(
 
 function reviewAlteration(
   change: ChangeOf<'moveEvent' | 'cancelEvent'>,
-  flags: Flag[],
+  flags: CardFlag[],
   present: Present,
 ): Review {
   if (present.proposals.some(({ id }) => id === change.eventId)) {
@@ -87,7 +90,10 @@ export function reviewCard(card: Proposal, present: Present, audience?: EventAud
   const change = withAudience(card.change, audience);
   const hasWaitingTwin = (): boolean =>
     present.proposals.some((other) => other.id !== id && isSameChange(other.change, change));
-  const flags = remarks.flags.filter(({ kind }) => kind !== 'alreadyPending' || hasWaitingTwin());
+  const standing = remarks.flags.filter(
+    ({ kind }) => kind !== 'alreadyPending' || hasWaitingTwin(),
+  );
+  const flags = remarks.oldNews ? [{ kind: remarks.oldNews }, ...standing] : standing;
 
   if (change.kind === 'addEvent') return reviewAddition(change, flags, present);
   return 'eventId' in change ? reviewAlteration(change, flags, present) : { change, flags };

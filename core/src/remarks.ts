@@ -32,6 +32,8 @@ export const remarksSchema = z.object({
   concerns: z.enum(['ourChildren', 'everyone', 'otherClasses']),
   reasons: z.array(reasonSchema),
   flags: z.array(flagSchema),
+  /** An approved card has taken this event off this day. The phone shows it as a flag. */
+  oldNews: z.enum(['wasMoved', 'wasCancelled']).optional(),
 });
 export type Remarks = z.infer<typeof remarksSchema>;
 

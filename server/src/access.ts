@@ -3,7 +3,7 @@ import type { Answer, Citation } from '@pencilled/core/chat';
 import { type Day, hasReachedAge, wallClockAt } from '@pencilled/core/days';
 import type { CalendarEvent } from '@pencilled/core/events';
 import type { Member, Role } from '@pencilled/core/members';
-import { and, eq, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { chatMessages } from './db/tables/chat';
 import { documents } from './db/tables/documents';
@@ -143,6 +143,15 @@ export function visibleFamilyProposals(viewer: Viewer): Filter {
     ne(proposals.kind, 'addDocument'),
     can(viewer, 'decideProposals') ? undefined : eq(proposals.authorId, viewer.id),
     can(viewer, 'manageTrips') ? undefined : ne(proposals.kind, 'addTrip'),
+  );
+}
+
+/** Only for what these cards did to the schedule, which every member reads. Never send them out. */
+export function approvedAlterations(viewer: Viewer): Filter {
+  return and(
+    eq(proposals.householdId, viewer.householdId),
+    eq(proposals.status, 'approved'),
+    inArray(proposals.kind, ['moveEvent', 'cancelEvent']),
   );
 }
 

@@ -165,6 +165,17 @@ test('a second card for an event stays flagged once that event has moved', async
   expect((await findCard()).getByText('Already in the calendar')).toBeOnTheScreen();
 });
 
+test('an old letter says that its event has been moved since', async () => {
+  const { parent } = await createFamily();
+  await addEvent(parent, SPORTS_DAY);
+  const { content } = await sendLetter(server.controls, parent, SPORTS_DAY_MOVED);
+  await approveCard(parent, content.proposals[0]);
+
+  await openLetter(parent, 'Sports day is on 23 June');
+
+  expect((await findCard()).getByText(/^This was moved off that day/)).toBeOnTheScreen();
+});
+
 test('an event that is already in the calendar can be added anyway', async () => {
   const { parent } = await createFamily();
   await addEvent(parent, { date: '2027-05-14' });

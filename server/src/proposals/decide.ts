@@ -11,6 +11,7 @@ import { changeHousehold } from '../household/changes';
 import { publish } from '../live/publish';
 import { Refusal } from '../refusal';
 import { makeRecord } from './make-record';
+import { markWaitingOldNews } from './old-news';
 import { findProposalRow, loadProposal, sealedProposalSchema, toProposal } from './read-proposals';
 import { refuseDouble } from './refuse-double';
 
@@ -63,8 +64,11 @@ async function settle(
     .returning();
   if (!row) return answerLateDecision(context, caller, id, decision);
 
-  if (approved && !addAnyway) await refuseDouble(context, caller, approved.change);
-  if (approved) await makeRecord(context, caller, approved);
+  if (approved) {
+    if (!addAnyway) await refuseDouble(context, caller, approved.change);
+    await makeRecord(context, caller, approved);
+    await markWaitingOldNews(context, caller, approved.change);
+  }
   return toProposal(context, row);
 }
 

@@ -7,6 +7,7 @@ import { isSameEvent } from '@pencilled/core/same-event';
 import type { Viewer } from '../access';
 import { listEventsInAny } from '../calendar/read-events';
 import type { Context } from '../context';
+import { listLatestAlterations, markIfOldNews } from '../proposals/old-news';
 import { listPendingProposals } from '../proposals/read-proposals';
 import { mayDouble } from './checks/repeats';
 
@@ -23,8 +24,8 @@ function duplicateFlagOf(
 }
 
 /**
- * Flags the cards that the calendar or an earlier card already covers. Call it in the transaction
- * that saves them, so that two copies of a letter read at once still meet.
+ * Flags the cards that the calendar or an earlier card covers, or has overtaken. Call it in the
+ * transaction that saves them, so that two copies of a letter read at once still meet.
  */
 export async function flagDuplicates(
   context: Context,
@@ -37,8 +38,10 @@ export async function flagDuplicates(
   );
   const events = await listEventsInAny(context, viewer, ranges);
   const pending = await listPendingProposals(context, viewer);
+  const alterations = await listLatestAlterations(context, viewer);
+  const marked = cards.map((card) => markIfOldNews(card, alterations));
 
-  return cards.map((card, index) => {
+  return marked.map((card, index) => {
     const flag = duplicateFlagOf(card, events, [...pending, ...cards.slice(0, index)]);
     if (!flag) return card;
     return { ...card, remarks: { ...card.remarks, flags: [...card.remarks.flags, flag] } };

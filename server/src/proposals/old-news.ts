@@ -1,0 +1,61 @@
+import type { EventFields } from '@pencilled/core/events';
+import type { Card, Change } from '@pencilled/core/proposals';
+import { isSameEvent } from '@pencilled/core/same-event';
+import { desc, eq } from 'drizzle-orm';
+
+import { approvedAlterations, type Viewer } from '../access';
+import type { Context } from '../context';
+import { proposals } from '../db/tables/proposals';
+import { listPendingProposals, sealedProposalSchema, toProposal } from './read-proposals';
+
+const MOST_ALTERATIONS = 100;
+
+/** The occurrences that a change takes off their days. */
+function takenOffBy(change: Change): EventFields[] {
+  if (change.kind === 'cancelEvent')
+    return change.dates.map((date) => ({ ...change.before, date }));
+  const leavesDay = change.kind === 'moveEvent' && change.event.date !== change.before.date;
+  return leavesDay ? [change.before] : [];
+}
+
+/** Whether `change` would put back on its day what `approved` took off it. */
+function undoes(change: Change, approved: Change): boolean {
+  if (!('event' in change)) return false;
+  if (change.kind === 'moveEvent' && takenOffBy(change).length === 0) return false;
+  return takenOffBy(approved).some((gone) => isSameEvent(gone, change.event));
+}
+
+/** `approved` starts with the latest. */
+export function markIfOldNews<Marked extends Card>(
+  card: Marked,
+  approved: readonly Change[],
+): Marked {
+  const undone = approved.find((change) => undoes(card.change, change));
+  if (!undone) return card;
+  const oldNews = undone.kind === 'moveEvent' ? 'wasMoved' : 'wasCancelled';
+  return { ...card, remarks: { ...card.remarks, oldNews } };
+}
+
+export async function listLatestAlterations(context: Context, viewer: Viewer): Promise<Change[]> {
+  const rows = await context.db
+    .select()
+    .from(proposals)
+    .where(approvedAlterations(viewer))
+    .orderBy(desc(proposals.decidedAt), desc(proposals.position))
+    .limit(MOST_ALTERATIONS);
+  return rows.map((row) => toProposal(context, row).change);
+}
+
+/** A second card for an event may still be waiting when that event is moved or cancelled. */
+export async function markWaitingOldNews(
+  context: Context,
+  viewer: Viewer,
+  approved: Change,
+): Promise<void> {
+  if (takenOffBy(approved).length === 0) return;
+  const waiting = await listPendingProposals(context, viewer);
+  for (const card of waiting.filter(({ change }) => undoes(change, approved))) {
+    const sealed = context.sealer.seal(sealedProposalSchema, markIfOldNews(card, [approved]));
+    await context.db.update(proposals).set({ sealed }).where(eq(proposals.id, card.id));
+  }
+}
