@@ -20,6 +20,7 @@ const TRIES_FOR_EACH_FIELD = 5;
 const ROUTES = CASES.filter(({ name }) => !name.endsWith('(private)') && name !== 'GET /socket');
 const LISTS = ['/snapshot', '/notices', '/trips', '/inbox', '/messages'];
 
+const EMPTY_PAGE = { text: '', isLegible: true };
 const EMPTY_LETTER = { title: '', kind: 'letter', findings: [] };
 const EMPTY_DOCUMENT = {
   type: 'other',
@@ -32,7 +33,8 @@ const EMPTY_DOCUMENT = {
 
 beforeEach(() => {
   controls.setClock(new Date().toISOString());
-  model.willReply(completionOf(JSON.stringify({ ...EMPTY_LETTER, ...EMPTY_DOCUMENT })));
+  const anyAnswer = { ...EMPTY_PAGE, ...EMPTY_LETTER, ...EMPTY_DOCUMENT };
+  model.willReply(completionOf(JSON.stringify(anyAnswer)));
 });
 
 function isFault({ status, body }) {
