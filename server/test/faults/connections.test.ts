@@ -39,7 +39,7 @@ test('a reading whose connection is cut gives its card once on Retry', async () 
   const parent = await createParent(first);
   const lock = await database.lockTable('proposals');
   const item = await postLetter(parent, LETTER);
-  await lock.heldServer().then(database.cutConnections).then(lock.release);
+  await lock.cutHeldConnection().then(lock.release);
   await whenRead(parent, item);
 
   await parent.post(`/inbox/${item.id}/reading`);

@@ -32,16 +32,27 @@ export async function meddleWith(databaseUrl, servers) {
     onTestFinished(() => holder.end());
     await holder.query(`begin; lock table ${table} in ${mode} mode`);
 
-    async function findHeldServer() {
-      const waiting = await query(
-        `select application_name as name from pg_locks join pg_stat_activity using (pid)
+    const listHeld = () =>
+      query(
+        `select pid, application_name as name from pg_locks join pg_stat_activity using (pid)
          where datname = current_database() and relation = $1::regclass and not granted`,
         table,
       );
-      return servers.find((server) => waiting.some(({ name }) => name === server.name));
+
+    function heldServer() {
+      return until(async () => {
+        const held = await listHeld();
+        return servers.find((server) => held.some(({ name }) => name === server.name));
+      });
     }
 
-    return { heldServer: () => until(findHeldServer), release: () => holder.query('rollback') };
+    /** The server's other connections stay, so it can still record what went wrong. */
+    async function cutHeldConnection() {
+      await heldServer();
+      for (const { pid } of await listHeld()) await query('select pg_terminate_backend($1)', pid);
+    }
+
+    return { heldServer, cutHeldConnection, release: () => holder.query('rollback') };
   }
 
   /** Returns once the connections have ended. */
