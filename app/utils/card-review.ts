@@ -17,7 +17,8 @@ import { findTwin } from './twin-event';
 export type CardFlag =
   | Flag
   | { readonly kind: NonNullable<Remarks['oldNews']> }
-  | { readonly kind: 'editedSince' | 'eventGone' | 'eventWaiting' };
+  | { readonly kind: 'editedSince' | 'eventGone' }
+  | { readonly kind: 'eventWaiting'; readonly itemId: string | null };
 
 /** A waiting card, held against the calendar as it stands now. */
 export interface Review {
@@ -63,9 +64,9 @@ function reviewAlteration(
   flags: CardFlag[],
   present: Present,
 ): Review {
-  if (present.proposals.some(({ id }) => id === change.eventId)) {
-    return { change, flags: [{ kind: 'eventWaiting' }] };
-  }
+  const waiting = present.proposals.find(({ id }) => id === change.eventId);
+  if (waiting) return { change, flags: [{ kind: 'eventWaiting', itemId: waiting.sourceItemId }] };
+
   const days = change.kind === 'moveEvent' ? [change.before.date] : change.dates;
   const event = present.events.find(({ id }) => id === change.eventId);
   if (!event && !days.some((day) => knowsDay(present, day))) return { change, flags };

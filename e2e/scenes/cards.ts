@@ -14,6 +14,8 @@ const WORDS = {
     zoo: 'City zoo',
     place: 'Main gate',
     note: 'No nuts, please',
+    sportsDayPlanned: 'Sports day is on 23 June',
+    concertOff: 'The spring concert on 19 March is cancelled',
     moved: 'Sports day has moved to Thursday 1 July at 1.15pm',
     off: 'No swimming 15–19 February',
     series: 'Year 6 chess club meets every Tuesday at 15:30',
@@ -34,6 +36,8 @@ const WORDS = {
     zoo: 'Зоопарк',
     place: 'Главный вход',
     note: 'Нельзя орехи',
+    sportsDayPlanned: 'День здоровья пройдёт 23 июня',
+    concertOff: 'Весенний концерт 19 марта отменяется',
     moved: 'День здоровья переносится на 1 июля, начало в 13:15',
     off: 'С 15 по 19 февраля плавания не будет',
     series: 'Шахматы для 5Б — по вторникам в 15:30',
@@ -48,6 +52,17 @@ const WORDS = {
 
 function tap(page, name) {
   return page.getByRole('button', { name }).first().click();
+}
+
+function moveOfSportsDay(words, sportsDay) {
+  return {
+    action: 'move',
+    eventId: sportsDay.id,
+    quote: words.moved,
+    title: words.sportsDay,
+    date: '2027-07-01',
+    startTime: '13:15',
+  };
 }
 
 async function openLetter({ page, t, family, server }, words, findings) {
@@ -97,14 +112,7 @@ export const scenes = [
         childIds: [child.id],
       });
       await openLetter(scene, words, [
-        {
-          action: 'move',
-          eventId: sportsDay.id,
-          quote: words.moved,
-          title: words.sportsDay,
-          date: '2027-07-01',
-          startTime: '13:15',
-        },
+        moveOfSportsDay(words, sportsDay),
         {
           action: 'cancel',
           eventId: swimming.id,
@@ -127,6 +135,24 @@ export const scenes = [
       return openLetter(scene, words, [
         { quote: words.series, title: words.chess, date: '2027-01-12', startTime: '15:30', repeat },
         { quote: words.wrongWeekday, title: words.concert, date: '2027-05-15' },
+      ]);
+    },
+  },
+  {
+    name: 'cards-late-news',
+    who: 'parent',
+    hasOwnFamily: {},
+    async open(scene) {
+      const { family, server } = scene;
+      const words = WORDS[scene.language];
+      await sendLetter(server.controls, family.parent, words.sportsDayPlanned);
+      const [sportsDay] = (await family.parent.snapshot()).proposals;
+      await addEvent(family.parent, { title: words.concert, date: '2027-03-19' });
+      const { content } = await sendLetter(server.controls, family.parent, words.concertOff);
+      await approve(family.parent, content.proposals[0]);
+      await openLetter(scene, words, [
+        moveOfSportsDay(words, sportsDay),
+        { quote: words.schoolConcert, title: words.concert, date: '2027-03-19' },
       ]);
     },
   },

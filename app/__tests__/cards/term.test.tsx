@@ -95,6 +95,16 @@ test('a move of an event whose card still waits cannot be approved yet', async (
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
 
+test('a move leads to the card that it waits for', async () => {
+  const { parent } = await createFamily();
+  await sendLetter(server.controls, parent, 'Sports day is on 23 June');
+  await openLetter(parent, SPORTS_DAY_MOVED);
+
+  await tap('Open that card');
+
+  expect(await screen.findByLabelText('Card: Sports day')).toBeOnTheScreen();
+});
+
 test("a move can be approved once its event's card has been", async () => {
   const { parent, otherParent } = await createFamily();
   const { content } = await sendLetter(server.controls, parent, 'Sports day is on 23 June');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { goTo } from '@/stores/navigation-store';
 import { hasFlag, isComplete, lacksAudience, type Review } from '@/utils/card-review';
 
 interface Props {
@@ -17,7 +18,8 @@ interface Props {
 export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Props): ReactNode {
   const { change } = review;
   const { t } = useTranslation();
-  const canApply = !hasFlag(review, 'eventGone') && !hasFlag(review, 'eventWaiting');
+  const waiting = review.flags.find((flag) => flag.kind === 'eventWaiting');
+  const canApply = !waiting && !hasFlag(review, 'eventGone');
   const hasFields = change.kind !== 'cancelEvent' || change.dates.length > 1;
   const isDouble = hasFlag(review, 'alreadyInCalendar');
 
@@ -40,6 +42,14 @@ export function CardActions({ review, isBusy, onApprove, onEdit, onReject }: Pro
           />
         )}
       </View>
+      {waiting && (
+        <Button
+          kind="outline"
+          label={t('cards.openWaiting')}
+          onPress={() => goTo('inbox', waiting.itemId)}
+          style={styles.approve}
+        />
+      )}
       {canApply && (
         <Button
           kind={isDouble ? 'outline' : 'primary'}

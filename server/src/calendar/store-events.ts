@@ -55,7 +55,7 @@ export async function insertEvent(
   );
 }
 
-/** Stores what a change left in the place of some events. */
+/** Stores what a change left in the place of some events. One in both lists is unchanged. */
 export async function replaceEvents(
   context: Context,
   viewer: Viewer,
