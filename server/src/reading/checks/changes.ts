@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { addDays, type Day } from '@pencilled/core/days';
+import { addDays, type Day, mondayOf, weekdayOf } from '@pencilled/core/days';
 import { findDetached, isDetachedFrom } from '@pencilled/core/detached-events';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
 import type { DayRange } from '@pencilled/core/fields';
@@ -13,13 +13,17 @@ import {
   startDaysIn,
   startsOn,
 } from '@pencilled/core/occurrences';
+import { firstOfWeekdays } from '@pencilled/core/series';
 
+import { WEEKDAY } from '../dates/calendar-words';
 import type { Scan } from '../dates/find-dates';
+import { isCounted } from '../dates/found-date';
 import { passedWithin } from '../dates/resolve-day';
 import { CALLED_OFF, MOVED } from '../dates/wording';
 import { comingDays, type Letter } from '../letter';
+import { pattern } from '../text/patterns';
 import { textOf } from '../text/spans';
-import { checkDays, DAYS_JUST_PAST } from './days';
+import { checkDays, DAYS_JUST_PAST, withDoubt } from './days';
 import type { Evidence } from './evidence';
 import { isForGood } from './for-good';
 import { type Checked, toLine, withValidEnd } from './new-records';
@@ -28,6 +32,8 @@ import { checkTimes } from './times';
 
 /** Where the letter names no old day, the lesson that moves is the one in the same few days. */
 const HALF_A_WEEK = 3;
+
+const BETWEEN_WEEKDAYS = pattern`\<(?:from|со?) ${WEEKDAY} (?:to|на) ${WEEKDAY}`;
 
 type Times = Pick<EventFields, 'startTime' | 'endTime'>;
 
@@ -41,9 +47,21 @@ export function movedTimes(before: EventFields, { startTime, endTime }: Times): 
   return { startTime, endTime: end.toISOString().slice(11, 16) };
 }
 
-/** A lesson may be moved after it was missed. */
-function oldDayOf({ finding, found }: Evidence, today: Day): Day | null {
+/** The weekday of `day` that comes earlier in the week of `newDay`, else the nearest one. */
+function weekdayAround(newDay: Day, day: Day): Day {
+  const [from = newDay] = [mondayOf(newDay), addDays(newDay, -HALF_A_WEEK)].sort();
+  return firstOfWeekdays([weekdayOf(day)], from);
+}
+
+/**
+ * A lesson may be moved after it was missed. "From Tuesday to Thursday 18 February" moves that
+ * week's lesson, not the coming Tuesday's.
+ */
+function oldDayOf({ finding, found }: Evidence, known: CalendarEvent, today: Day): Day | null {
   if (!found?.replaces) return finding.previousDate;
+  if (known.rrule && !isCounted(found) && BETWEEN_WEEKDAYS.test(found.sentence.text)) {
+    return weekdayAround(found.date, found.replaces.date);
+  }
   return passedWithin(DAYS_JUST_PAST, found.replaces, today) ?? found.replaces.date;
 }
 
@@ -82,7 +100,7 @@ export function checkMove(
   const { finding, found } = evidence;
   const keepsDay = !found && finding.date === finding.previousDate;
   const { date, endDate, flags } = checkDays(evidence, letter);
-  const oldDay = oldDayOf(evidence, letter.today);
+  const oldDay = oldDayOf(evidence, known, letter.today);
   const moving = movingOccurrence(known, oldDay, date, letter);
   const before = fieldsOfOccurrence(moving);
   const event = withValidEnd({
@@ -130,7 +148,11 @@ function checkCancellation(
   }
 
   const dates = startDaysIn(known, daysOff(evidence, letter, scan));
-  if (dates.length > 0) return { change: cancellationOf(known, dates), flags };
+  if (dates.length > 0) {
+    // The calendar does not know when a term ends, or when further notice will come.
+    const doubts = isForGood(evidence, scan) ? withDoubt(flags, date) : flags;
+    return { change: cancellationOf(known, dates), flags: doubts };
+  }
   if (known.rrule) return undefined;
   return {
     change: cancellationOf(known, [known.date]),

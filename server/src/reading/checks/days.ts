@@ -44,6 +44,11 @@ function doubtsAbout(found: FoundDate, letter: Letter): Flag[] {
   return flags;
 }
 
+/** Keeps a card that rests on a guess out of "Approve all". One flag is enough for that. */
+export function withDoubt(flags: Flag[], date: Day): Flag[] {
+  return flags.length > 0 ? flags : [{ kind: 'dateDisagrees', foundDate: date }];
+}
+
 /** Under "Ski trip 2028", the model may be right that "13 February" is not the next one. */
 function mayBeInLaterYear({ finding: { date }, found }: Evidence, letter: Letter): boolean {
   if (found?.basis !== 'dayAndMonth' || !isSameDayOfYear(date, found.date)) return false;

@@ -3,13 +3,17 @@ import { repeatOf, toRrule } from '@pencilled/core/series';
 
 import type { Scan } from '../dates/find-dates';
 import type { Letter } from '../letter';
+import { withDoubt } from './days';
 import type { Evidence } from './evidence';
-import { isForGood } from './for-good';
+import { isForGood, namesFirstDay } from './for-good';
 import { endingWith, handOver, lessonsDuring } from './handovers';
 import type { Checked } from './new-records';
 import { guessedEnd } from './series';
 
-/** "From 4 March chess starts at 4.15" names one lesson, but moves every later one too. */
+/**
+ * "From 4 March chess starts at 4.15" names one lesson, but moves later ones too. How many is a
+ * guess, so its cards are flagged.
+ */
 export function checkLastingMove(
   checked: Checked,
   evidence: Evidence,
@@ -17,7 +21,8 @@ export function checkLastingMove(
   scan: Scan,
 ): Checked[] {
   const { change, flags } = checked;
-  if (change.kind !== 'moveEvent' || !isForGood(evidence, scan)) return [checked];
+  const isLasting = namesFirstDay(evidence, scan) || isForGood(evidence, scan);
+  if (change.kind !== 'moveEvent' || !isLasting) return [checked];
   const { eventId, before, event } = change;
   const old = letter.events.find(({ id }) => id === eventId);
   if (!old?.rrule) return [checked];
@@ -33,5 +38,6 @@ export function checkLastingMove(
     (day) => day > before.date && weekdayOf(day) === weekdayOf(before.date),
   );
   const handover = { old, dates: [before.date, ...dates] };
-  return handOver([handover], series, ended ? flags : [...flags, { kind: 'guessedSeriesEnd' }]);
+  if (ended) return handOver([handover], series, withDoubt(flags, series.date));
+  return handOver([handover], series, [...flags, { kind: 'guessedSeriesEnd' }]);
 }
