@@ -29,6 +29,21 @@ export function keyWordsOf(text: string): string[] {
   return [...new Set(stems)];
 }
 
+const LESSON_WORDS = keyWordsOf(
+  'lesson classes session training practice уроки занятие тренировка кружок секция',
+);
+
+/** The key words that tell one activity from another: "Football training" is just football. */
+export function nameWordsOf(title: string): string[] {
+  const words = keyWordsOf(title);
+  const telling = words.filter((word) => !LESSON_WORDS.includes(word));
+  return telling.length > 0 ? telling : words;
+}
+
+function nameOf({ title }: EventFields): string {
+  return nameWordsOf(title).sort().join(' ') || title.toLowerCase();
+}
+
 export function speaksOfDeadline(text: string): boolean {
   return DEADLINE.test(text);
 }
@@ -71,9 +86,12 @@ export function isSameEvent(known: EventFields, proposed: EventFields): boolean 
   );
 }
 
-/** Whether two events bear one name and may be one child's, whatever their days and times. */
+/**
+ * Whether two events bear one name and may be one child's, whatever their days and times. With no
+ * day to go by, a like name is not enough: "Swimming squad" is not "Swimming".
+ */
 export function areNamesakes(first: EventFields, second: EventFields): boolean {
-  return mayBeForSameChild(first, second) && haveLikeTitles(first, { ...second, startTime: null });
+  return mayBeForSameChild(first, second) && nameOf(first) === nameOf(second);
 }
 
 function startTogether(first: EventFields, second: EventFields): boolean {

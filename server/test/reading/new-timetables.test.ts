@@ -121,3 +121,63 @@ test('a cancellation for the rest of term takes every later lesson', async () =>
 
   expect(await changesFrom(text, { events: [CHESS] })).toMatchObject([{ dates: MARCH }]);
 });
+
+test.each([
+  ['Swimming squad is now on Fridays at 6pm until 19 March.', 'Swimming', 'Swimming squad'],
+  ['Football matches will now be on Fridays at 6pm.', 'Football', 'Football matches'],
+  ['Church choir moves to Fridays at 6pm.', 'School choir', 'Church choir'],
+  ['Tennis is now on Fridays at 6pm.', 'Table tennis', 'Tennis'],
+  ['Синхронное плавание теперь по пятницам в 18:00.', 'Плавание', 'Синхронное плавание'],
+])('"%s" is not about "%s"', async (text, knownTitle, title) => {
+  const repeat = { every: 'week', weekdays: ['FR'], until: null };
+  const finding = { title, repeat, date: '2027-01-08', startTime: '18:00' };
+
+  expect(await cardsOf(text, finding, [{ ...CHESS, title: knownTitle }])).toMatchObject([
+    { change: { kind: 'addEvent', event: { title } } },
+  ]);
+});
+
+test.each([
+  ['There is now chess on Saturdays at 9am from 6 February until 20 March.', 'Chess'],
+  ['Chess moves to Wednesdays for the next two weeks.', 'Chess'],
+  ['Next term, chess will be on Thursdays at 6pm instead of 3.30pm, until 15 July.', 'Chess'],
+  ['Шахматы теперь будут и по пятницам в 15:30, до 19 марта.', 'Шахматы'],
+  ['В феврале шахматы будут по средам вместо четверга.', 'Шахматы'],
+])('"%s" leaves a doubt, so both cards are flagged', async (text, title) => {
+  const { cards } = await readWithOfflineReader(text, { events: [{ ...CHESS, title }] });
+
+  expect(cards.map(({ remarks }) => remarks.flags.length)).toEqual([1, 1]);
+});
+
+test('a change of timetable that is spelt out in full has no flag', async () => {
+  const text = 'From 4 March chess is on Thursdays at 4.15pm instead of 3.30pm, until 18 March.';
+
+  const { cards } = await readWithOfflineReader(text, { events: [CHESS] });
+
+  expect(cards.map(({ remarks }) => remarks.flags)).toEqual([[], []]);
+});
+
+test("a new hour for one weekly lesson spares the week's other one", async () => {
+  const mondays = { ...CHESS, id: 'Mondays', date: '2027-01-11', rrule: 'FREQ=WEEKLY;BYDAY=MO' };
+
+  expect(await changesFrom(NEW_TIME, { events: [CHESS, mondays] })).toMatchObject([
+    { eventId: 'Chess' },
+    { event: { rrule: CHESS.rrule } },
+  ]);
+});
+
+test("one child's new day spares the lessons that both children share", async () => {
+  const events = [{ ...CHESS, childIds: ['Masha', 'Leo'] }];
+
+  expect(await changesFrom("Leo's chess moves to Fridays at 5pm.", { events })).toMatchObject([
+    { kind: 'addEvent' },
+  ]);
+});
+
+test('a child who joins a series is offered its first lessons too', async () => {
+  const text = 'Leo and Masha have chess every Thursday at 3.30pm until 27 May.';
+
+  expect(await changesFrom(text, { events: [CHESS] })).toMatchObject([
+    { event: { date: '2027-01-14' } },
+  ]);
+});

@@ -1,18 +1,24 @@
 import { addDays, type Day, weekdayOf } from '@pencilled/core/days';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
 import { firstYearOf, lastDayOf, nextStartDay, startsOn } from '@pencilled/core/occurrences';
-import type { Flag } from '@pencilled/core/remarks';
 import { areNamesakes, isSameEvent } from '@pencilled/core/same-event';
-import { repeatOf } from '@pencilled/core/series';
 
 import type { Scan } from '../dates/find-dates';
 import { ADDED, MOVED } from '../dates/wording';
 import type { Letter } from '../letter';
 import { textOf } from '../text/spans';
 import { movedTimes } from './changes';
+import { withDoubt } from './days';
 import { type Evidence, stillStates } from './evidence';
 import { endingWith, handOver, type Handover, lessonsDuring } from './handovers';
 import { type Checked, withValidEnd } from './new-records';
+import { ifWritten } from './series';
+
+/** Whether `event` is for someone whom the other event leaves out. */
+function isForMore(event: EventFields, { childIds }: EventFields): boolean {
+  if (childIds.length === 0) return false;
+  return event.wholeFamily || event.childIds.some((id) => !childIds.includes(id));
+}
 
 /** Where both children have such a series and the letter names neither, it may mean either. */
 function namesakesOf(
@@ -47,44 +53,56 @@ function extension(series: EventFields, known: readonly CalendarEvent[]): EventF
     .sort()
     .at(-1);
   const date = end && nextStartDay(series, addDays(end, 1));
-  return last && date ? succeeding(last, { ...series, date }) : undefined;
+  if (!last || !date || isForMore(series, last)) return undefined;
+  return succeeding(last, { ...series, date });
 }
 
-function announcesChange({ finding, found, quote }: Evidence, scan: Scan): boolean {
-  return finding.action === 'move' || MOVED.test(textOf(scan.folded, found?.sentence ?? quote));
-}
-
-/** Those on the new series' own days or on a weekday that it leaves. Failing both, a move takes all. */
-function replacedLessons(
+/** The known lessons in the new series' weeks, but for those that the letter still states. */
+function lessonsAtStake(
   series: EventFields,
-  old: CalendarEvent,
+  known: readonly CalendarEvent[],
   evidence: Evidence,
   scan: Scan,
-): Day[] {
-  const lessons = lessonsDuring(series, old, scan.today);
-  const former = evidence.found?.replaces;
-  const left = former ? (former.repeat?.weekdays ?? [weekdayOf(former.date)]) : [];
-  const named = lessons.filter((day) => startsOn(series, day) || left.includes(weekdayOf(day)));
-  const replaced = named.length === 0 && announcesChange(evidence, scan) ? lessons : named;
+): Handover[] {
   const otherDates = scan.dates.filter((found) => found !== evidence.found);
-  return replaced.filter((day) => !stillStates(otherDates, day, old.startTime));
+  const lessons = known
+    .filter((old) => !isForMore(old, series))
+    .map((old) => ({ old, dates: lessonsDuring(series, old, scan.today) }));
+  return keeping(lessons, (day, old) => !stillStates(otherDates, day, old.startTime));
 }
 
-/** One new weekday may not stand for two old ones, and another hour may be a second lesson. */
-function doubtsAbout(
+function keeping(
   handovers: readonly Handover[],
-  series: EventFields,
-  isAnnounced: boolean,
-): Flag[] {
-  const weekdaysGiven = new Set(handovers.flatMap(({ dates }) => dates.map(weekdayOf)));
-  if (series.rrule && weekdaysGiven.size > repeatOf(series.rrule).weekdays.length) {
-    return [{ kind: 'dateDisagrees', foundDate: series.date }];
-  }
-  const isRetimed = handovers.some(({ old }) => old.startTime !== series.startTime);
-  return isRetimed && !isAnnounced ? [{ kind: 'timeDisagrees', foundTime: series.startTime }] : [];
+  isKept: (day: Day, old: CalendarEvent) => boolean,
+): Handover[] {
+  return handovers
+    .map(({ old, dates }) => ({ old, dates: dates.filter((day) => isKept(day, old)) }))
+    .filter(({ dates }) => dates.length > 0);
 }
 
-/** Holds a new series against those of its name, which it may extend or take over from. */
+/** Whether the day is one of the new series' own, or on a weekday that the letter says it leaves. */
+function isReplaced(day: Day, series: EventFields, { found }: Evidence): boolean {
+  const former = found?.replaces;
+  const left = former ? (former.repeat?.weekdays ?? [weekdayOf(former.date)]) : [];
+  return left.includes(weekdayOf(day)) || startsOn(series, day);
+}
+
+/** Of two weekly lessons of one name, the one whose days the new series takes or leaves. */
+function predecessorOf(
+  series: EventFields,
+  known: readonly CalendarEvent[],
+  evidence: Evidence,
+  { today }: Scan,
+): CalendarEvent | undefined {
+  const givesWay = (old: CalendarEvent): boolean =>
+    lessonsDuring(series, old, today).some((day) => isReplaced(day, series, evidence));
+  return known.findLast(givesWay) ?? known.at(-1);
+}
+
+/**
+ * Holds a new series against those of its name, which it may extend or take over from. A takeover
+ * is flagged unless the letter says which lessons change, from when and until when.
+ */
 export function checkTimetable(
   checked: Checked,
   evidence: Evidence,
@@ -93,9 +111,10 @@ export function checkTimetable(
 ): Checked[] {
   const { change, flags } = checked;
   if (change.kind !== 'addEvent' || !change.event.rrule) return [checked];
-  if (ADDED.test(textOf(scan.folded, evidence.quote))) return [checked];
+  const sentence = textOf(scan.folded, evidence.found?.sentence ?? evidence.quote);
+  if (ADDED.test(sentence)) return [checked];
   const known = namesakesOf(change.event, evidence, letter);
-  const last = known.at(-1);
+  const last = predecessorOf(change.event, known, evidence, scan);
   if (!last) return [checked];
 
   const otherFlags = flags.filter(({ kind }) => kind !== 'guessedSeriesEnd');
@@ -107,12 +126,20 @@ export function checkTimetable(
 
   const ended = isEndGuessed ? endingWith(last, change.event) : undefined;
   const series = succeeding(last, ended ?? change.event);
-  const handovers = known
-    .map((old) => ({ old, dates: replacedLessons(series, old, evidence, scan) }))
-    .filter(({ dates }) => dates.length > 0);
+  const isAnnounced = evidence.finding.action === 'move' || MOVED.test(sentence);
+  const atStake = lessonsAtStake(series, known, evidence, scan);
+  const replaced = keeping(atStake, (day) => isReplaced(day, series, evidence));
+  const handovers = isAnnounced && replaced.length === 0 ? atStake : replaced;
   if (handovers.length === 0) return [checked];
 
-  const doubts =
-    otherFlags.length > 0 ? [] : doubtsAbout(handovers, series, announcesChange(evidence, scan));
-  return handOver(handovers, series, [...(ended ? otherFlags : flags), ...doubts]);
+  const ownFlags = ended ? otherFlags : flags;
+  if (!isAnnounced && last.startTime !== series.startTime && ownFlags.length === 0) {
+    return handOver(handovers, series, [{ kind: 'timeDisagrees', foundTime: series.startTime }]);
+  }
+  const isSure =
+    isAnnounced &&
+    replaced.length === 1 &&
+    !isEndGuessed &&
+    ifWritten(series.date, scan.today, scan);
+  return handOver(handovers, series, isSure ? ownFlags : withDoubt(ownFlags, series.date));
 }

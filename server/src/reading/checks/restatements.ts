@@ -2,7 +2,7 @@ import { type CalendarEvent, type EventFields, haveSameFields } from '@pencilled
 import { fieldsOfOccurrence, occurrenceOn, startsOn } from '@pencilled/core/occurrences';
 import type { Card } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
-import { areNamesakes, keyWordsOf } from '@pencilled/core/same-event';
+import { areNamesakes } from '@pencilled/core/same-event';
 
 import type { Scan } from '../dates/find-dates';
 import { ADDED } from '../dates/wording';
@@ -12,11 +12,10 @@ import { movedTimes } from './changes';
 import { stillStates } from './evidence';
 import { withValidEnd } from './new-records';
 
-/** "The trip" restates "Museum trip", but "Sports day picnic" is more than "Sports day". */
+/** "Swimming 16–19 February" is a course of its own, not one lesson grown longer. */
 function restates(event: EventFields, known: CalendarEvent): boolean {
-  if (!startsOn(known, event.date) || !areNamesakes(known, event)) return false;
-  const knownWords = keyWordsOf(`${known.title} ${known.place}`);
-  return keyWordsOf(event.title).every((word) => knownWords.includes(word));
+  if (known.rrule && event.endDate) return false;
+  return startsOn(known, event.date) && areNamesakes(known, event);
 }
 
 /** Letters word one place in many ways, so a known place stays. */
@@ -30,13 +29,13 @@ function updated(before: EventFields, event: EventFields): EventFields {
 }
 
 /**
- * A reminder that gives an all-day event a time or a place, or a span another last day, changes it.
- * Another hour may also mean a second event, so it is flagged.
+ * A reminder that gives an all-day event a place, or a span another last day, changes it. A new
+ * hour may as well be a second event's or the time to collect, so it is flagged.
  */
 export function checkRestatement(card: Card, letter: Letter, scan: Scan): Card {
   const { change, remarks } = card;
   if (change.kind !== 'addEvent' || change.event.rrule) return card;
-  if (remarks.concerns === 'otherClasses') return card;
+  if (remarks.concerns === 'otherClasses' || ADDED.test(fold(card.sourcePhrase))) return card;
   const [known, another] = letter.events.filter((event) => restates(change.event, event));
   if (!known || another) return card;
 
@@ -45,13 +44,12 @@ export function checkRestatement(card: Card, letter: Letter, scan: Scan): Card {
   const isTimedAlike =
     before.startTime && haveSameFields(before, { ...event, place: before.place });
   if (isTimedAlike || haveSameFields(before, event)) return card;
-  const move: Card = { ...card, change: { kind: 'moveEvent', eventId: known.id, before, event } };
-  if (!before.startTime || before.startTime === event.startTime) return move;
+  const isRetimed = before.startTime !== event.startTime;
+  const keepsOldTime = before.startTime && stillStates(scan.dates, before.date, before.startTime);
+  if (isRetimed && keepsOldTime) return card;
 
-  const isSecondEvent =
-    ADDED.test(fold(card.sourcePhrase)) || stillStates(scan.dates, before.date, before.startTime);
-  if (isSecondEvent) return card;
-  if (remarks.flags.length > 0) return move;
+  const move: Card = { ...card, change: { kind: 'moveEvent', eventId: known.id, before, event } };
+  if (!isRetimed || remarks.flags.length > 0) return move;
   const flag: Flag = { kind: 'timeDisagrees', foundTime: event.startTime };
   return { ...move, remarks: { ...remarks, flags: [flag] } };
 }

@@ -16,7 +16,7 @@ interface CheckedSeries extends Pick<EventDates, 'date' | 'rrule'> {
 }
 
 /** The model's day in the right year, provided that the letter has it somewhere. */
-function ifWritten(claimed: Day | null, from: Day, scan: Scan): Day | undefined {
+export function ifWritten(claimed: Day | null, from: Day, scan: Scan): Day | undefined {
   if (!claimed) return undefined;
   const { month, day } = partsOf(claimed);
   const isWritten = scan.days.some((written) => written.month === month && written.day === day);

@@ -17,7 +17,8 @@ export const UNCHANGED = anyOf`
 
 /** Comes on top of what was announced before, not in its place. */
 export const ADDED = anyOf`
-  also, as well, too, extra, additional, another, second, дополнительн…, добав…, еще, также, втор(?:ое|ая)`;
+  also, as well, too, extra, addition(?:al)?, another, second,
+  дополнительн…, добав…, еще, также, втор(?:о[ей]|ая|ую)`;
 
 export const CANCELLED = pattern`${anyOf`
   cancell?ed, cancell?ing, (?:had|have|has|need|decided|decision|forced|having) to cancel,
