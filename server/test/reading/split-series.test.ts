@@ -37,3 +37,12 @@ test("an evening's lesson being off spares that morning's", async () => {
 
   expect(cards).toMatchObject([{ change: { eventId: 'Swimming' } }]);
 });
+
+test('a break spares a series of that name that runs alongside', async () => {
+  const own = { ...SWIMMING, id: 'Own', date: '2027-01-09', rrule: 'FREQ=WEEKLY;BYDAY=SA' };
+  const finding = { ...FIRST_PART, action: 'cancel', date: '2027-02-15', endDate: '2027-02-21' };
+
+  const cards = await cardsOf('No school swimming 15–21 February', finding, [SWIMMING, own]);
+
+  expect(cards).toMatchObject([{ change: { eventId: 'Swimming' } }]);
+});

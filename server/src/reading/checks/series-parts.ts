@@ -4,12 +4,12 @@ import type { Day } from '@pencilled/core/days';
 import type { CalendarEvent } from '@pencilled/core/events';
 import { firstYearOf, lastDayOf, startDaysIn, startsOn } from '@pencilled/core/occurrences';
 
-/** Two series that meet on one day are two lessons, such as a morning's and an evening's. */
+/** Parts follow one another. Two series that run side by side are two lessons. */
 function isOtherPart(series: CalendarEvent, event: CalendarEvent): boolean {
   if (event === series || !event.rrule || event.title !== series.title) return false;
   if (!isDeepStrictEqual(event.childIds, series.childIds)) return false;
-  const later = event.date > series.date ? event : series;
-  return !startDaysIn(event, firstYearOf(later)).some((day) => startsOn(series, day));
+  const [earlier, later] = event.date > series.date ? [series, event] : [event, series];
+  return startDaysIn(earlier, firstYearOf(later)).length === 0;
 }
 
 /** An event, then the other parts of its series. No link is stored, so they are known by looks. */
