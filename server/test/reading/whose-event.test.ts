@@ -57,3 +57,33 @@ test("a move of a day's lessons that names no child moves both children's", asyn
     { eventId: "Leo's", event: { startTime: '16:00' } },
   ]);
 });
+
+test.each([
+  'Swimming on 26 January is cancelled because Year 4 need the pool',
+  'Swimming on 26 January is cancelled due to the Year 6 gala',
+  'Swimming on 26 January is cancelled as our instructor Leo is ill',
+  'Плавание 26 января отменяется из-за соревнований 4 класса',
+])('"%s" names others only in passing', async (text) => {
+  expect(await cardsOf(text, CANCEL, [MASHAS, LEOS])).toMatchObject([
+    { change: { eventId: "Masha's" }, remarks: { concerns: 'everyone' } },
+  ]);
+});
+
+test.each([
+  'Swimming on 26 January is cancelled because Leo is ill',
+  'Swimming on 26 January is cancelled due to illness for Year 6',
+  'Из-за карантина плавание 6 класса 26 января отменяется',
+])('"%s" is still about his lesson', async (text) => {
+  expect(await cardsOf(text, CANCEL, [MASHAS, LEOS])).toMatchObject([
+    { change: { eventId: "Leo's" } },
+  ]);
+});
+
+test("a move into another class's room is not folded away", async () => {
+  const text = 'Swimming on 26 January has moved to 4pm in the Year 5 pool';
+  const finding = { ...CANCEL, action: 'move', startTime: '16:00', place: 'Year 5 pool' };
+
+  const [card] = await cardsOf(text, finding, [MASHAS]);
+
+  expect(card.remarks.concerns).toBe('everyone');
+});

@@ -1,13 +1,14 @@
 import { addDays, type Day, mondayOf } from '@pencilled/core/days';
 import { MAX_LETTER_CARDS } from '@pencilled/core/limits';
 import { nextStartDay, startDaysIn } from '@pencilled/core/occurrences';
-import { keyWordsOf, speaksOfDeadline } from '@pencilled/core/same-event';
+import { keyWordsOf, nameWordsOf, speaksOfDeadline } from '@pencilled/core/same-event';
 import type { Scan } from '@pencilled/server/reading/dates/find-dates';
 import type { FoundDate } from '@pencilled/server/reading/dates/found-date';
 import { BACK_ON, CALLED_OFF, CANCELLED, MOVED } from '@pencilled/server/reading/dates/wording';
 import { type Finding, findingWith, type KnownEvent } from '@pencilled/server/reading/letter-model';
 import { languageOf } from '@pencilled/server/reading/text/language';
 import { anyOf, fold, pattern } from '@pencilled/server/reading/text/patterns';
+import { withoutReason } from '@pencilled/server/reading/text/reasons';
 import type { Sentence } from '@pencilled/server/reading/text/sentences';
 import { spansIn, textOf } from '@pencilled/server/reading/text/spans';
 
@@ -18,7 +19,6 @@ import { ENGLISH_EVENT } from './vocabulary';
 const SUPPOSING = anyOf`if, unless, in case, should it, may be, might, если, в случае`;
 const PUT_OFF = anyOf`postponed, откладыва…, отложен…, перен[ео]с…`;
 const NONE_THIS_WEEK = /\bno .* week|недел.* нет/;
-const REASON = pattern`${anyOf`because of, due to, owing to, during, из-за, в связи со?`}[^,;:]*`;
 const IT = anyOf`it, он[аио]?, его, ее`;
 const CLOSED = anyOf`closed, закрыт…, не работает`;
 /** These are events of their own, though they are worded like cancellations. */
@@ -40,20 +40,18 @@ function occursOn(event: KnownEvent, { date, endDate }: FoundDate): boolean {
 }
 
 /** Those of the events whose titles have the most words in the text, if any has one. */
-function bestNamedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] {
+function namedIn(passage: string, events: readonly KnownEvent[]): KnownEvent[] {
+  const text = withoutReason(passage);
   const words = new Set(keyWordsOf(text));
   const scores = events.map(({ title }) => keyWordsOf(title).filter((it) => words.has(it)).length);
   const best = scores.reduce((most, score) => Math.max(most, score), 1);
   const named = events.filter((_, index) => scores[index] === best);
   // "The trip" is as much in "Pay for the trip" as in "Trip".
   const alike = named.filter(({ title }) => speaksOfDeadline(title) === speaksOfDeadline(text));
-  return alike.length > 0 ? alike : named;
-}
-
-/** "No ballet because of half term" names the ballet. A reason that comes first has no clear end. */
-function namedIn(text: string, events: readonly KnownEvent[]): KnownEvent[] {
-  const news = fold(text).replace(REASON, '');
-  return bestNamedIn(CALLED_OFF.test(news) || MOVED.test(news) ? news : text, events);
+  const likely = alike.length > 0 ? alike : named;
+  // "Swimming" is as much in "Swimming gala" as in "Swimming".
+  const inFull = likely.filter(({ title }) => nameWordsOf(title).every((word) => words.has(word)));
+  return inFull.length > 0 ? inFull : likely;
 }
 
 /** "The lesson" may be any lesson, but not the dentist. "Football training" is only football. */

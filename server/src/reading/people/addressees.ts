@@ -7,6 +7,7 @@ import type { Scan } from '../dates/find-dates';
 import { untilDated } from '../dates/found-date';
 import type { Letter } from '../letter';
 import { anyOf, fold, pattern } from '../text/patterns';
+import { withoutReason } from '../text/reasons';
 import type { Sentence } from '../text/sentences';
 import { spansIn, textOf } from '../text/spans';
 import { type Audience, audienceReaderFor, EVERYONE } from './audience';
@@ -119,11 +120,18 @@ export function addresseeFinderFor(letter: Letter, scan: Scan): (evidence: Evide
   const firstIn: FirstIn = (sentences) => sentences.map(audienceOf).find(Boolean);
   const greetings = greetingsOf(scan);
 
+  /** "Off because of the Year 6 gala" and "moved to the Year 5 room" name a class only in passing. */
+  function statedIn(words: string, { action, place }: Evidence['finding']): Audience | undefined {
+    const audience = read(words);
+    if (!audience || isPersonal(audience) || action === 'add') return audience;
+    return read(withoutReason(words).replace(place ?? '', ''));
+  }
+
   return ({ finding, quote, found }) => {
     const own = found?.clause ?? quote;
     const [sentence] = spansIn(scan.sentences, own);
     const claimed = finding.who.filter((words) => scan.folded.includes(fold(words).trim()));
-    const stated = read(textOf(scan.text, own)) ?? read(claimed.join('; '));
+    const stated = statedIn(textOf(scan.text, own), finding) ?? read(claimed.join('; '));
     if (stated || !sentence) return stated ?? EVERYONE;
     if (finding.isForEveryone || WHOLE_SCHOOL.test(sentence.text)) return EVERYONE;
     return (

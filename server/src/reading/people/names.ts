@@ -12,7 +12,7 @@ const SHORTENED_STEMS = new Map([
 
 const PET_SUFFIX = '(?:[ео]чк|[ео]ньк)?';
 
-const ADULT_TITLE_BEFORE = pattern`\<(?:mrs?|ms|dr|coach|st|saint|им|имени)\.? $`;
+const ADULT_TITLE_BEFORE = pattern`\<(?:mrs?|ms|dr|coach|our (?:teacher|instructor)|st|saint|им|имени)\.? $`;
 const PATRONYMIC_AFTER = pattern`^ [а-я]+(?:[ое]вн|ичн|[ое]вич|ьич)(?:а|ы|е|у|ой|ем)?\>`;
 
 const MONTH_NAME = /^(?:april|may|june|august|март[ае]|ма[яе])$/;
