@@ -192,3 +192,19 @@ test.each([
 
   expect(await changesFrom(text, { events })).toMatchObject([{ kind: 'addEvent' }]);
 });
+
+test.each([
+  'We are back on 22 February.',
+  "We'll be back on 22 February.",
+  'Возобновляем 22 февраля.',
+])('"%s" is no event', async (text) => {
+  expect(await changesFrom(text)).toEqual([]);
+});
+
+test('a cancelled lesson spares an event of that day with a longer name', async () => {
+  const events = [SWIMMING, knownEvent({ title: 'Swimming gala', date: '2027-02-16' })];
+
+  expect(await changesFrom('Swimming on 16 February is cancelled.', { events })).toMatchObject([
+    { eventId: 'Swimming' },
+  ]);
+});

@@ -21,6 +21,8 @@ const SMALL_TALK = anyOf`
 const CLOSED = anyOf`closed, no school, не учимся, закрыт…`;
 const OWN_ABSENCE = anyOf`
   (?:we|i)(?:'re|'m| are| am) away, can't (?:do|make|come), мы уезжаем, нас не будет, не сможем`;
+const BREAK_IS_OVER = anyOf`
+  (?:we|i)(?:'re|'m| are| am|'ll be| will be) back(?= on| from), возобновляем(?= \d| со? )`;
 const DOUBT = anyOf`knows? (?:if|whether), is it, isn't, am i right, разве, ли`;
 
 /** Tells an announcement from a question, office hours or a "see you on Monday". */
@@ -28,6 +30,7 @@ export function isAnnounced(found: FoundDate, scan: Scan): boolean {
   const clause = textOf(scan.folded, found.clause);
   if (found.replaces) return true;
   if (SMALL_PRINT.test(clause) || (UNCHANGED.test(clause) && !found.startTime)) return false;
+  if (BREAK_IS_OVER.test(clause) && !found.startTime) return false;
   if (scan.isChat && !found.startTime && OWN_ABSENCE.test(clause)) return false;
   if (scan.isChat && clause.endsWith('?') && DOUBT.test(clause)) return false;
   if (!isCounted(found)) return true;
