@@ -40,7 +40,7 @@ export function nameWordsOf(title: string): string[] {
   return telling.length > 0 ? telling : words;
 }
 
-function nameOf({ title }: EventFields): string {
+export function nameOf({ title }: EventFields): string {
   return nameWordsOf(title).sort().join(' ') || title.toLowerCase();
 }
 

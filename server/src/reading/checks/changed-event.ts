@@ -2,7 +2,7 @@ import type { Day } from '@pencilled/core/days';
 import { type CalendarEvent, eventWith } from '@pencilled/core/events';
 import { isChild } from '@pencilled/core/members';
 import { startsOn } from '@pencilled/core/occurrences';
-import { areNamesakes, isSameEvent } from '@pencilled/core/same-event';
+import { isSameEvent } from '@pencilled/core/same-event';
 
 import type { Letter } from '../letter';
 import {
@@ -13,6 +13,7 @@ import {
   leavesOut,
 } from '../people/audience';
 import type { Evidence } from './evidence';
+import { findNamesakes } from './namesakes';
 
 /** A model is not told whose each event is, so of two children's lessons it may name either. */
 function forNamedChild(
@@ -23,7 +24,7 @@ function forNamedChild(
 ): CalendarEvent {
   if (audience.concerns !== 'ourChildren' || !leavesOut(audience, known)) return known;
   const wanted = { ...known, childIds: childIdsOf(audience) };
-  const theirs = events.filter((event) => areNamesakes(event, wanted));
+  const theirs = findNamesakes(wanted, events);
   const isOfSameKind = (event: CalendarEvent): boolean => !event.rrule === !known.rrule;
   return theirs.find((event) => startsOn(event, day)) ?? theirs.find(isOfSameKind) ?? known;
 }

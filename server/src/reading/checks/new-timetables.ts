@@ -1,7 +1,7 @@
 import { addDays, type Day, weekdayOf } from '@pencilled/core/days';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
 import { firstYearOf, lastDayOf, nextStartDay, startsOn } from '@pencilled/core/occurrences';
-import { areNamesakes, isSameEvent } from '@pencilled/core/same-event';
+import { isSameEvent } from '@pencilled/core/same-event';
 
 import type { Scan } from '../dates/find-dates';
 import { ADDED, MOVED } from '../dates/wording';
@@ -11,6 +11,7 @@ import { movedTimes } from './changes';
 import { withDoubt } from './days';
 import { type Evidence, stillStates } from './evidence';
 import { endingWith, handOver, type Handover, lessonsDuring } from './handovers';
+import { findNamesakes } from './namesakes';
 import { type Checked, withValidEnd } from './new-records';
 import { ifWritten } from './series';
 
@@ -21,13 +22,13 @@ function isForMore(event: EventFields, { childIds }: EventFields): boolean {
 }
 
 /** Where both children have such a series and the letter names neither, it may mean either. */
-function namesakesOf(
+function knownSeriesOf(
   series: EventFields,
   { finding }: Evidence,
   { events }: Letter,
 ): CalendarEvent[] {
   const { title } = events.find(({ id }) => id === finding.eventId) ?? series;
-  const known = events.filter((event) => event.rrule && areNamesakes(event, { ...series, title }));
+  const known = findNamesakes({ ...series, title }, events).filter((event) => event.rrule);
   return new Set(known.map(({ childIds }) => String(childIds))).size === 1 ? known : [];
 }
 
@@ -113,7 +114,7 @@ export function checkTimetable(
   if (change.kind !== 'addEvent' || !change.event.rrule) return [checked];
   const sentence = textOf(scan.folded, evidence.found?.sentence ?? evidence.quote);
   if (ADDED.test(sentence)) return [checked];
-  const known = namesakesOf(change.event, evidence, letter);
+  const known = knownSeriesOf(change.event, evidence, letter);
   const last = predecessorOf(change.event, known, evidence, scan);
   if (!last) return [checked];
 

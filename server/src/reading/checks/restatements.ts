@@ -2,7 +2,6 @@ import { type CalendarEvent, type EventFields, haveSameFields } from '@pencilled
 import { fieldsOfOccurrence, occurrenceOn, startsOn } from '@pencilled/core/occurrences';
 import type { Card } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
-import { areNamesakes } from '@pencilled/core/same-event';
 
 import type { Scan } from '../dates/find-dates';
 import { ADDED } from '../dates/wording';
@@ -10,12 +9,13 @@ import type { Letter } from '../letter';
 import { fold } from '../text/patterns';
 import { movedTimes } from './changes';
 import { stillStates } from './evidence';
+import { findNamesakes } from './namesakes';
 import { withValidEnd } from './new-records';
 
 /** "Swimming 16–19 February" is a course of its own, not one lesson grown longer. */
-function restates(event: EventFields, known: CalendarEvent): boolean {
+function fallsOn(event: EventFields, known: CalendarEvent): boolean {
   if (known.rrule && event.endDate) return false;
-  return startsOn(known, event.date) && areNamesakes(known, event);
+  return startsOn(known, event.date);
 }
 
 /** Letters word one place in many ways, so a known place stays. */
@@ -36,7 +36,8 @@ export function checkRestatement(card: Card, letter: Letter, scan: Scan): Card {
   const { change, remarks } = card;
   if (change.kind !== 'addEvent' || change.event.rrule) return card;
   if (remarks.concerns === 'otherClasses' || ADDED.test(fold(card.sourcePhrase))) return card;
-  const [known, another] = letter.events.filter((event) => restates(change.event, event));
+  const namesakes = findNamesakes(change.event, letter.events);
+  const [known, another] = namesakes.filter((event) => fallsOn(change.event, event));
   if (!known || another) return card;
 
   const before = fieldsOfOccurrence(occurrenceOn(known, change.event.date));

@@ -1,0 +1,15 @@
+import type { CalendarEvent, EventFields } from '@pencilled/core/events';
+import { areNamesakes, nameOf } from '@pencilled/core/same-event';
+
+/** Every card of a letter looks through the same events, so their names are worked out once. */
+const knownNames = new WeakMap<readonly CalendarEvent[], string[]>();
+
+export function findNamesakes(
+  wanted: EventFields,
+  events: readonly CalendarEvent[],
+): CalendarEvent[] {
+  const names = knownNames.get(events) ?? events.map(nameOf);
+  knownNames.set(events, names);
+  const name = nameOf(wanted);
+  return events.filter((event, index) => names[index] === name && areNamesakes(event, wanted));
+}
