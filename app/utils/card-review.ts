@@ -4,7 +4,7 @@ import { problemsOf } from '@pencilled/core/event-rules';
 import { type CalendarEvent, type EventAudience, hasAudience } from '@pencilled/core/events';
 import { startsOn } from '@pencilled/core/occurrences';
 import type { Approval, Change, ChangeOf, Proposal } from '@pencilled/core/proposals';
-import type { Flag, Remarks } from '@pencilled/core/remarks';
+import type { Flag } from '@pencilled/core/remarks';
 import { isSameChange } from '@pencilled/core/same-event';
 import type { Snapshot } from '@pencilled/core/snapshot';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
@@ -16,7 +16,6 @@ import { findTwin } from './twin-event';
 /** The server's flags, and those that only the passing of time can raise. */
 export type CardFlag =
   | Flag
-  | { readonly kind: NonNullable<Remarks['oldNews']> }
   | { readonly kind: 'editedSince' | 'eventGone' }
   | { readonly kind: 'eventWaiting'; readonly itemId: string | null };
 
@@ -33,12 +32,12 @@ function knowsDay({ window }: Present, day: string): boolean {
 }
 
 /** The event that the card doubled when it was made is still its twin after a move. */
-function findFlaggedTwin(flags: CardFlag[], { events }: Present): CalendarEvent | undefined {
+function findFlaggedTwin(flags: Flag[], { events }: Present): CalendarEvent | undefined {
   const flag = flags.find((each) => each.kind === 'alreadyInCalendar');
   return flag && events.find(({ id }) => id === flag.eventId);
 }
 
-function reviewAddition(change: ChangeOf<'addEvent'>, flags: CardFlag[], present: Present): Review {
+function reviewAddition(change: ChangeOf<'addEvent'>, flags: Flag[], present: Present): Review {
   const event = withoutFormerMembers(change.event, present.members);
   const current = { ...change, event };
   if (!knowsDay(present, event.date)) return { change: current, flags };
@@ -61,7 +60,7 @@ function findsOccurrence(
 
 function reviewAlteration(
   change: ChangeOf<'moveEvent' | 'cancelEvent'>,
-  flags: CardFlag[],
+  flags: Flag[],
   present: Present,
 ): Review {
   const waiting = present.proposals.find(({ id }) => id === change.eventId);
@@ -91,10 +90,7 @@ export function reviewCard(card: Proposal, present: Present, audience?: EventAud
   const change = withAudience(card.change, audience);
   const hasWaitingTwin = (): boolean =>
     present.proposals.some((other) => other.id !== id && isSameChange(other.change, change));
-  const standing = remarks.flags.filter(
-    ({ kind }) => kind !== 'alreadyPending' || hasWaitingTwin(),
-  );
-  const flags = remarks.oldNews ? [{ kind: remarks.oldNews }, ...standing] : standing;
+  const flags = remarks.flags.filter(({ kind }) => kind !== 'alreadyPending' || hasWaitingTwin());
 
   if (change.kind === 'addEvent') return reviewAddition(change, flags, present);
   return 'eventId' in change ? reviewAlteration(change, flags, present) : { change, flags };

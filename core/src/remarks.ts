@@ -10,10 +10,18 @@ const reasonSchema = z.discriminatedUnion('kind', [
 ]);
 export type Reason = z.infer<typeof reasonSchema>;
 
+/** Why a day that was read rightly may still not fit the calendar. */
+const DOUBTS = ['whichLessons', 'whichEvent', 'secondEvent', 'wasMoved', 'wasCancelled'] as const;
+export type Doubt = (typeof DOUBTS)[number];
+
 /** Something that a parent should look at before approving. "Approve all" skips flagged cards. */
 const flagSchema = z.discriminatedUnion('kind', [
-  /** The date finder reads the quote as another day, or finds no day in it. */
-  z.object({ kind: z.literal('dateDisagrees'), foundDate: daySchema.nullable() }),
+  /** The date finder reads the quote as another day or none, or the calendar casts a doubt on it. */
+  z.object({
+    kind: z.literal('dateDisagrees'),
+    foundDate: daySchema.nullable(),
+    doubt: z.enum(DOUBTS).optional(),
+  }),
   z.object({ kind: z.literal('timeDisagrees'), foundTime: timeSchema.nullable() }),
   z.object({ kind: z.literal('wrongWeekday'), writtenWeekday: z.enum(WEEKDAYS) }),
   /** The day has only just passed, so its next occurrence is nearly a year away. */
@@ -32,8 +40,6 @@ export const remarksSchema = z.object({
   concerns: z.enum(['ourChildren', 'everyone', 'otherClasses']),
   reasons: z.array(reasonSchema),
   flags: z.array(flagSchema),
-  /** An approved card has taken this event off this day. The phone shows it as a flag. */
-  oldNews: z.enum(['wasMoved', 'wasCancelled']).optional(),
 });
 export type Remarks = z.infer<typeof remarksSchema>;
 

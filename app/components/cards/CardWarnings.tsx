@@ -19,6 +19,7 @@ export function CardWarnings({ review }: { readonly review: Review }): ReactNode
   function describe(flag: CardFlag): string {
     switch (flag.kind) {
       case 'dateDisagrees':
+        if (flag.doubt) return t(`cards.flags.${flag.doubt}`);
         if (!flag.foundDate) return t('cards.flags.noDateInQuote');
         return t('cards.flags.dateDisagrees', { day: formatDay(flag.foundDate, 'full') });
       case 'timeDisagrees':
@@ -47,8 +48,8 @@ export function CardWarnings({ review }: { readonly review: Review }): ReactNode
   const mayClash = !hasFlag(review, 'alreadyInCalendar') && !hasFlag(review, 'eventGone');
   return (
     <>
-      {flags.map((flag) => (
-        <Banner key={flag.kind} tone="warning" icon="flag-outline" text={describe(flag)} />
+      {flags.map(describe).map((text) => (
+        <Banner key={text} tone="warning" icon="flag-outline" text={text} />
       ))}
       {'event' in change && mayClash && (
         <ClashWarning

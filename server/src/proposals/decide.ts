@@ -11,7 +11,7 @@ import { changeHousehold } from '../household/changes';
 import { publish } from '../live/publish';
 import { Refusal } from '../refusal';
 import { makeRecord } from './make-record';
-import { markWaitingOldNews } from './old-news';
+import { flagWaitingOldNews } from './old-news';
 import { findProposalRow, loadProposal, sealedProposalSchema, toProposal } from './read-proposals';
 import { refuseDouble } from './refuse-double';
 
@@ -67,7 +67,7 @@ async function settle(
   if (approved) {
     if (!addAnyway) await refuseDouble(context, caller, approved.change);
     await makeRecord(context, caller, approved);
-    await markWaitingOldNews(context, caller, approved.change);
+    await flagWaitingOldNews(context, caller, approved.change);
   }
   return toProposal(context, row);
 }

@@ -1,5 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { EventFields } from '@pencilled/core/events';
 import type { Card, Change } from '@pencilled/core/proposals';
+import type { Flag } from '@pencilled/core/remarks';
 import { isSameEvent } from '@pencilled/core/same-event';
 import { desc, eq } from 'drizzle-orm';
 
@@ -26,14 +29,18 @@ function undoes(change: Change, approved: Change): boolean {
 }
 
 /** `approved` starts with the latest. */
-export function markIfOldNews<Marked extends Card>(
-  card: Marked,
+export function flagIfOldNews<Flagged extends Card>(
+  card: Flagged,
   approved: readonly Change[],
-): Marked {
-  const undone = approved.find((change) => undoes(card.change, change));
-  if (!undone) return card;
-  const oldNews = undone.kind === 'moveEvent' ? 'wasMoved' : 'wasCancelled';
-  return { ...card, remarks: { ...card.remarks, oldNews } };
+): Flagged {
+  const { change, remarks } = card;
+  const undone = approved.find((each) => undoes(change, each));
+  if (!undone || !('event' in change)) return card;
+
+  const doubt = undone.kind === 'moveEvent' ? 'wasMoved' : 'wasCancelled';
+  const flag: Flag = { kind: 'dateDisagrees', foundDate: change.event.date, doubt };
+  const others = remarks.flags.filter((each) => !isDeepStrictEqual(each, flag));
+  return { ...card, remarks: { ...remarks, flags: [flag, ...others] } };
 }
 
 export async function listLatestAlterations(context: Context, viewer: Viewer): Promise<Change[]> {
@@ -47,7 +54,7 @@ export async function listLatestAlterations(context: Context, viewer: Viewer): P
 }
 
 /** A second card for an event may still be waiting when that event is moved or cancelled. */
-export async function markWaitingOldNews(
+export async function flagWaitingOldNews(
   context: Context,
   viewer: Viewer,
   approved: Change,
@@ -55,7 +62,7 @@ export async function markWaitingOldNews(
   if (takenOffBy(approved).length === 0) return;
   const waiting = await listPendingProposals(context, viewer);
   for (const card of waiting.filter(({ change }) => undoes(change, approved))) {
-    const sealed = context.sealer.seal(sealedProposalSchema, markIfOldNews(card, [approved]));
+    const sealed = context.sealer.seal(sealedProposalSchema, flagIfOldNews(card, [approved]));
     await context.db.update(proposals).set({ sealed }).where(eq(proposals.id, card.id));
   }
 }

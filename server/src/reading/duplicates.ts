@@ -7,7 +7,7 @@ import { isSameEvent } from '@pencilled/core/same-event';
 import type { Viewer } from '../access';
 import { listEventsInAny } from '../calendar/read-events';
 import type { Context } from '../context';
-import { listLatestAlterations, markIfOldNews } from '../proposals/old-news';
+import { listLatestAlterations, flagIfOldNews } from '../proposals/old-news';
 import { listPendingProposals } from '../proposals/read-proposals';
 import { mayDouble } from './checks/repeats';
 
@@ -39,9 +39,9 @@ export async function flagDuplicates(
   const events = await listEventsInAny(context, viewer, ranges);
   const pending = await listPendingProposals(context, viewer);
   const alterations = await listLatestAlterations(context, viewer);
-  const marked = cards.map((card) => markIfOldNews(card, alterations));
+  const checked = cards.map((card) => flagIfOldNews(card, alterations));
 
-  return marked.map((card, index) => {
+  return checked.map((card, index) => {
     const flag = duplicateFlagOf(card, events, [...pending, ...cards.slice(0, index)]);
     if (!flag) return card;
     return { ...card, remarks: { ...card.remarks, flags: [...card.remarks.flags, flag] } };

@@ -81,7 +81,7 @@ test.each([
 ])('"%s" may be no extension, so it is flagged', async (text, known) => {
   const { cards } = await readWithOfflineReader(text, { events: [knownEvent(known)] });
 
-  expect(cards).toMatchObject([{ remarks: { flags: [{ kind: 'dateDisagrees' }] } }]);
+  expect(cards).toMatchObject([{ remarks: { flags: [{ doubt: 'whichEvent' }] } }]);
 });
 
 test('a payment named in passing does not move in place of its event', async () => {

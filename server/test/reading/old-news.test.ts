@@ -22,44 +22,48 @@ async function approveLetters(parent, ...texts) {
   for (const text of texts) await approve(parent, await cardFrom(parent, text));
 }
 
-test.each(NEWS)('the old date is marked when it is sent after "%s"', async (news, mark) => {
+test.each(NEWS)('the old date is flagged when it is sent after "%s"', async (news, doubt) => {
   const { parent, nanny } = await createFamily();
   await approveLetters(parent, FIRST, news);
 
-  expect((await cardFrom(nanny, COPY)).remarks.oldNews).toBe(mark);
+  expect((await cardFrom(nanny, COPY)).remarks.flags).toMatchObject([{ doubt }]);
 });
 
-test.each(NEWS)('a second card that waits through "%s" is marked', async (news, mark) => {
+test.each(NEWS)('a second card that waits through "%s" is flagged', async (news, doubt) => {
   const { parent, otherParent } = await createFamily();
   await approveLetters(parent, FIRST);
   await cardFrom(otherParent, COPY);
 
   await approveLetters(parent, news);
 
-  expect((await parent.snapshot()).proposals).toMatchObject([{ remarks: { oldNews: mark } }]);
+  const [card] = (await parent.snapshot()).proposals;
+  expect(card.remarks.flags).toMatchObject([{ doubt }, { kind: 'alreadyInCalendar' }]);
 });
 
-test('an old move is marked when it is sent after a second one', async () => {
+test('an old move is flagged when it is sent after a second one', async () => {
   const { parent } = await createFamily();
   await approveLetters(parent, FIRST, MOVED, 'The Year 3 assembly has moved to 26 March.');
 
   const card = await cardFrom(parent, `Fwd: ${MOVED}`);
 
-  expect(card).toMatchObject({ change: { kind: 'moveEvent' }, remarks: { oldNews: 'wasMoved' } });
+  expect(card).toMatchObject({
+    change: { kind: 'moveEvent' },
+    remarks: { flags: [{ doubt: 'wasMoved' }] },
+  });
 });
 
-test('another event on the day that was freed is not marked', async () => {
+test('another event on the day that was freed is not flagged', async () => {
   const { parent } = await createFamily();
   await approveLetters(parent, FIRST, MOVED);
 
   const card = await cardFrom(parent, 'The Year 3 museum trip is on 12 March at 9am.');
 
-  expect(card.remarks).not.toHaveProperty('oldNews');
+  expect(card.remarks.flags).toEqual([]);
 });
 
-test("another household's cancellation marks nothing", async () => {
+test("another household's cancellation flags nothing", async () => {
   const { parent } = await createFamily();
   await approveLetters((await createFamily()).parent, FIRST, CANCELLED);
 
-  expect((await cardFrom(parent, FIRST)).remarks).not.toHaveProperty('oldNews');
+  expect((await cardFrom(parent, FIRST)).remarks.flags).toEqual([]);
 });

@@ -24,7 +24,7 @@ test.each([
   expect(cards).toMatchObject([
     {
       change: { kind: 'moveEvent', event: { startTime } },
-      remarks: { flags: [{ kind: 'timeDisagrees' }] },
+      remarks: { flags: [{ doubt: 'secondEvent' }] },
     },
   ]);
 });
@@ -44,7 +44,7 @@ test('a known event at another hour is a flagged move', async () => {
   expect(cards).toMatchObject([
     {
       change: { kind: 'moveEvent', before: { startTime: '09:30' }, event: { startTime: '10:00' } },
-      remarks: { flags: [{ kind: 'timeDisagrees', foundTime: '10:00' }] },
+      remarks: { flags: [{ doubt: 'secondEvent' }] },
     },
   ]);
 });

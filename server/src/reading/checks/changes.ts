@@ -150,7 +150,7 @@ function checkCancellation(
   const dates = startDaysIn(known, daysOff(evidence, letter, scan));
   if (dates.length > 0) {
     // The calendar does not know when a term ends, or when further notice will come.
-    const doubts = isForGood(evidence, scan) ? withDoubt(flags, date) : flags;
+    const doubts = isForGood(evidence, scan) ? withDoubt(flags, date, 'whichLessons') : flags;
     return { change: cancellationOf(known, dates), flags: doubts };
   }
   if (known.rrule) return undefined;

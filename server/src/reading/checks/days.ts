@@ -1,5 +1,5 @@
 import { addDays, type Day, daysBetween } from '@pencilled/core/days';
-import type { Flag } from '@pencilled/core/remarks';
+import type { Doubt, Flag } from '@pencilled/core/remarks';
 
 import { nextOccurrence, partsOf } from '../dates/calendar-days';
 import { type FoundDate, isCounted } from '../dates/found-date';
@@ -45,8 +45,8 @@ function doubtsAbout(found: FoundDate, letter: Letter): Flag[] {
 }
 
 /** Keeps a card that rests on a guess out of "Approve all". One flag is enough for that. */
-export function withDoubt(flags: Flag[], date: Day): Flag[] {
-  return flags.length > 0 ? flags : [{ kind: 'dateDisagrees', foundDate: date }];
+export function withDoubt(flags: Flag[], date: Day, doubt: Doubt): Flag[] {
+  return flags.length > 0 ? flags : [{ kind: 'dateDisagrees', foundDate: date, doubt }];
 }
 
 /** Under "Ski trip 2028", the model may be right that "13 February" is not the next one. */

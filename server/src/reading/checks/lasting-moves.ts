@@ -38,6 +38,6 @@ export function checkLastingMove(
     (day) => day > before.date && weekdayOf(day) === weekdayOf(before.date),
   );
   const handover = { old, dates: [before.date, ...dates] };
-  if (ended) return handOver([handover], series, withDoubt(flags, series.date));
+  if (ended) return handOver([handover], series, withDoubt(flags, series.date, 'whichLessons'));
   return handOver([handover], series, [...flags, { kind: 'guessedSeriesEnd' }]);
 }

@@ -78,5 +78,8 @@ export function checkNewEnd(
     ? { ...before, ...movedTimes(before, found), date }
     : { ...before, endDate: date };
   const isSure = finding.eventId === known.id || plainlyPutsOff(lead, known);
-  return { change: moveOf(known, before, event), flags: isSure ? flags : withDoubt(flags, date) };
+  return {
+    change: moveOf(known, before, event),
+    flags: isSure ? flags : withDoubt(flags, date, 'whichEvent'),
+  };
 }

@@ -134,13 +134,11 @@ export function checkTimetable(
   if (handovers.length === 0) return [checked];
 
   const ownFlags = ended ? otherFlags : flags;
-  if (!isAnnounced && last.startTime !== series.startTime && ownFlags.length === 0) {
-    return handOver(handovers, series, [{ kind: 'timeDisagrees', foundTime: series.startTime }]);
-  }
   const isSure =
     isAnnounced &&
     replaced.length === 1 &&
     !isEndGuessed &&
     ifWritten(series.date, scan.today, scan);
-  return handOver(handovers, series, isSure ? ownFlags : withDoubt(ownFlags, series.date));
+  const doubt = isAnnounced ? 'whichLessons' : 'secondEvent';
+  return handOver(handovers, series, isSure ? ownFlags : withDoubt(ownFlags, series.date, doubt));
 }

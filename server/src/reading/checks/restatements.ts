@@ -1,13 +1,13 @@
 import { type CalendarEvent, type EventFields, haveSameFields } from '@pencilled/core/events';
 import { fieldsOfOccurrence, occurrenceOn, startsOn } from '@pencilled/core/occurrences';
 import type { Card } from '@pencilled/core/proposals';
-import type { Flag } from '@pencilled/core/remarks';
 
 import type { Scan } from '../dates/find-dates';
 import { ADDED } from '../dates/wording';
 import type { Letter } from '../letter';
 import { fold } from '../text/patterns';
 import { movedTimes } from './changes';
+import { withDoubt } from './days';
 import { stillStates } from './evidence';
 import { findNamesakes } from './namesakes';
 import { withValidEnd } from './new-records';
@@ -50,7 +50,7 @@ export function checkRestatement(card: Card, letter: Letter, scan: Scan): Card {
   if (isRetimed && keepsOldTime) return card;
 
   const move: Card = { ...card, change: { kind: 'moveEvent', eventId: known.id, before, event } };
-  if (!isRetimed || remarks.flags.length > 0) return move;
-  const flag: Flag = { kind: 'timeDisagrees', foundTime: event.startTime };
-  return { ...move, remarks: { ...remarks, flags: [flag] } };
+  if (!isRetimed) return move;
+  const flags = withDoubt(remarks.flags, event.date, 'secondEvent');
+  return { ...move, remarks: { ...remarks, flags } };
 }
