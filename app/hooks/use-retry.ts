@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/services/api';
 import type { OutboxEntry } from '@/services/outbox-entries';
 import { alteredEventIdOf } from '@/services/outbox-rules';
-import { madeAgainst, madeAgainstRecord, newTargetOf } from '@/services/remade-writes';
+import { madeAgainst, madeAgainstRecord, presentTargetOf } from '@/services/remade-writes';
 import { isRecordWrite, type Write } from '@/services/writes';
 import { findTwin } from '@/utils/twin-event';
 
@@ -24,7 +24,7 @@ interface Retry {
 function useAlteredEvent(write: Write): CalendarEvent | undefined {
   const eventId = alteredEventIdOf(write);
   const cached = useSnapshot(
-    ({ events }) => newTargetOf(write, events) ?? events.find(({ id }) => id === eventId),
+    ({ events }) => presentTargetOf(write, events) ?? events.find(({ id }) => id === eventId),
   );
   const { data: fetched } = useQuery({
     queryKey: ['events', eventId],

@@ -1,4 +1,3 @@
-import type { Day } from '@pencilled/core/days';
 import { findDetached } from '@pencilled/core/detached-events';
 import type { EventEdit } from '@pencilled/core/event-edits';
 import {
@@ -8,28 +7,14 @@ import {
   haveSameFields,
 } from '@pencilled/core/events';
 import { changesTo, differsFrom, type Fields } from '@pencilled/core/record-edits';
-import { isSameEvent } from '@pencilled/core/same-event';
 import { repeatOf, toRrule } from '@pencilled/core/series';
+import { partHolding } from '@pencilled/core/series-parts';
 import { refreshMove, undoesAnEdit } from '@pencilled/core/stale-moves';
 
 import { isEventEdit, type RecordWrite, type Write, writeSchema } from './writes';
 
-/** No link is stored between the parts of a split series: the later one is known by its looks. */
-function findLaterPart(
-  series: CalendarEvent,
-  date: Day,
-  events: readonly CalendarEvent[],
-): CalendarEvent | undefined {
-  const end = series.rrule && repeatOf(series.rrule).until;
-  if (!end) return undefined;
-  const lesson = { ...series, date, startTime: null, rrule: null };
-  return events.find(
-    (each) => each.rrule && each.date > end && isSameEvent({ ...each, skippedDates: [] }, lesson),
-  );
-}
-
-/** Where the date of a write has gone, if someone else has since split it off or edited it alone. */
-export function newTargetOf(
+/** The event that holds a write's date, which someone else may have split off or edited alone. */
+export function presentTargetOf(
   write: Write,
   events: readonly CalendarEvent[],
 ): CalendarEvent | undefined {
@@ -38,9 +23,9 @@ export function newTargetOf(
   if (scope === 'all') return undefined;
 
   const series = events.find(({ id }) => id === write.id);
-  const laterPart = series && findLaterPart(series, occurrenceDate, events);
-  const lesson = scope === 'one' && findDetached(laterPart?.id ?? write.id, occurrenceDate, events);
-  return lesson || laterPart;
+  const part = series && partHolding(occurrenceDate, series, events);
+  const lesson = scope === 'one' && findDetached(part?.id ?? write.id, occurrenceDate, events);
+  return lesson || part;
 }
 
 /** The series may have been split since, and its old end would then double every later lesson. */

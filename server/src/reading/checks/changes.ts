@@ -13,6 +13,7 @@ import {
   startDaysIn,
   startsOn,
 } from '@pencilled/core/occurrences';
+import { partHolding, partsOfSeries } from '@pencilled/core/series-parts';
 import { firstOfWeekdays } from '@pencilled/core/series';
 
 import { WEEKDAY } from '../dates/calendar-words';
@@ -27,7 +28,6 @@ import { checkDays, DAYS_JUST_PAST, withDoubt } from './days';
 import type { Evidence } from './evidence';
 import { isForGood } from './for-good';
 import { type Checked, toLine, withValidEnd } from './new-records';
-import { partHolding, partsOfSeries } from './series-parts';
 import { checkTimes } from './times';
 
 /** Where the letter names no old day, the lesson that moves is the one in the same few days. */

@@ -1,13 +1,11 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import type { Day } from '@pencilled/core/days';
-import type { CalendarEvent } from '@pencilled/core/events';
-import { firstYearOf, lastDayOf, startDaysIn, startsOn } from '@pencilled/core/occurrences';
+import type { Day } from './days';
+import { type CalendarEvent, changedFields } from './events';
+import { firstYearOf, lastDayOf, startDaysIn, startsOn } from './occurrences';
 
 /** Parts follow one another. Two series that run side by side are two lessons. */
 function isOtherPart(series: CalendarEvent, event: CalendarEvent): boolean {
   if (event === series || !event.rrule || event.title !== series.title) return false;
-  if (!isDeepStrictEqual(event.childIds, series.childIds)) return false;
+  if (changedFields(event, series).includes('childIds')) return false;
   const [earlier, later] = event.date > series.date ? [series, event] : [event, series];
   return startDaysIn(earlier, firstYearOf(later)).length === 0;
 }
