@@ -208,3 +208,19 @@ test('a cancelled lesson spares an event of that day with a longer name', async 
     { eventId: 'Swimming' },
   ]);
 });
+
+test('a cancellation that gives a time spares the lesson at another', async () => {
+  const events = [SWIMMING, { ...SWIMMING, id: 'Later', startTime: '18:00' }];
+
+  const changes = await changesFrom('The 5pm swimming on 16 February is cancelled.', { events });
+
+  expect(changes).toMatchObject([{ eventId: 'Swimming' }]);
+});
+
+test("another class's cancellation of an event that is for no one child is flagged", async () => {
+  const events = [knownEvent({ title: 'Disco', date: '2027-03-05', wholeFamily: true })];
+
+  expect(await remarksOf('The Year 4 disco on 5 March is cancelled.', { events })).toMatchObject([
+    { flags: [{ doubt: 'whichEvent' }] },
+  ]);
+});

@@ -6,6 +6,7 @@ import { Refusal } from '../refusal';
 import { applyBreak } from './checks/breaks';
 import { audienceOfChange, findChangedEvent } from './checks/changed-event';
 import { checkCancellations, checkMove } from './checks/changes';
+import { withDoubt } from './checks/days';
 import { type Evidence, gatherEvidence, sourcePhraseOf } from './checks/evidence';
 import { checkLastingMove } from './checks/lasting-moves';
 import { checkNewEnd } from './checks/new-ends';
@@ -51,10 +52,15 @@ export function toCards(
     const addressees = findAddressees(evidence);
     const known = findChangedEvent(evidence, addressees, letter.events);
     const audience = known ? audienceOfChange(evidence, known, addressees, letter) : addressees;
+    const mayBeOthers =
+      addressees.concerns === 'otherClasses' && audience.concerns !== 'otherClasses';
     return check(evidence, known, audience, letter, scan).map(({ change, flags }): Card => ({
       ...sourcePhraseOf(letter.text, scan, evidence.quote, evidence.found ?? evidence.quote),
       change,
-      remarks: { ...audience, flags },
+      remarks: {
+        ...audience,
+        flags: mayBeOthers ? withDoubt(flags, evidence.finding.date, 'whichEvent') : flags,
+      },
     }));
   });
 

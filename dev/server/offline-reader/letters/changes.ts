@@ -72,9 +72,11 @@ function eventsOn(found: FoundDate, scan: Scan, events: readonly KnownEvent[]): 
   const named = areas
     .map((area) => namedIn(wordsOf(scan, area), onDay))
     .find((it) => it.length > 0);
-  if (named) return named;
-  const atTime = onDay.filter(({ startTime }) => startTime && startTime === found.startTime);
+  const atTime = (named ?? onDay).filter(
+    ({ startTime }) => startTime && startTime === found.startTime,
+  );
   if (atTime.length > 0) return atTime;
+  if (named) return named;
   return onDay.length === 1 ? onDay.filter((event) => mayMean(found.sentence, ownName, event)) : [];
 }
 
