@@ -27,7 +27,7 @@ export const proposals = pgTable(
     decidedAt: timestamp(WITH_ZONE),
   },
   (table) => [
-    index().on(table.householdId, table.status),
+    index().on(table.householdId, table.status, table.kind),
     index().on(table.householdId, table.decidedAt),
     index().on(table.sourceItemId),
     index().on(table.chatMessageId),
