@@ -16,7 +16,7 @@ import { createProposals } from '../proposals/create-proposals';
 import { flagDuplicates } from '../reading/duplicates';
 import { loadLetter, MOST_EVENTS_SHOWN } from '../reading/letter';
 import { type Reading, readLetter } from '../reading/read-letter';
-import { withWaitingEvents } from '../reading/waiting-events';
+import { listWaitingEvents } from '../reading/waiting-events';
 import { Refusal } from '../refusal';
 import { hasMachineReadableZone } from '../vault/machine-zone';
 import { readDocumentCard } from '../vault/read-document';
@@ -86,10 +86,13 @@ async function findCards(
   if (item.subject === 'identityDocument' || hasMachineReadableZone(text)) {
     return readAsDocument(context, reader, item, text);
   }
-  const loaded = await loadLetter(context, reader, text, MOST_EVENTS_SHOWN);
   // The sender sees the cards too, and may not see those that wait for the reader.
   const isOwn = item.submittedBy === reader.id;
-  const letter = isOwn ? await withWaitingEvents(context, reader, loaded) : loaded;
+  const [loaded, waiting] = await Promise.all([
+    loadLetter(context, reader, text, MOST_EVENTS_SHOWN),
+    isOwn ? listWaitingEvents(context, reader) : [],
+  ]);
+  const letter = { ...loaded, events: [...loaded.events, ...waiting] };
   const reading = await readLetter(letter, (input) =>
     askModel(context, reader.id, (model, signal) => model.findInLetter(input, signal)),
   );

@@ -6,7 +6,8 @@ import type { Proposal } from '@pencilled/core/proposals';
 import type { Viewer } from '../access';
 import type { Context } from '../context';
 import { listPendingProposals } from '../proposals/read-proposals';
-import { type Letter, MOST_EVENTS_SHOWN } from './letter';
+
+const MOST_WAITING_EVENTS = 100;
 
 /** Only what a model has itself read from a letter, for this family, and said once. */
 function isExpected({ sourceItemId, remarks }: Proposal): boolean {
@@ -17,17 +18,16 @@ function isExpected({ sourceItemId, remarks }: Proposal): boolean {
 }
 
 /** A letter may change an event whose card still waits: approval gives the event its card's id. */
-export async function withWaitingEvents(
+export async function listWaitingEvents(
   context: Context,
   viewer: Viewer,
-  letter: Letter,
-): Promise<Letter> {
+): Promise<CalendarEvent[]> {
   const cards = await listPendingProposals(context, viewer);
-  const waiting = cards
+  return cards
     .filter(isExpected)
     .flatMap((card): CalendarEvent | [] =>
       card.change.kind === 'addEvent' ? newEvent(card.change.event, card) : [],
     )
-    .filter((event) => nextStartDay(event, letter.today));
-  return { ...letter, events: [...letter.events, ...waiting].slice(0, MOST_EVENTS_SHOWN) };
+    .filter((event) => nextStartDay(event, viewer.today))
+    .slice(-MOST_WAITING_EVENTS);
 }
