@@ -35,7 +35,8 @@ export function useCardWords(): CardWords {
   function title(change: Change): string {
     if (change.kind === 'addDocument') return documentWords.name(change.document);
     if ('eventId' in change || change.kind === 'addTrip') {
-      return t(`cards.titles.${change.kind}`, { subject: subjectOf(change) });
+      const kind = change.kind === 'cancelEvent' && change.isReplaced ? 'oldTimes' : change.kind;
+      return t(`cards.titles.${kind}`, { subject: subjectOf(change) });
     }
     return subjectOf(change);
   }

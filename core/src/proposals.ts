@@ -36,6 +36,8 @@ export const changeSchema = z.discriminatedUnion('kind', [
     kind: z.literal('cancelEvent'),
     eventId: idSchema,
     before: eventFieldsSchema,
+    /** Another card of its letter adds lessons in the place of these. */
+    isReplaced: z.boolean().optional(),
   }),
   z.object({ kind: z.literal('addDocument'), document: documentDraftSchema }),
   z.object({ kind: z.literal('addTrip'), trip: tripFieldsSchema }),

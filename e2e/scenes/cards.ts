@@ -16,6 +16,7 @@ const WORDS = {
     note: 'No nuts, please',
     sportsDayPlanned: 'Sports day is on 23 June',
     concertOff: 'The spring concert on 19 March is cancelled',
+    newTimes: 'From 4 February swimming moves to Thursdays at 17:30, until 25 March',
     moved: 'Sports day has moved to Thursday 1 July at 1.15pm',
     off: 'No swimming 15–19 February',
     series: 'Year 6 chess club meets every Tuesday at 15:30',
@@ -38,6 +39,7 @@ const WORDS = {
     note: 'Нельзя орехи',
     sportsDayPlanned: 'День здоровья пройдёт 23 июня',
     concertOff: 'Весенний концерт 19 марта отменяется',
+    newTimes: 'С 4 февраля по 25 марта плавание теперь по четвергам в 17:30',
     moved: 'День здоровья переносится на 1 июля, начало в 13:15',
     off: 'С 15 по 19 февраля плавания не будет',
     series: 'Шахматы для 5Б — по вторникам в 15:30',
@@ -153,6 +155,22 @@ export const scenes = [
       await openLetter(scene, words, [
         moveOfSportsDay(words, sportsDay),
         { quote: words.schoolConcert, title: words.concert, date: '2027-03-19' },
+      ]);
+    },
+  },
+  {
+    name: 'cards-new-times',
+    who: 'parent',
+    hasOwnFamily: {},
+    async open(scene) {
+      const { parent, child } = scene.family;
+      const words = WORDS[scene.language];
+      const title = words.swimming;
+      const rrule = 'FREQ=WEEKLY;BYDAY=TH';
+      await addEvent(parent, { title, rrule, startTime: '16:00', childIds: [child.id] });
+      const repeat = { every: 'week', weekdays: ['TH'], until: '2027-03-25' };
+      await openLetter(scene, words, [
+        { quote: words.newTimes, title, date: '2027-02-04', startTime: '17:30', repeat },
       ]);
     },
   },

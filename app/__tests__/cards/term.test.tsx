@@ -116,6 +116,15 @@ test("a move can be approved once its event's card has been", async () => {
   await expectSaved(parent, [{ date: '2027-07-01', wholeFamily: true }]);
 });
 
+test("a club's old times are not called a cancellation", async () => {
+  const { parent } = await createFamily();
+  await addEvent(parent, SWIMMING);
+
+  await openLetter(parent, 'From 19 January swimming moves to Tuesdays at 18:00, until 2 February');
+
+  expect(await screen.findByLabelText('Card: Swimming: the old times')).toBeOnTheScreen();
+});
+
 test('a week off takes its lessons out of the series', async () => {
   const { parent } = await createFamily();
   await addEvent(parent, TWICE_A_WEEK);

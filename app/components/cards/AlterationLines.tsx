@@ -32,7 +32,7 @@ function MoveLines({ change }: { readonly change: ChangeOf<'moveEvent'> }): Reac
 }
 
 function CancellationLines({ change }: { readonly change: ChangeOf<'cancelEvent'> }): ReactNode {
-  const { eventId, before, dates } = change;
+  const { eventId, before, dates, isReplaced } = change;
   const { t } = useTranslation();
   const formatDay = useFormatDay();
   const words = useCardWords();
@@ -41,14 +41,16 @@ function CancellationLines({ change }: { readonly change: ChangeOf<'cancelEvent'
   const [rest] = event?.rrule ? applyCancellation(event, dates) : [];
   const nextDay = rest && nextStartDay(rest, addDays(dates.at(-1) ?? before.date, 1));
   const count = dates.length;
+  const off = count > 1 ? t('cards.datesOff', { count }) : t('cards.off');
+  const resumes = isReplaced ? 'cards.oldTimesResume' : 'cards.resumes';
 
   return (
     <>
       <BeforeAndAfter
-        before={words.when(change)}
-        after={count > 1 ? t('cards.datesOff', { count }) : t('cards.off')}
+        before={joinDetails(words.when(change), isReplaced && count > 1 && before.startTime)}
+        after={isReplaced ? t('cards.replaced') : off}
       />
-      {nextDay && <Text>{t('cards.resumes', { day: formatDay(nextDay, 'full') })}</Text>}
+      {nextDay && <Text>{t(resumes, { day: formatDay(nextDay, 'full') })}</Text>}
     </>
   );
 }

@@ -15,8 +15,9 @@ const MOST_ALTERATIONS = 100;
 
 /** The occurrences that a change takes off their days. */
 function takenOffBy(change: Change): EventFields[] {
-  if (change.kind === 'cancelEvent')
+  if (change.kind === 'cancelEvent' && !change.isReplaced) {
     return change.dates.map((date) => ({ ...change.before, date }));
+  }
   const leavesDay = change.kind === 'moveEvent' && change.event.date !== change.before.date;
   return leavesDay ? [change.before] : [];
 }

@@ -13,6 +13,7 @@ import {
   startDaysIn,
   startsOn,
 } from '@pencilled/core/occurrences';
+import type { ChangeOf } from '@pencilled/core/proposals';
 import { partHolding, partsOfSeries } from '@pencilled/core/series-parts';
 import { firstOfWeekdays } from '@pencilled/core/series';
 
@@ -121,7 +122,7 @@ export function checkMove(
   };
 }
 
-export function cancellationOf(known: CalendarEvent, dates: Day[]): Checked['change'] {
+export function cancellationOf(known: CalendarEvent, dates: Day[]): ChangeOf<'cancelEvent'> {
   const before = fieldsOfOccurrence(occurrenceOn(known, dates[0] ?? known.date));
   return { kind: 'cancelEvent', eventId: known.id, before, dates };
 }

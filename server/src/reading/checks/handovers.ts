@@ -45,7 +45,10 @@ export function handOver(
     .filter((day) => startsOn(series, day) && !given.includes(day));
   const event = { ...series, skippedDates: [...new Set([...series.skippedDates, ...daysOff])] };
   return [
-    ...handovers.map(({ old, dates }) => ({ change: cancellationOf(old, dates), flags })),
+    ...handovers.map(({ old, dates }) => ({
+      change: { ...cancellationOf(old, dates), isReplaced: true },
+      flags,
+    })),
     { change: { kind: 'addEvent', event }, flags },
   ];
 }
