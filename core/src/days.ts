@@ -72,3 +72,7 @@ export function instantOf({ day, time }: WallClock, timeZone: string): Date {
   );
   return new Date(zoned.getTime());
 }
+
+export function sundayOf(day: Day): Day {
+  return addDays(mondayOf(day), 6);
+}

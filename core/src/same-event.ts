@@ -71,7 +71,7 @@ function coversDays(known: EventFields, proposed: EventFields): boolean {
   return startDaysIn(known, firstYearOf(proposed)).some((day) => startsOn(proposed, day));
 }
 
-function mayBeForSameChild(first: EventFields, second: EventFields): boolean {
+export function mayBeForSameChild(first: EventFields, second: EventFields): boolean {
   if (first.childIds.length === 0 || second.childIds.length === 0) return true;
   return first.childIds.some((id) => second.childIds.includes(id));
 }
@@ -84,14 +84,6 @@ export function isSameEvent(known: EventFields, proposed: EventFields): boolean 
     coversDays(known, proposed) &&
     haveLikeTitles(known, proposed)
   );
-}
-
-/**
- * Whether two events bear one name and may be one child's, whatever their days and times. With no
- * day to go by, a like name is not enough: "Swimming squad" is not "Swimming".
- */
-export function areNamesakes(first: EventFields, second: EventFields): boolean {
-  return mayBeForSameChild(first, second) && nameOf(first) === nameOf(second);
 }
 
 function startTogether(first: EventFields, second: EventFields): boolean {

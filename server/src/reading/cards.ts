@@ -4,11 +4,12 @@ import type { Card } from '@pencilled/core/proposals';
 
 import { Refusal } from '../refusal';
 import { applyBreak } from './checks/breaks';
+import { checkCancellations } from './checks/cancellations';
 import { audienceOfChange, findChangedEvent } from './checks/changed-event';
-import { checkCancellations, checkMove } from './checks/changes';
 import { withDoubt } from './checks/days';
 import { type Evidence, gatherEvidence, sourcePhraseOf } from './checks/evidence';
 import { checkLastingMove } from './checks/lasting-moves';
+import { checkMove } from './checks/moves';
 import { checkNewEnd } from './checks/new-ends';
 import { type Checked, checkNewEvent, checkTrip } from './checks/new-records';
 import { checkTimetable } from './checks/new-timetables';

@@ -1,4 +1,4 @@
-import { addDays, addMonths, type Day, mondayOf } from '@pencilled/core/days';
+import { addDays, addMonths, type Day, mondayOf, sundayOf } from '@pencilled/core/days';
 import type { DayRange } from '@pencilled/core/fields';
 
 import { MONTH, monthNumberOf } from '../../reading/dates/calendar-words';
@@ -18,7 +18,7 @@ const THIS = pattern`this|the|my|our|на|в|эт(?:ой|у|ом|от)`;
 const IN_A_MONTH = pattern`\<(?:in|during|for|в|на) (${MONTH})`;
 
 function weekOf(day: Day): DayRange {
-  return { from: mondayOf(day), to: addDays(mondayOf(day), 6) };
+  return { from: mondayOf(day), to: sundayOf(day) };
 }
 
 function weekendOf(day: Day): DayRange {

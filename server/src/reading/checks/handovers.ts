@@ -1,15 +1,11 @@
-import { addDays, type Day, mondayOf } from '@pencilled/core/days';
+import { type Day, mondayOf, sundayOf } from '@pencilled/core/days';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
 import { firstYearOf, lastDayOf, startDaysIn, startsOn } from '@pencilled/core/occurrences';
 import type { Flag } from '@pencilled/core/remarks';
 import { repeatOf, toRrule } from '@pencilled/core/series';
 
-import { cancellationOf } from './changes';
+import { cancellationOf } from './cancellations';
 import type { Checked } from './new-records';
-
-function sundayOf(day: Day): Day {
-  return addDays(mondayOf(day), 6);
-}
 
 /** The week in which the old series ends is a better end than a guess. */
 export function endingWith(old: CalendarEvent, series: EventFields): EventFields | undefined {

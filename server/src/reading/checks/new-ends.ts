@@ -7,9 +7,9 @@ import { ADDED, MOVED } from '../dates/wording';
 import type { Letter } from '../letter';
 import { type Audience, leavesOut } from '../people/audience';
 import { anyOf, fold, pattern } from '../text/patterns';
-import { movedTimes, moveOf } from './changes';
 import { checkDays, withDoubt } from './days';
 import type { Evidence } from './evidence';
+import { movedTimes, moveOf } from './moves';
 import type { Checked } from './new-records';
 
 const EXTENDED = anyOf`extended, продл…`;

@@ -6,9 +6,9 @@ import type { Scan } from '../dates/find-dates';
 import { ADDED } from '../dates/wording';
 import type { Letter } from '../letter';
 import { fold } from '../text/patterns';
-import { movedTimes } from './changes';
 import { withDoubt } from './days';
 import { stillStates } from './evidence';
+import { movedTimes } from './moves';
 import { findNamesakes } from './namesakes';
 import { withValidEnd } from './new-records';
 

@@ -3,31 +3,25 @@ import { isDeepStrictEqual } from 'node:util';
 import { addDays, type Day, mondayOf, weekdayOf } from '@pencilled/core/days';
 import { findDetached, isDetachedFrom } from '@pencilled/core/detached-events';
 import type { CalendarEvent, EventFields } from '@pencilled/core/events';
-import type { DayRange } from '@pencilled/core/fields';
 import {
   extraDaysOf,
   fieldsOfOccurrence,
   type Occurrence,
   occurrenceNear,
   occurrenceOn,
-  startDaysIn,
   startsOn,
 } from '@pencilled/core/occurrences';
-import type { ChangeOf } from '@pencilled/core/proposals';
-import { partHolding, partsOfSeries } from '@pencilled/core/series-parts';
 import { firstOfWeekdays } from '@pencilled/core/series';
+import { partHolding } from '@pencilled/core/series-parts';
 
 import { WEEKDAY } from '../dates/calendar-words';
 import type { Scan } from '../dates/find-dates';
 import { isCounted } from '../dates/found-date';
 import { passedWithin } from '../dates/resolve-day';
-import { CALLED_OFF, MOVED } from '../dates/wording';
-import { comingDays, type Letter } from '../letter';
+import { type Letter } from '../letter';
 import { pattern } from '../text/patterns';
-import { textOf } from '../text/spans';
-import { checkDays, DAYS_JUST_PAST, withDoubt } from './days';
+import { checkDays, DAYS_JUST_PAST } from './days';
 import type { Evidence } from './evidence';
-import { isForGood } from './for-good';
 import { type Checked, toLine, withValidEnd } from './new-records';
 import { checkTimes } from './times';
 
@@ -120,60 +114,4 @@ export function checkMove(
     change: moveOf(moving.event, before, event),
     flags: [...(keepsDay ? [] : flags), ...checkTimes(evidence, scan)],
   };
-}
-
-export function cancellationOf(known: CalendarEvent, dates: Day[]): ChangeOf<'cancelEvent'> {
-  const before = fieldsOfOccurrence(occurrenceOn(known, dates[0] ?? known.date));
-  return { kind: 'cancelEvent', eventId: known.id, before, dates };
-}
-
-function daysOff(evidence: Evidence, letter: Letter, scan: Scan): DayRange {
-  const { date, endDate } = checkDays(evidence, letter);
-  return { from: date, to: endDate ?? (isForGood(evidence, scan) ? comingDays(date).to : date) };
-}
-
-/** Undefined when a series has no lesson on the days that are off. */
-function checkCancellation(
-  evidence: Evidence,
-  known: CalendarEvent,
-  letter: Letter,
-  scan: Scan,
-): Checked | undefined {
-  const { date, flags } = checkDays(evidence, letter);
-
-  // "The disco is off" needs no date, since there is only one disco.
-  if (!known.rrule && !evidence.found) {
-    const quote = textOf(scan.folded, evidence.quote);
-    const saysSo = CALLED_OFF.test(quote) || MOVED.test(quote);
-    return { change: cancellationOf(known, [known.date]), flags: saysSo ? [] : flags };
-  }
-
-  const dates = startDaysIn(known, daysOff(evidence, letter, scan));
-  if (dates.length > 0) {
-    // The calendar does not know when a term ends, or when further notice will come.
-    const doubts = isForGood(evidence, scan) ? withDoubt(flags, date, 'whichLessons') : flags;
-    return { change: cancellationOf(known, dates), flags: doubts };
-  }
-  if (known.rrule) return undefined;
-  return {
-    change: cancellationOf(known, [known.date]),
-    flags: [{ kind: 'dateDisagrees', foundDate: date }],
-  };
-}
-
-/** Each part of a split series, and each lesson that was edited alone, gets a card of its own. */
-export function checkCancellations(
-  evidence: Evidence,
-  known: CalendarEvent,
-  letter: Letter,
-  scan: Scan,
-): Checked[] {
-  const { from, to } = daysOff(evidence, letter, scan);
-  const parts = partsOfSeries(known, letter.events);
-  const lessons = letter.events
-    .filter((event) => parts.some((part) => isDetachedFrom(part, event)))
-    .filter((event) => from <= event.date && event.date <= to);
-  return [...parts, ...lessons].flatMap(
-    (event) => checkCancellation(evidence, event, letter, scan) ?? [],
-  );
 }
