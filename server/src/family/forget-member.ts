@@ -8,7 +8,8 @@ import type { Context } from '../context';
 import { events } from '../db/tables/events';
 import { inboxItems } from '../db/tables/inbox';
 import { proposals } from '../db/tables/proposals';
-import { listProposals, sealedProposalSchema } from '../proposals/read-proposals';
+import { listProposals } from '../proposals/read-proposals';
+import { resealProposal } from '../proposals/reseal';
 
 /** An event that was for this child alone stays in the calendar, as the whole family's. */
 async function forgetInEvents(
@@ -77,10 +78,7 @@ async function forgetInCard(context: Context, card: Proposal, memberId: string):
     change: changeWithout(card.change, memberId),
     remarks: { ...card.remarks, reasons },
   };
-  if (isDeepStrictEqual(without, card)) return;
-
-  const sealed = context.sealer.seal(sealedProposalSchema, without);
-  await context.db.update(proposals).set({ sealed }).where(eq(proposals.id, card.id));
+  if (!isDeepStrictEqual(without, card)) await resealProposal(context, without);
 }
 
 /** Takes a member out of the lists and the sealed values, which no foreign key reaches. */

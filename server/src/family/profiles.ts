@@ -46,10 +46,11 @@ export async function setNameAndColour(
   context: Context,
   householdId: string,
   memberId: string,
-  chosen: NameAndColour,
+  chosen: Edit<NameAndColour>,
 ): Promise<void> {
   const member = await findMember(context, householdId, memberId);
   const profile = toProfile(context, member);
+  refuseOverwrite(profile, chosen, 'changedMeanwhile');
   const otherNames = isChild(member)
     ? namesAfterRenaming(profile, chosen.displayName)
     : profile.otherNames;
@@ -62,9 +63,7 @@ export function editProfile(
   memberId: string,
   chosen: Edit<NameAndColour>,
 ): Promise<void> {
-  return changeHousehold(outer, householdId, async (context) => {
-    const member = await findMember(context, householdId, memberId);
-    refuseOverwrite(toProfile(context, member), chosen, 'changedMeanwhile');
-    await setNameAndColour(context, householdId, memberId, chosen);
-  });
+  return changeHousehold(outer, householdId, (context) =>
+    setNameAndColour(context, householdId, memberId, chosen),
+  );
 }

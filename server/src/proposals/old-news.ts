@@ -4,12 +4,13 @@ import type { EventFields } from '@pencilled/core/events';
 import type { Card, Change } from '@pencilled/core/proposals';
 import type { Flag } from '@pencilled/core/remarks';
 import { isSameEvent } from '@pencilled/core/same-event';
-import { desc, eq } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 
 import { approvedAlterations, type Viewer } from '../access';
 import type { Context } from '../context';
 import { proposals } from '../db/tables/proposals';
-import { listPendingProposals, sealedProposalSchema, toProposal } from './read-proposals';
+import { listPendingProposals, toProposal } from './read-proposals';
+import { resealProposal } from './reseal';
 
 const MOST_ALTERATIONS = 100;
 
@@ -63,7 +64,6 @@ export async function flagWaitingOldNews(
   if (takenOffBy(approved).length === 0) return;
   const waiting = await listPendingProposals(context, viewer);
   for (const card of waiting.filter(({ change }) => undoes(change, approved))) {
-    const sealed = context.sealer.seal(sealedProposalSchema, flagIfOldNews(card, [approved]));
-    await context.db.update(proposals).set({ sealed }).where(eq(proposals.id, card.id));
+    await resealProposal(context, flagIfOldNews(card, [approved]));
   }
 }
