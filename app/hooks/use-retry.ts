@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '@/services/api';
 import type { OutboxEntry } from '@/services/outbox-entries';
 import { alteredEventIdOf } from '@/services/outbox-rules';
+import { findRecord } from '@/services/queued-view';
 import { madeAgainst, madeAgainstRecord, presentTargetOf } from '@/services/remade-writes';
 import { isRecordWrite, type Write } from '@/services/writes';
 import { findTwin } from '@/utils/twin-event';
@@ -38,9 +39,7 @@ export function useRetry({ write, reason }: OutboxEntry): Retry {
   const { t } = useTranslation();
   const events = useSnapshot((snapshot) => snapshot.events);
   const altered = useAlteredEvent(write);
-  const record = useSnapshot(({ reminders, contacts }) =>
-    [...reminders, ...contacts].find(({ id }) => id === write.id),
-  );
+  const record = useSnapshot((snapshot) => findRecord(snapshot, write.id));
 
   if (write.kind === 'approve' && reason?.code === 'alreadyAdded') {
     const { body } = write;

@@ -1,3 +1,4 @@
+import type { Contact } from '@pencilled/core/contacts';
 import { cancelWithDetached, isDetachedFrom, withDetached } from '@pencilled/core/detached-events';
 import {
   applyEventDeletion,
@@ -14,6 +15,7 @@ import { startsOn } from '@pencilled/core/occurrences';
 import type { Change, Proposal } from '@pencilled/core/proposals';
 import { differsFrom } from '@pencilled/core/record-edits';
 import { NO_REMARKS } from '@pencilled/core/remarks';
+import type { Reminder } from '@pencilled/core/reminders';
 import { applyRestoration, findReplacement, type Restoration } from '@pencilled/core/skipped-dates';
 import type { Snapshot } from '@pencilled/core/snapshot';
 import { undoesAnEdit } from '@pencilled/core/stale-moves';
@@ -32,10 +34,17 @@ function withSaved<Item extends { id: string }>(items: Item[], saved: Item): Ite
   return items.map((item) => (item.id === saved.id ? saved : item));
 }
 
+export function findRecord(
+  { reminders, contacts }: Snapshot,
+  id: string,
+): Reminder | Contact | undefined {
+  return [...reminders, ...contacts].find((each) => each.id === id);
+}
+
 /** Whether a record is gone or has changed since it was seen, so that its write will do nothing. */
-function isStale({ reminders, contacts }: Snapshot, { id, body }: RecordWrite): boolean {
+function isStale(snapshot: Snapshot, { id, body }: RecordWrite): boolean {
   if (!body?.before) return false;
-  const record = [...reminders, ...contacts].find((each) => each.id === id);
+  const record = findRecord(snapshot, id);
   return !record || differsFrom(record, body.before);
 }
 
