@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createDevice, NARROW, openApp, resize, WIDE } from '../support/app';
 import { createFamily } from '../support/server';
-import { openSection, tap, type } from '../support/user';
+import { openSection, press, tap, type } from '../support/user';
 import { addEvent, findButton, PIANO, queryButton } from './steps';
 
 async function openWeek(person, options = {}) {
@@ -100,7 +100,7 @@ test('a tap does not land on the week that was just turned away', async () => {
   const tuesday = await findButton('Tuesday 5 January');
   await tap('Next week');
 
-  fireEvent.press(tuesday);
+  press(tuesday);
 
   expect(screen.getByRole('heading', { name: '11–17 January' })).toBeOnTheScreen();
 });

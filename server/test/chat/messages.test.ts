@@ -16,7 +16,7 @@ test('a message shows to the others with its author while it waits', async () =>
   ]);
 });
 
-test('the family hears of a message, then of its answer', async () => {
+test('the family hears twice of a message that is answered', async () => {
   const { parent, child } = await createFamily();
   const socket = await openSocket(child);
 

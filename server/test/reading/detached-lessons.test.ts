@@ -1,8 +1,7 @@
 import { applyEventEdit } from '@pencilled/core/event-edits';
 import { expect, test } from 'vitest';
 
-import { findingWith } from '../../src/reading/letter-model';
-import { changesFrom, readWithAnswer, SWIMMING } from './steps';
+import { cardsOf, changesFrom, SWIMMING } from './steps';
 
 const MOVE = 'Swimming on 16 February has moved to 17 February';
 const HALF_TERM = 'No swimming 15–19 February';
@@ -15,9 +14,12 @@ function withLesson(changes) {
 }
 
 /** The changes that come of a finding which names the series. */
-async function changesOf(quote, finding, calendar) {
-  const findings = [findingWith({ quote, title: 'Swimming', eventId: 'Swimming', ...finding })];
-  const { cards } = await readWithAnswer(quote, { findings }, calendar);
+async function changesOf(quote, finding, { events }) {
+  const cards = await cardsOf(
+    quote,
+    { title: 'Swimming', eventId: 'Swimming', ...finding },
+    events,
+  );
   return cards.map((card) => card.change);
 }
 

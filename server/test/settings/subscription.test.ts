@@ -39,7 +39,7 @@ test('the production server has no route that changes a subscription', async () 
   ]);
 });
 
-test('a parent is warned a week before the end, then a day before', async () => {
+test('a parent is warned of the end on its two warning days only', async () => {
   const { parent } = await createFamily();
 
   for (const day of ['01-29', '01-30', '01-31', '02-05', '02-06', '02-07']) {
